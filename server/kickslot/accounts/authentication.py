@@ -1,0 +1,85 @@
+"""Dependencies that identify the caller."""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+
+from kickslot.accounts.models import AuthSession, Role, User
+from kickslot.accounts.sessions import decode_token
+from kickslot.core.errors import ForbiddenError, UnauthorizedError
+from kickslot.core.runtime import AppRuntime, Runtime
+
+CALLER_STATEMENT = (
+    select(User.id, User.role, User.region_id)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    """A signed-in user, who may not have finished onboarding."""
+
+    id: UUID
+    session_id: UUID
+    role: Role
+    region_id: UUID | None
+
+
+@dataclass(frozen=True)
+class OnboardedCaller(Caller):
+    region_id: UUID
+
+
+def authenticate_token(runtime: Runtime, token: str) -> Caller:
+    session_id = decode_token(runtime.settings, token)
+    with runtime.begin_read() as transaction:
+        parameters = {"session_id": session_id, "now": transaction.now}
+        row = transaction.session.connection().execute(CALLER_STATEMENT, parameters).first()
+    if row is None:
+        raise UnauthorizedError
+    return Caller(row.id, session_id, row.role, row.region_id)
+
+
+async def get_caller(
+    runtime: AppRuntime,
+    credentials: Annotated[
+        HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+    ],
+) -> Caller:
+    if credentials is None:
+        raise UnauthorizedError
+    return await run_in_threadpool(authenticate_token, runtime, credentials.credentials)
+
+
+SignedInUser = Annotated[Caller, Depends(get_caller)]
+
+
+async def get_onboarded_caller(caller: SignedInUser) -> OnboardedCaller:
+    if caller.region_id is None:
+        raise ForbiddenError("onboarding_required", "Finish signing up first.")
+    return OnboardedCaller(caller.id, caller.session_id, caller.role, caller.region_id)
+
+
+CurrentUser = Annotated[OnboardedCaller, Depends(get_onboarded_caller)]
+
+
+async def get_owner_caller(caller: CurrentUser) -> OnboardedCaller:
+    if caller.role != Role.OWNER:
+        raise ForbiddenError("owner_required", "Only field owners can do that.")
+    return caller
+
+
+CurrentOwner = Annotated[OnboardedCaller, Depends(get_owner_caller)]
+
+
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]

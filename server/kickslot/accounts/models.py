@@ -1,0 +1,58 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from kickslot.core.database import Entity
+from kickslot.regions.models import Region
+
+
+class Role(StrEnum):
+    PLAYER = "player"
+    OWNER = "owner"
+    ADMIN = "admin"
+
+
+class User(Entity):
+    """`username`, `nickname` and `region_id` are NULL until onboarding."""
+
+    __tablename__ = "users"
+
+    # `email` and `username` are stored in lower case.
+    email: Mapped[str] = mapped_column(unique=True)
+    username: Mapped[str | None] = mapped_column(unique=True)
+    nickname: Mapped[str | None]
+    role: Mapped[Role] = mapped_column(default=Role.PLAYER)
+    region_id: Mapped[UUID | None] = mapped_column(ForeignKey("regions.id"), index=True)
+    photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("images.id", ondelete="SET NULL"))
+    onboarded_at: Mapped[datetime | None]
+    suspended_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
+    region: Mapped[Region | None] = relationship()
+
+
+class AuthSession(Entity):
+    """One sign-in. Deleting the row revokes its token."""
+
+    __tablename__ = "auth_sessions"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class EmailCodePurpose(StrEnum):
+    SIGN_IN = "sign_in"
+
+
+class EmailCode(Entity):
+    __tablename__ = "email_codes"
+    __table_args__ = (Index(None, "email", "created_at"),)
+
+    email: Mapped[str]
+    purpose: Mapped[EmailCodePurpose]
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    attempt_count: Mapped[int] = mapped_column(default=0)

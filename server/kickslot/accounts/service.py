@@ -1,0 +1,78 @@
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+
+from kickslot.accounts.models import Role, User
+from kickslot.accounts.schemas import (
+    AccountResponse,
+    AccountUpdateRequest,
+    OnboardingRequest,
+    SignInResponse,
+    UserSummary,
+)
+from kickslot.accounts.sessions import start_session
+from kickslot.core.errors import InvalidFieldError
+from kickslot.core.runtime import Transaction
+from kickslot.media.service import build_optional_image_response
+from kickslot.regions.service import build_region_response, get_chosen_region
+
+
+def get_or_create_user(transaction: Transaction, email: str) -> User:
+    """`email` must be normalized and verified."""
+    transaction.session.execute(
+        insert(User).values(created_at=transaction.now, email=email).on_conflict_do_nothing()
+    )
+    return transaction.session.scalars(select(User).where(User.email == email)).one()
+
+
+def sign_in_user(transaction: Transaction, user: User) -> SignInResponse:
+    return SignInResponse(token=start_session(transaction, user), user=build_account_response(user))
+
+
+def onboard_user(transaction: Transaction, user: User, request: OnboardingRequest) -> None:
+    """A repeated request changes nothing, so that a retry is safe and the role is chosen once."""
+    if user.onboarded_at:
+        return
+    transaction.acquire_lock(f"username:{request.username}")
+    if transaction.session.scalar(select(exists().where(User.username == request.username))):
+        raise InvalidFieldError("username", "That username is taken. Try another.")
+    user.region = get_chosen_region(transaction, request.region_id)
+    user.username = request.username
+    user.nickname = request.nickname
+    user.onboarded_at = transaction.now
+    if user.role != Role.ADMIN:
+        user.role = request.role
+
+
+def apply_account_update(
+    transaction: Transaction, user: User, request: AccountUpdateRequest
+) -> None:
+    if request.nickname:
+        user.nickname = request.nickname
+    if request.region_id:
+        user.region = get_chosen_region(transaction, request.region_id)
+
+
+def build_account_response(user: User) -> AccountResponse:
+    return AccountResponse(
+        id=user.id,
+        email=user.email,
+        username=user.username,
+        nickname=user.nickname,
+        role=user.role,
+        photo=build_optional_image_response(user.photo_id),
+        region=build_region_response(user.region) if user.region else None,
+        is_onboarded=user.onboarded_at is not None,
+    )
+
+
+def get_display_name(user: User) -> str:
+    return user.nickname or "Former player"
+
+
+def build_user_summary(user: User) -> UserSummary:
+    return UserSummary(
+        id=user.id,
+        username=user.username,
+        nickname=get_display_name(user),
+        photo=build_optional_image_response(user.photo_id),
+    )

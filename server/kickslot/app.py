@@ -1,0 +1,50 @@
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from kickslot.core.access_log import remove_query_string
+from kickslot.core.body_limit import BodyLimitMiddleware
+from kickslot.core.discovery import import_feature_modules
+from kickslot.core.error_handlers import register_error_handlers
+from kickslot.core.runtime import Adapters
+from kickslot.core.schemas import ErrorResponse
+from kickslot.core.settings import Settings
+from kickslot.runtime_factory import create_celery, create_runtime
+from kickslot.websocket.hub import Hub
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    relay_task = asyncio.create_task(app.state.hub.relay_events())
+    yield
+    relay_task.cancel()
+    app.state.runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without resources, which is enough to generate the OpenAPI file."""
+    app = FastAPI(
+        title="Kickslot",
+        version=version("kickslot"),
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        docs=None,
+    )
+    for module in import_feature_modules("*router.py"):
+        app.include_router(module.router)
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    logging.getLogger("uvicorn.access").addFilter(remove_query_string)
+    app = create_api()
+    app.state.runtime = create_runtime(settings, adapters, create_celery(settings))
+    app.state.hub = Hub(settings)
+    return app

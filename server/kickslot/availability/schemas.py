@@ -1,0 +1,54 @@
+from datetime import date
+from typing import Annotated, Self
+
+from pydantic import Field, model_validator
+from typing_extensions import TypedDict
+
+from kickslot.bookings.events import SlotStatus
+from kickslot.core.pagination import PageQuery
+from kickslot.core.schemas import Latitude, LocalDate, Longitude
+from kickslot.venues.models import Surface
+from kickslot.venues.schemas import FieldFormat, FieldResponse
+
+MAX_RADIUS_KM = 100
+DateTimeText = Annotated[str, Field(json_schema_extra={"format": "date-time"})]
+
+
+class FieldSearchQuery(PageQuery):
+    surface: Surface | None = None
+    format: FieldFormat | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    radius: float | None = Field(default=None, gt=0, le=MAX_RADIUS_KM, description="In km.")
+    date: LocalDate | None = None
+    start_hour: int | None = Field(default=None, ge=0, le=23)
+    end_hour: int | None = Field(default=None, ge=0, le=24, description="Exclusive.")
+
+    @model_validator(mode="after")
+    def validate_location(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("A location needs both a latitude and a longitude.")
+        return self
+
+
+# The grid is built from dictionaries: a model per slot is several times slower.
+class SlotResponse(TypedDict):
+    start: DateTimeText
+    end: DateTimeText
+    status: SlotStatus
+    price: int
+    fee: int
+
+
+class GridDay(TypedDict):
+    date: date
+    slots: list[SlotResponse]
+
+
+class GridResponse(TypedDict):
+    days: list[GridDay]
+
+
+class FieldSearchResult(FieldResponse):
+    distance_km: float
+    next_free_slots: list[SlotResponse]

@@ -1,0 +1,58 @@
+"""A player's cancellation of a confirmed booking."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from kickslot.bookings.models import Booking, BookingSource, BookingStatus, ReleaseReason
+from kickslot.bookings.schemas import CancellationQuote
+from kickslot.bookings.transitions import release_booking
+from kickslot.core.errors import ConflictError
+from kickslot.core.runtime import Transaction
+from kickslot.payments.models import Payment
+from kickslot.payments.settlement import allocate_refund
+
+FULL_REFUND_NOTICE = timedelta(hours=24)
+
+
+def get_refund_deadline(booking: Booking) -> datetime:
+    """A cancellation before this instant refunds everything."""
+    return booking.start if booking.moved_at else booking.start - FULL_REFUND_NOTICE
+
+
+def can_cancel(booking: Booking, user_id: UUID, now: datetime) -> bool:
+    return (
+        booking.booker_id == user_id
+        and booking.status == BookingStatus.CONFIRMED
+        and booking.source != BookingSource.FIXTURE
+        and now < booking.start
+    )
+
+
+def plan_refunds(booking: Booking, user_id: UUID, now: datetime) -> dict[Payment, int]:
+    """Return what each payment gets back if `user_id` cancels at `now`."""
+    if not can_cancel(booking, user_id, now):
+        raise ConflictError("not_cancellable", "This booking can no longer be cancelled.")
+    kept_amount = 0 if now < get_refund_deadline(booking) else booking.deposit_due
+    return allocate_refund(booking.payments, kept_amount)
+
+
+def quote_cancellation(booking: Booking, refund_amounts: dict[Payment, int]) -> CancellationQuote:
+    refund_amount = sum(refund_amounts.values())
+    return CancellationQuote(
+        refund_amount=refund_amount,
+        kept_amount=booking.online_paid_amount - refund_amount,
+        owed_by_venue_amount=booking.paid_amount - booking.online_paid_amount,
+        currency=booking.currency,
+    )
+
+
+def cancel_as_player(
+    transaction: Transaction, booking: Booking, user_id: UUID, expected_refund_amount: int | None
+) -> None:
+    """A repeated request changes nothing."""
+    if booking.release_reason == ReleaseReason.CANCELLED_BY_PLAYER:
+        return
+    refund_amounts = plan_refunds(booking, user_id, transaction.now)
+    if expected_refund_amount not in (None, sum(refund_amounts.values())):
+        raise ConflictError("refund_changed", "The refund has changed. Check it before you cancel.")
+    release_booking(transaction, booking, ReleaseReason.CANCELLED_BY_PLAYER, refund_amounts)

@@ -1,0 +1,71 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Request
+from fastapi.responses import HTMLResponse
+
+from kickslot.accounts.authentication import CurrentUser
+from kickslot.bookings.checkouts import RETURN_PATH, build_charge_request, open_checkout
+from kickslot.bookings.models import Booking
+from kickslot.bookings.service import lock_own_booking
+from kickslot.checkout.reconciliation import reconcile_payment
+from kickslot.checkout.schemas import PaymentRequest
+from kickslot.checkout.service import start_payment
+from kickslot.core.errors import ForbiddenError, NotFoundError
+from kickslot.core.gateway import InvalidWebhookError
+from kickslot.core.runtime import AppRuntime
+from kickslot.core.templates import render_template
+from kickslot.payments.models import Payment
+from kickslot.payments.schemas import PaymentResponse
+from kickslot.payments.service import build_payment_response
+
+WEBHOOK_PATH = "/processor/webhook"
+
+router = APIRouter()
+
+
+@router.post("/payments", status_code=201, tags=["bookings"])
+def create_payment(
+    request: PaymentRequest, user: CurrentUser, runtime: AppRuntime
+) -> PaymentResponse:
+    with runtime.begin_transaction() as transaction:
+        booking = lock_own_booking(transaction, user.id, request.booking_id)
+        payment = start_payment(transaction, booking, user.id, request.kind)
+        charge = build_charge_request(runtime.settings, booking, payment)
+    return open_checkout(runtime, charge)
+
+
+@router.post("/payments/{payment_id}/refresh")
+def refresh_payment(payment_id: UUID, user: CurrentUser, runtime: AppRuntime) -> PaymentResponse:
+    """Ask the processor for the payment's state, without waiting for its webhook."""
+    with runtime.begin_read() as transaction:
+        payment = transaction.session.get(Payment, payment_id)
+    if payment is None or payment.payer_id != user.id:
+        raise NotFoundError("payment")
+    if payment.provider_ref and not payment.approved_at:
+        reconcile_payment(runtime, payment.provider_ref)
+    with runtime.begin_read() as transaction:
+        payment = transaction.session.get_one(Payment, payment_id)
+        booking = transaction.session.get_one(Booking, payment.booking_id)
+        return build_payment_response(payment, booking.time_zone)
+
+
+async def read_body(request: Request) -> bytes:
+    return await request.body()
+
+
+@router.post(WEBHOOK_PATH, status_code=204, include_in_schema=False)
+def receive_webhook(
+    request: Request, body: Annotated[bytes, Depends(read_body)], runtime: AppRuntime
+) -> None:
+    try:
+        provider_ref = runtime.adapters.payment_gateway.verify_webhook(request.headers, body)
+    except InvalidWebhookError as error:
+        raise ForbiddenError("invalid_webhook", "The webhook's signature is invalid.") from error
+    if provider_ref:
+        reconcile_payment(runtime, provider_ref)
+
+
+@router.get(RETURN_PATH, include_in_schema=False)
+def get_return_page() -> HTMLResponse:
+    return HTMLResponse(render_template("checkout/templates/return.html"))

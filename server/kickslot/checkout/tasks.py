@@ -1,0 +1,44 @@
+import logging
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from kickslot.bookings.checkouts import FIRST_POLL_DELAY
+from kickslot.checkout.reconciliation import reconcile_payment
+from kickslot.core.gateway import GatewayError
+from kickslot.core.jobs import run_periodically
+from kickslot.core.runtime import Runtime
+from kickslot.payments.models import Payment
+
+# Longer than processors keep a checkout open. Rejected payments are polled too, since an
+# approval can follow a rejection.
+POLLING_PERIOD = timedelta(days=30)
+
+logger = logging.getLogger(__name__)
+
+
+def claim_due_payment(runtime: Runtime) -> Payment | None:
+    """Schedule the next poll of a due payment. The delay grows with the payment's age."""
+    with runtime.begin_transaction() as transaction:
+        payment = transaction.session.scalar(
+            select(Payment)
+            .where(Payment.next_poll_at <= transaction.now)
+            .order_by(Payment.next_poll_at)
+            .limit(1)
+            .with_for_update(key_share=True, skip_locked=True)
+        )
+        if payment:
+            age = transaction.now - payment.created_at
+            next_poll_at = transaction.now + max(FIRST_POLL_DELAY, age / 4)
+            payment.next_poll_at = next_poll_at if age < POLLING_PERIOD else None
+        return payment
+
+
+@run_periodically(interval_seconds=10)
+def poll_unapproved_payments(runtime: Runtime) -> None:
+    while payment := claim_due_payment(runtime):
+        assert payment.provider_ref, f"polled payment has no provider_ref: payment_id={payment.id}"
+        try:
+            reconcile_payment(runtime, payment.provider_ref)
+        except GatewayError as error:
+            logger.warning("payment poll failed: payment_id=%s, error=%r", payment.id, error)

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from kickslot.core.errors import InvalidFieldError
+from kickslot.core.runtime import Transaction
+from kickslot.media.models import Image
+from kickslot.media.renditions import Renditions
+from kickslot.media.schemas import ImageResponse, ImageSize
+
+
+def store_image(transaction: Transaction, uploader_id: UUID, renditions: Renditions) -> Image:
+    image = Image(
+        created_at=transaction.now,
+        uploader_id=uploader_id,
+        list_content=renditions.list_content,
+        detail_content=renditions.detail_content,
+    )
+    transaction.session.add(image)
+    transaction.session.flush()
+    return image
+
+
+def require_own_image(transaction: Transaction, user_id: UUID, image_id: UUID, field: str) -> None:
+    """Reject the input named `field` unless `user_id` uploaded `image_id`."""
+    image = transaction.session.get(Image, image_id)
+    if image is None or image.uploader_id != user_id:
+        raise InvalidFieldError(field, "Upload that photo again.")
+
+
+def build_image_response(image_id: UUID) -> ImageResponse:
+    return ImageResponse(
+        id=image_id,
+        list_url=f"/images/{image_id}/{ImageSize.LIST}",
+        detail_url=f"/images/{image_id}/{ImageSize.DETAIL}",
+    )
+
+
+def build_optional_image_response(image_id: UUID | None) -> ImageResponse | None:
+    return build_image_response(image_id) if image_id else None

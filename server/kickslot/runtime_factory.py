@@ -1,0 +1,44 @@
+"""Connects a `Runtime` to the Celery broker."""
+
+import logging
+from uuid import UUID
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+from kickslot.core.discovery import import_feature_modules
+from kickslot.core.runtime import REDIS_TIMEOUT_SECONDS, Adapters, Runtime
+from kickslot.core.settings import Settings
+
+PROCESS_MESSAGE_TASK = "process_outbox_message"
+
+logger = logging.getLogger(__name__)
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("kickslot", broker=settings.redis_url, set_as_current=False)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_publish_retry=False,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "max_retries": 0,
+        },
+    )
+    return celery
+
+
+def create_runtime(settings: Settings, adapters: Adapters, celery: Celery) -> Runtime:
+    def enqueue_message(message_id: UUID) -> None:
+        try:
+            celery.send_task(PROCESS_MESSAGE_TASK, args=[str(message_id)])
+        except OperationalError as error:
+            # The periodic sweep processes the message.
+            logger.warning("message not enqueued: message_id=%s, error=%r", message_id, error)
+
+    import_feature_modules("*models.py")
+    import_feature_modules("tasks.py")
+    return Runtime(settings, adapters, enqueue_message)

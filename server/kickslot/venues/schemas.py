@@ -1,0 +1,35 @@
+from enum import IntEnum
+from uuid import UUID
+
+from kickslot.core.schemas import Coordinates, ResponseModel
+from kickslot.media.schemas import ImageResponse
+from kickslot.venues.models import Amenity, Surface
+
+
+class FieldFormat(IntEnum):
+    FIVE_A_SIDE = 5
+    SEVEN_A_SIDE = 7
+
+
+class ComplexSummary(ResponseModel):
+    id: UUID
+    name: str
+    address: str
+    phone: str
+    location: Coordinates
+    amenities: list[Amenity]
+
+
+class FieldResponse(ResponseModel):
+    id: UUID
+    name: str
+    surface: Surface
+    format: FieldFormat
+    base_price: int
+    currency: str
+    deposit_pct: int
+    fee_pct: int
+    photos: list[ImageResponse]
+    rating: float | None
+    rating_count: int
+    complex: ComplexSummary

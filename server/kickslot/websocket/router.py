@@ -1,0 +1,64 @@
+import anyio
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.concurrency import run_in_threadpool
+from fastapi.security.utils import get_authorization_scheme_param
+
+from kickslot.accounts.authentication import authenticate_token
+from kickslot.core.errors import UnauthorizedError
+from kickslot.core.runtime import AppRuntime, Runtime
+from kickslot.realtime.service import SESSION_REVOKED_EVENT, get_session_channel, get_user_channel
+from kickslot.websocket.frames import handle_frame
+from kickslot.websocket.hub import RESYNC_EVENT, Connection, Hub
+from kickslot.websocket.schemas import MAX_FRAME_BYTES
+
+UNAUTHORIZED_CLOSE_CODE = 4401
+
+router = APIRouter()
+
+
+async def receive_frames(websocket: WebSocket, hub: Hub, connection: Connection) -> None:
+    while (message := await websocket.receive())["type"] == "websocket.receive":
+        content = message.get("bytes") or (message.get("text") or "").encode()
+        if len(content) > MAX_FRAME_BYTES:
+            await websocket.close(status.WS_1009_MESSAGE_TOO_BIG, "A frame is limited to 16 KB.")
+            break
+        await handle_frame(hub, connection, content)
+    raise WebSocketDisconnect
+
+
+async def send_events(
+    websocket: WebSocket, runtime: Runtime, token: str, connection: Connection
+) -> None:
+    while (event := await connection.queue.get())["type"] != SESSION_REVOKED_EVENT:
+        if event is RESYNC_EVENT:
+            # The session's revocation may be among the missed events.
+            await run_in_threadpool(authenticate_token, runtime, token)
+        await websocket.send_json(event)
+    raise UnauthorizedError
+
+
+async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -> None:
+    hub: Hub = websocket.app.state.hub
+    connection = Connection(await run_in_threadpool(authenticate_token, runtime, token))
+    hub.subscribe(connection, get_user_channel(connection.caller.id))
+    hub.subscribe(connection, get_session_channel(connection.caller.session_id))
+    connection.send_event({"type": "connected", "data": None})
+    try:
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(receive_frames, websocket, hub, connection)
+            task_group.start_soon(send_events, websocket, runtime, token, connection)
+    finally:
+        hub.remove_connection(connection)
+
+
+@router.websocket("/socket")
+async def open_socket(websocket: WebSocket, runtime: AppRuntime) -> None:
+    # A socket closed before it is accepted reaches the app as 1006, without the close code.
+    await websocket.accept()
+    _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
+    try:
+        await serve_connection(websocket, runtime, token)
+    except* UnauthorizedError:
+        await websocket.close(UNAUTHORIZED_CLOSE_CODE)
+    except* WebSocketDisconnect:
+        pass

@@ -1,0 +1,439 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("sign_in", name="emailcodepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(
+        op.f("ix_email_codes_email_created_at"),
+        "email_codes",
+        ["email", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("list_content", sa.LargeBinary(), nullable=False),
+        sa.Column("detail_content", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_images")),
+    )
+    op.create_index(op.f("ix_images_uploader_id"), "images", ["uploader_id"], unique=False)
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(op.f("ix_outbox_messages_due_at"), "outbox_messages", ["due_at"], unique=False)
+    op.create_table(
+        "regions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("radius_km", sa.Double(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_regions")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=True),
+        sa.Column("nickname", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("player", "owner", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("region_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("onboarded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["images.id"], name=op.f("fk_users_photo_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_users_region_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint("username", name=op.f("uq_users_username")),
+    )
+    op.create_index(op.f("ix_users_region_id"), "users", ["region_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "complexes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("amenities", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("opening_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deposit_pct", sa.BigInteger(), nullable=False),
+        sa.Column("payout_account_id", sa.Text(), nullable=True),
+        sa.Column("payout_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("deposit_pct BETWEEN 10 AND 100", name=op.f("ck_complexes_deposit_pct")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_complexes_owner_id")),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_complexes_region_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_complexes")),
+    )
+    op.create_index(op.f("ix_complexes_lat_lng"), "complexes", ["lat", "lng"], unique=False)
+    op.create_index(op.f("ix_complexes_owner_id"), "complexes", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_complexes_region_id"), "complexes", ["region_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "payment",
+                "booking",
+                "venue",
+                "team",
+                "challenge",
+                "match",
+                "result",
+                "chat",
+                "tournament",
+                "reminder",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("collapse_key", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "fields",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("complex_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "surface",
+            sa.Enum("artificial", "natural", name="surface", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("format", sa.BigInteger(), nullable=False),
+        sa.Column("base_price", sa.BigInteger(), nullable=False),
+        sa.Column("price_rules", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("rating_count", sa.BigInteger(), nullable=False),
+        sa.Column("rating_total", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("base_price > 0", name=op.f("ck_fields_base_price")),
+        sa.CheckConstraint("format IN (5, 7)", name=op.f("ck_fields_format")),
+        sa.ForeignKeyConstraint(
+            ["complex_id"], ["complexes.id"], name=op.f("fk_fields_complex_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fields")),
+    )
+    op.create_index(op.f("ix_fields_complex_id"), "fields", ["complex_id"], unique=False)
+    op.create_table(
+        "push_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.CheckConstraint("end_at > start_at", name=op.f("ck_blocks_period")),
+        sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_blocks_field_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_blocks")),
+    )
+    op.create_index(
+        op.f("ix_blocks_field_id_end_at"), "blocks", ["field_id", "end_at"], unique=False
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("field_id", sa.Uuid(), nullable=False),
+        sa.Column("booker_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "checkout",
+                "challenge",
+                "front_desk",
+                "fixture",
+                name="bookingsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "held",
+                "pending_payment",
+                "confirmed",
+                "cancelled",
+                "completed",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("base_price", sa.BigInteger(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=False),
+        sa.Column("deposit_pct", sa.BigInteger(), nullable=False),
+        sa.Column("deposit_due", sa.BigInteger(), nullable=False),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "release_reason",
+            sa.Enum(
+                "hold_expired",
+                "checkout_left",
+                "payment_rejected",
+                "slot_taken",
+                "cancelled_by_player",
+                "cancelled_by_owner",
+                "refunded_at_processor",
+                name="releasereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("field_id"), "="),
+            (sa.text("tstzrange(start_at, end_at)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_bookings_overlap",
+        ),
+        sa.CheckConstraint(
+            "(hold_expires_at IS NOT NULL) = (status IN ('held', 'pending_payment'))",
+            name=op.f("ck_bookings_hold"),
+        ),
+        sa.CheckConstraint("end_at > start_at", name=op.f("ck_bookings_period")),
+        sa.CheckConstraint(
+            "total = price + fee AND deposit_due BETWEEN 0 AND total",
+            name=op.f("ck_bookings_amounts"),
+        ),
+        sa.ForeignKeyConstraint(["booker_id"], ["users.id"], name=op.f("fk_bookings_booker_id")),
+        sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_bookings_field_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("reference", name=op.f("uq_bookings_reference")),
+    )
+    op.create_index(
+        op.f("ix_bookings_booker_id_start_at"), "bookings", ["booker_id", "start_at"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_confirmed",
+        "bookings",
+        ["end_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.create_index(
+        op.f("ix_bookings_field_id_end_at"), "bookings", ["field_id", "end_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_hold_expires_at"),
+        "bookings",
+        ["hold_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "full",
+                "deposit",
+                "half",
+                "balance",
+                "teammate_share",
+                "paid_at_venue",
+                name="paymentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("refunded_amount", sa.BigInteger(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("receipt_url", sa.Text(), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("platform_amount", sa.BigInteger(), nullable=False),
+        sa.Column("complex_amount", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount")),
+        sa.CheckConstraint(
+            "refunded_amount BETWEEN 0 AND amount", name=op.f("ck_payments_refunded_amount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_payments_payer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_payments_provider_ref")),
+    )
+    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_next_poll_at"),
+        "payments",
+        ["next_poll_at"],
+        unique=False,
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "booking_released",
+                "slot_unavailable",
+                "overpayment",
+                "amount_mismatch",
+                "made_at_processor",
+                name="refundreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("covered_amount", sa.BigInteger(), nullable=False),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("platform_amount", sa.BigInteger(), nullable=False),
+        sa.Column("complex_amount", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("covered_amount BETWEEN 0 AND amount", name=op.f("ck_refunds_amount")),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_refunds_provider_ref")),
+    )
+    op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
