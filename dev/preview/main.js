@@ -1,0 +1,8 @@
+import './silenceKnownWarnings';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import { previewServices } from './services';
+
+createRoot(document.getElementById('root')).render(
+  <App services={previewServices} />,
+);

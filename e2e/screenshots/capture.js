@@ -1,0 +1,27 @@
+import { signInUser } from '../support/api';
+
+const DEFAULT_SIZE = { width: 390, height: 844 };
+const SIZES = [
+  DEFAULT_SIZE,
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+const LAYOUT_DELAY_MS = 200;
+
+export const signInDemoUser = username =>
+  signInUser({ email: `${username}@kickslot.test` });
+
+/** Saves the current screen in both themes, at each size. Wait for its content first. */
+export async function captureScreen(page, name) {
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({
+        path: `build/screenshots/${size.width}x${size.height}/${name}-${colorScheme}.png`,
+      });
+    }
+  }
+  await page.setViewportSize(DEFAULT_SIZE);
+}

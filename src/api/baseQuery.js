@@ -1,0 +1,65 @@
+import axios from 'axios';
+import { setApiReachable } from '../store/connectivitySlice';
+import { endSession, selectToken } from '../store/sessionSlice';
+
+/**
+ * @typedef {object} ApiError
+ * @property {number|null} status Null when no response arrived.
+ * @property {string} code
+ * @property {string} message For the user.
+ * @property {{field: string, message: string}[]} [validationErrors]
+ */
+
+export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+
+const httpClient = axios.create({
+  timeout: 15000,
+  paramsSerializer: { indexes: null },
+  transitional: { clarifyTimeoutError: true },
+});
+
+/** @returns {ApiError} */
+function convertError({ code, response }) {
+  if (response) {
+    const body = response.data?.message
+      ? response.data
+      : { code: 'unexpected', message: UNEXPECTED_ERROR_MESSAGE };
+    return { ...body, status: response.status };
+  }
+  if (code === axios.AxiosError.ETIMEDOUT) {
+    const message = 'This is taking too long. Try again.';
+    return { status: null, code: 'timeout', message };
+  }
+  const message = "We can't reach Kickslot. Check your connection.";
+  return { status: null, code: 'unreachable', message };
+}
+
+export async function baseQuery({ body, ...request }, queryApi) {
+  const { dispatch, extra: services, getState, signal } = queryApi;
+  const token = selectToken(getState());
+  try {
+    const response = await httpClient.request({
+      ...request,
+      baseURL: services.apiBaseUrl,
+      data: body,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal,
+    });
+    dispatch(setApiReachable(true));
+    return { data: response.data };
+  } catch (axiosError) {
+    const error = convertError(axiosError);
+    if (!axios.isCancel(axiosError) && error.code !== 'timeout') {
+      dispatch(setApiReachable(error.code !== 'unreachable'));
+    }
+    // A late reply to an earlier session must not end the current one.
+    if (error.status === 401 && token && token === selectToken(getState())) {
+      dispatch(endSession());
+    }
+    return { error };
+  }
+}
+
+/** Returns the user's text for an API error, or for any other exception. */
+export const getErrorMessage = error =>
+  error && 'status' in error ? error.message : UNEXPECTED_ERROR_MESSAGE;

@@ -1,0 +1,3 @@
+export { getErrorMessage } from './baseQuery';
+export { listPageItems } from './definePaginatedQuery';
+export * from './generated/endpoints';

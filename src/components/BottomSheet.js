@@ -1,0 +1,108 @@
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
+import { createStylesHook, radii, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+/** iOS shows one modal at a time: open a second sheet from this one's `onHidden`. */
+export function BottomSheet({
+  title,
+  isVisible,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const animationMs = useIsMotionReduced() ? 1 : 250;
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      customBackdrop={
+        <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
+      }
+      backdropOpacity={1}
+      animationInTiming={animationMs}
+      animationOutTiming={animationMs}
+      backdropTransitionInTiming={animationMs}
+      backdropTransitionOutTiming={1}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      style={[styles.modal, { paddingTop: insets.top + spacing.xxl }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
+        <View style={styles.handle} />
+        <Row style={styles.header}>
+          <Stack fill>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+          </Stack>
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="plain"
+            onPress={onClose}
+          />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        <Stack
+          gap="sm"
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {footer}
+        </Stack>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  modal: { justifyContent: 'flex-end', margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.overlay },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+  footer: { paddingHorizontal: spacing.lg },
+}));

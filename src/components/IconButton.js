@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, radii, typography, useColors } from '../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  default: { background: 'inset', border: 'border', icon: 'text' },
+  primary: { background: 'primary', border: 'primary', icon: 'onPrimary' },
+  overlay: { background: 'overlay', border: 'transparent', icon: 'onDark' },
+  plain: { background: 'transparent', border: 'transparent', icon: 'muted' },
+};
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'default',
+  badgeCount,
+  isDisabled,
+}) {
+  const colors = useColors();
+  const { background, border, icon: iconColor } = VARIANTS[variant];
+  return (
+    <View>
+      <Touchable
+        aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
+        disabled={isDisabled}
+        onPress={() => onPress()}
+        style={[
+          styles.button,
+          { backgroundColor: colors[background], borderColor: colors[border] },
+          isDisabled && styles.disabled,
+        ]}
+      >
+        <Icon name={icon} size={22} color={iconColor} />
+      </Touchable>
+      {badgeCount > 0 && (
+        <Badge
+          aria-hidden
+          size={18}
+          style={[
+            styles.badge,
+            { backgroundColor: colors.badge, color: colors.onDark },
+          ]}
+        >
+          {badgeCount > 99 ? '99+' : badgeCount}
+        </Badge>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 1,
+  },
+  disabled: { opacity: 0.4 },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    fontFamily: typography.tag.fontFamily,
+    fontSize: 11,
+    pointerEvents: 'none',
+  },
+});

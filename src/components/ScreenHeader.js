@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useTopInset } from './Screen';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+function BackButton({ variant }) {
+  const navigation = useNavigation();
+  // A screen opened by a link right after sign-in has nothing under it.
+  const goBack = () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs');
+  return (
+    <IconButton
+      icon="chevron-left"
+      label="Back"
+      variant={variant}
+      onPress={goBack}
+    />
+  );
+}
+
+/** The header of a pushed screen. `children` are its actions. */
+export function ScreenHeader({ title, subtitle, children }) {
+  return (
+    <Row style={styles.header}>
+      <BackButton />
+      <Stack fill style={styles.title}>
+        <Text variant="section" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+/** The header of a tab. With `onEyebrowPress`, the titles open a chooser. */
+export function TabHeader({
+  title,
+  eyebrow,
+  eyebrowIcon,
+  onEyebrowPress,
+  children,
+}) {
+  const titles = (
+    <>
+      <Row gap="xs">
+        {eyebrowIcon && <Icon name={eyebrowIcon} size={13} color="accent" />}
+        <Text
+          variant="caption"
+          color="accent"
+          numberOfLines={1}
+          style={styles.eyebrow}
+        >
+          {eyebrow}
+        </Text>
+        {onEyebrowPress && (
+          <Icon name="chevron-down" size={14} color="accent" />
+        )}
+      </Row>
+      <Text variant="title" role="heading" numberOfLines={1}>
+        {title}
+      </Text>
+    </>
+  );
+  return (
+    <Row style={styles.header}>
+      <Stack fill>
+        {onEyebrowPress ? (
+          <Touchable
+            aria-label={`${title}, ${eyebrow}. Change`}
+            onPress={() => onEyebrowPress()}
+          >
+            {titles}
+          </Touchable>
+        ) : (
+          titles
+        )}
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+/** Floats over an edge-to-edge screen's photo. Render it after the scrolling content. */
+export function OverlayHeader({ children }) {
+  const top = useTopInset();
+  return (
+    <Row
+      justify="space-between"
+      style={[styles.header, styles.overlay, { top }]}
+    >
+      <BackButton variant="overlay" />
+      <Row>{children}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  title: { marginLeft: spacing.xs },
+  eyebrow: { flexShrink: 1 },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+});

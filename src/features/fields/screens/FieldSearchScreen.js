@@ -1,0 +1,3 @@
+export function FieldSearchScreen() {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const notificationRoutes = [
+  {
+    name: 'Notifications',
+    component: NotificationsScreen,
+    path: 'notifications',
+  },
+];

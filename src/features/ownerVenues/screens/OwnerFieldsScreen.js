@@ -1,0 +1,3 @@
+export function OwnerFieldsScreen() {
+  return null;
+}
