@@ -2,14 +2,21 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState: { themePreference: 'system' },
+  initialState: { themePreference: 'system', complexId: null },
   reducers: {
     setThemePreference: (state, { payload }) => {
       state.themePreference = payload;
     },
+    setComplexId: (state, { payload }) => {
+      state.complexId = payload;
+    },
   },
-  selectors: { selectThemePreference: state => state.themePreference },
+  selectors: {
+    selectThemePreference: state => state.themePreference,
+    selectComplexId: state => state.complexId,
+  },
 });
 
-export const { setThemePreference } = settingsSlice.actions;
-export const { selectThemePreference } = settingsSlice.selectors;
+export const { setComplexId, setThemePreference } = settingsSlice.actions;
+export const { selectComplexId, selectThemePreference } =
+  settingsSlice.selectors;

@@ -48,6 +48,12 @@ class Complex(Entity):
     deposit_pct: Mapped[int]
     payout_account_id: Mapped[str | None]
     payout_verified_at: Mapped[datetime | None]
+    payout_rejected_at: Mapped[datetime | None]
+    # When the owner last opened the processor's page, and when its verdict is next polled.
+    payout_requested_at: Mapped[datetime | None]
+    payout_check_due_at: Mapped[datetime | None] = mapped_column(index=True)
+    # Optional steps of the set-up checklist that the owner chose to leave out.
+    skipped_steps: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     published_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
 

@@ -122,6 +122,10 @@ def upgrade() -> None:
         sa.Column("deposit_pct", sa.BigInteger(), nullable=False),
         sa.Column("payout_account_id", sa.Text(), nullable=True),
         sa.Column("payout_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payout_check_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("skipped_steps", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("deposit_pct BETWEEN 10 AND 100", name=op.f("ck_complexes_deposit_pct")),
@@ -131,6 +135,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_complexes_lat_lng"), "complexes", ["lat", "lng"], unique=False)
     op.create_index(op.f("ix_complexes_owner_id"), "complexes", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_complexes_payout_check_due_at"), "complexes", ["payout_check_due_at"], unique=False
+    )
     op.create_index(op.f("ix_complexes_region_id"), "complexes", ["region_id"], unique=False)
     op.create_table(
         "notifications",

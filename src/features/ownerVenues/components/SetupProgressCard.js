@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  Button,
+  Card,
+  IconTile,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
+import { findNextStep } from '../setupSteps';
+import { SetupProgress, describeProgress } from './SetupProgress';
+
+/** Says why players cannot book `complex`. It renders nothing for a published one. */
+export function SetupProgressCard({ complex }) {
+  const navigation = useNavigation();
+  if (complex.status === 'published') {
+    return null;
+  }
+  if (complex.status === 'suspended') {
+    return (
+      <Notice message="Kickslot has suspended this complex, so players can't find or book it." />
+    );
+  }
+  const nextStep = findNextStep(complex);
+  return (
+    <Card isHighlighted>
+      <Row gap="md">
+        <IconTile icon="rocket-launch-outline" size={40} />
+        <Stack fill>
+          <Text variant="section">Players can't book yet</Text>
+          <Text variant="detail" color="muted">
+            {describeProgress(complex)} · Next: {nextStep?.title ?? 'Publish'}
+          </Text>
+        </Stack>
+      </Row>
+      <SetupProgress complex={complex} />
+      <Button
+        label="Continue setup"
+        onPress={() =>
+          navigation.navigate('ComplexSetup', { complexId: complex.id })
+        }
+      />
+    </Card>
+  );
+}
