@@ -1,4 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -12,9 +15,9 @@ import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { selectToken } from '../store/sessionSlice';
-import { linking } from './linking';
 import { signedInRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useDeferredLinking } from './useDeferredLinking';
 
 const Stack = createNativeStackNavigator();
 
@@ -33,6 +36,8 @@ export function RootNavigator() {
   const hasToken = useSelector(selectToken) !== null;
   const accountQuery = useAccountQuery({ skip: !hasToken });
   const account = hasToken ? accountQuery.currentData : undefined;
+  const navigationRef = useNavigationContainerRef();
+  const linking = useDeferredLinking(navigationRef, account?.isOnboarded);
   useConnectivityMonitor();
 
   if (hasToken && !account) {
@@ -40,10 +45,12 @@ export function RootNavigator() {
   }
   return (
     <AccountContext value={account}>
-      <NavigationContainer theme={navigationTheme} linking={linking}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        linking={linking}
+      >
         <Stack.Navigator
-          // A link that was opened before sign-in is followed after it.
-          UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
           screenOptions={{
             headerShown: false,
             animation: isMotionReduced ? 'none' : 'default',

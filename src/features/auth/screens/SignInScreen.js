@@ -16,6 +16,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { radii, spacing } from '../../../theme';
 import { illustrations } from '../../../theme/illustrations';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider';
+import { LegalLinks } from '../components/LegalLinks';
 import { Logo } from '../components/Logo';
 import { useSignIn } from '../useSignIn';
 
@@ -65,6 +66,7 @@ export function SignInScreen({ navigation }) {
                 onPress={form.submitForm}
               />
             </Card>
+            <LegalLinks />
             {SignInFooter && <SignInFooter onSignIn={signIn} />}
           </Stack>
         </ScreenBody>

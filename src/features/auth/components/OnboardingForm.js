@@ -1,0 +1,91 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { BackHandler, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { api, useCompleteOnboardingMutation } from '../../../api';
+import { Button, FormFooter, Row, ScreenBody } from '../../../components';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { spacing } from '../../../theme';
+import { ProfileStep } from './ProfileStep';
+import { RegionStep } from './RegionStep';
+import { RoleStep } from './RoleStep';
+
+// The inputs that the server can refuse come last, where their errors are visible.
+export const ONBOARDING_STEPS = [RoleStep, RegionStep, ProfileStep];
+
+function useHardwareBack(stepIndex, onStepChange) {
+  useEffect(() => {
+    if (stepIndex === 0) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onStepChange(stepIndex - 1);
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onStepChange, stepIndex]);
+}
+
+export function OnboardingForm({ regions, stepIndex, onStepChange }) {
+  const dispatch = useDispatch();
+  const [completeOnboarding] = useCompleteOnboardingMutation();
+  const form = useApiForm({
+    defaultValues: {
+      role: 'player',
+      regionId: null,
+      nickname: '',
+      username: '',
+      confirmsAge: false,
+      acceptsTerms: false,
+    },
+    onSubmit: async onboardingRequest => {
+      const account = await completeOnboarding({ onboardingRequest }).unwrap();
+      await dispatch(
+        api.util.upsertQueryData('getAccount', undefined, account),
+      );
+    },
+  });
+  const regionId = useWatch({ control: form.control, name: 'regionId' });
+  const Step = ONBOARDING_STEPS[stepIndex];
+  const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
+  useHardwareBack(stepIndex, onStepChange);
+
+  return (
+    <>
+      <ScreenBody key={stepIndex} style={styles.body}>
+        <Step form={form} regions={regions} />
+      </ScreenBody>
+      <FormFooter
+        errorMessage={form.formError ?? form.formState.errors.regionId?.message}
+      >
+        <Row>
+          {stepIndex > 0 && (
+            <Button
+              label="Back"
+              variant="secondary"
+              onPress={() => onStepChange(stepIndex - 1)}
+            />
+          )}
+          <Button
+            label={isLastStep ? 'Create account' : 'Continue'}
+            isDisabled={Step === RegionStep && !regionId}
+            isLoading={form.isSubmitting}
+            requiresNetwork={isLastStep}
+            onPress={
+              isLastStep ? form.submitForm : () => onStepChange(stepIndex + 1)
+            }
+            style={styles.fill}
+          />
+        </Row>
+      </FormFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.lg },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useListRegionsQuery } from '../../../api';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  Row,
+  Screen,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { useSignOut } from '../../account/useSignOut';
+import { ONBOARDING_STEPS, OnboardingForm } from '../components/OnboardingForm';
+import { StepDots } from '../components/StepDots';
+
+export function OnboardingScreen() {
+  const regionsQuery = useListRegionsQuery();
+  const [stepIndex, setStepIndex] = useState(0);
+  const [signOut, isSigningOut] = useSignOut();
+  const hasRegions = regionsQuery.currentData?.items.length > 0;
+  return (
+    <Screen>
+      <Row justify="space-between" style={styles.header}>
+        <View>
+          {hasRegions && (
+            <StepDots
+              stepIndex={stepIndex}
+              stepCount={ONBOARDING_STEPS.length}
+            />
+          )}
+        </View>
+        <Button
+          label="Sign out"
+          variant="text"
+          isCompact
+          isLoading={isSigningOut}
+          onPress={signOut}
+        />
+      </Row>
+      <QueryState query={regionsQuery}>
+        {({ items }) =>
+          hasRegions ? (
+            <OnboardingForm
+              regions={items}
+              stepIndex={stepIndex}
+              onStepChange={setStepIndex}
+            />
+          ) : (
+            <EmptyState
+              icon="soccer-field"
+              title="Kickslot is not open yet"
+              message="We're getting the first cities ready. Come back soon to finish signing up."
+              actionLabel="Check again"
+              onAction={regionsQuery.refetch}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.lg, paddingVertical: spacing.sm },
+});
