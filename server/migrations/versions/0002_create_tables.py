@@ -229,6 +229,42 @@ def upgrade() -> None:
         op.f("ix_push_devices_session_id"), "push_devices", ["session_id"], unique=False
     )
     op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("complex_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("customer_phone", sa.Text(), nullable=False),
+        sa.Column("is_weekly", sa.Boolean(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "invitation_status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                name="invitationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["complex_id"], ["complexes.id"], name=op.f("fk_reservations_complex_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["invitee_id"], ["users.id"], name=op.f("fk_reservations_invitee_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+        sa.UniqueConstraint(
+            "complex_id", "idempotency_key", name=op.f("uq_reservations_complex_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_reservations_invitee_id"), "reservations", ["invitee_id"], unique=False
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -348,6 +384,15 @@ def upgrade() -> None:
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
     op.create_table(
+        "notified_booking_events",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("event_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_notified_booking_events_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "event_key", name=op.f("pk_notified_booking_events")),
+    )
+    op.create_table(
         "payments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -411,6 +456,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_poll_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_payments_payer_id"), "payments", ["payer_id"], unique=False)
+    op.create_table(
+        "reservation_bookings",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("reservation_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reservation_bookings_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reservation_id"],
+            ["reservations.id"],
+            name=op.f("fk_reservation_bookings_reservation_id"),
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_reservation_bookings")),
+    )
+    op.create_index(
+        op.f("ix_reservation_bookings_reservation_id"),
+        "reservation_bookings",
+        ["reservation_id"],
+        unique=False,
+    )
     op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
