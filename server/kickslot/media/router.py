@@ -5,8 +5,8 @@ from limits import RateLimitItemPerHour
 from sqlalchemy import select
 
 from kickslot.accounts.authentication import CurrentUser
-from kickslot.core.body_limit import IMAGE_UPLOAD_PATH
-from kickslot.core.errors import require_found
+from kickslot.core.body_limit import IMAGE_SIZE_MESSAGE, IMAGE_UPLOAD_PATH, MAX_IMAGE_BYTES
+from kickslot.core.errors import PayloadTooLargeError, require_found
 from kickslot.core.rate_limits import enforce_rate_limit
 from kickslot.core.runtime import AppRuntime
 from kickslot.media.models import Image
@@ -21,6 +21,9 @@ router = APIRouter()
 
 @router.post(IMAGE_UPLOAD_PATH, status_code=201)
 def upload_image(file: UploadFile, user: CurrentUser, runtime: AppRuntime) -> ImageResponse:
+    # The body limit leaves room for the multipart headers, so it passes a slightly larger file.
+    if file.size and file.size > MAX_IMAGE_BYTES:
+        raise PayloadTooLargeError("too_large", IMAGE_SIZE_MESSAGE)
     message = "You can upload 120 photos an hour. Try again later."
     enforce_rate_limit(runtime, UPLOAD_LIMIT, f"uploads:{user.id}", message)
     renditions = create_renditions(file.file)
