@@ -111,3 +111,7 @@ def build_complex_responses(
         )
         for complex_ in complexes
     ]
+
+
+def build_complex_response(transaction: Transaction, complex_: Complex) -> OwnerComplexResponse:
+    return build_complex_responses(transaction, [complex_])[0]

@@ -1,14 +1,21 @@
+import re
 from datetime import date
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from kickslot.core.schemas import Coordinates, RequestModel, ResponseModel
 from kickslot.media.schemas import ImageResponse
+from kickslot.owner_venues.time_zones import list_time_zone_names
 from kickslot.venues.models import Amenity, Surface
 from kickslot.venues.schemas import FieldFormat
+
+MAX_PHOTO_COUNT = 10
+MAX_RULE_COUNT = 20
+PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ().-]*[0-9]){6,15}\)?")
+MULTIPLIER_PATTERN = re.compile(r"[x×]? *(?P<whole>[0-9]?)(?:[.,](?P<fraction>[0-9]{0,2})0*)?")
 
 Weekday = Annotated[int, Field(ge=1, le=7)]
 StartHour = Annotated[int, Field(ge=0, le=23)]
@@ -43,6 +50,89 @@ class OpeningPeriodSchema(RequestModel):
     weekday: Weekday
     open_hour: StartHour
     close_hour: EndHour
+
+
+def validate_phone(phone: str) -> str:
+    if not PHONE_PATTERN.fullmatch(phone):
+        raise ValueError("Enter a phone number with 6 to 15 digits.")
+    return phone
+
+
+def validate_time_zone(time_zone: str) -> str:
+    if time_zone not in list_time_zone_names():
+        raise ValueError("Choose a time zone from the list.")
+    return time_zone
+
+
+def validate_opening_hours(periods: list[OpeningPeriodSchema]) -> list[OpeningPeriodSchema]:
+    if not periods:
+        raise ValueError("Open on at least one day.")
+    if len({period.weekday for period in periods}) < len(periods):
+        raise ValueError("Give each day one opening and one closing time.")
+    return sorted(periods, key=lambda period: period.weekday)
+
+
+def parse_multiplier_pct(text: str) -> int:
+    """Parse a typed multiplier: "1,5" is 150. The ValueError's text is for the user."""
+    if match := MULTIPLIER_PATTERN.fullmatch(text):
+        multiplier_pct = int(match["whole"] + (match["fraction"] or "").ljust(2, "0"))
+        if 50 <= multiplier_pct <= 300:
+            return multiplier_pct
+    raise ValueError("Enter a number from 0.5 to 3, with at most two decimals.")
+
+
+def validate_multiplier(text: str) -> str:
+    parse_multiplier_pct(text)
+    return text
+
+
+class ComplexRequest(RequestModel):
+    name: Annotated[str, Field(min_length=2, max_length=60)]
+    phone: Annotated[str, Field(min_length=1, max_length=30), AfterValidator(validate_phone)]
+    region_id: UUID
+    address: Annotated[str, Field(min_length=5, max_length=160)]
+    location: Coordinates
+    # The region's, if omitted.
+    time_zone: Annotated[str, AfterValidator(validate_time_zone)] | None = None
+    amenities: Annotated[list[Amenity], Field(max_length=len(Amenity))]
+    opening_hours: Annotated[list[OpeningPeriodSchema], AfterValidator(validate_opening_hours)]
+    deposit_pct: Annotated[int, Field(ge=10, le=100)]
+
+
+class SkipStepRequest(RequestModel):
+    step: Literal[SetupStep.PHOTOS, SetupStep.PRICES, SetupStep.BOOKINGS]
+
+
+class PublicationRequest(RequestModel):
+    is_published: bool
+
+
+class FieldRequest(RequestModel):
+    name: Annotated[str, Field(min_length=1, max_length=40)]
+    surface: Surface
+    format: FieldFormat
+    # As typed, in the complex's currency.
+    base_price: Annotated[str, Field(min_length=1, max_length=24)]
+
+
+class FieldActivationRequest(RequestModel):
+    is_active: bool
+
+
+class PhotoOrderRequest(RequestModel):
+    photo_ids: Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
+
+
+class PriceRuleRequest(RequestModel):
+    weekdays: Annotated[list[Weekday], Field(min_length=1, max_length=7)]
+    start_hour: StartHour
+    end_hour: EndHour
+    # As typed.
+    multiplier: Annotated[str, Field(max_length=12), AfterValidator(validate_multiplier)]
+
+
+class PriceRuleListRequest(RequestModel):
+    rules: list[PriceRuleRequest]
 
 
 class PriceRuleResponse(ResponseModel):
@@ -86,3 +176,32 @@ class OwnerComplexResponse(ResponseModel):
 
 class OwnerComplexListResponse(ResponseModel):
     items: list[OwnerComplexResponse]
+
+
+class PayoutPageResponse(ResponseModel):
+    url: str
+
+
+class TimeZoneListResponse(ResponseModel):
+    items: list[str]
+
+
+class PricePeriodResponse(ResponseModel):
+    """Consecutive open hours at one price. `total` includes the management fee."""
+
+    start_hour: int
+    end_hour: int
+    price: int
+    total: int
+
+
+class PriceDayResponse(ResponseModel):
+    weekday: int
+    periods: list[PricePeriodResponse]
+
+
+class PricePreviewResponse(ResponseModel):
+    days: list[PriceDayResponse]
+    fee_pct: int
+    # Rules that change no price, for example because earlier rules cover their hours.
+    unused_rule_indexes: list[int]
