@@ -14,6 +14,7 @@ from kickslot.core.runtime import Adapters
 from tests.support.client import ApiClient
 from tests.support.clock import START_TIME, FixedClock
 from tests.support.database import create_test_settings, delete_all_rows
+from tests.support.live_server import run_live_server
 from tests.support.processor import Processor
 
 WEEKEND_RULE = {"weekdays": [6, 7], "start_hour": 0, "end_hour": 24, "multiplier_pct": 150}
@@ -36,10 +37,27 @@ def session_client():
         yield test_client
 
 
+@pytest.fixture(scope="module")
+def live_server(tmp_path_factory):
+    """A test that requests this fixture has every other fixture directed at the live server."""
+    with run_live_server(tmp_path_factory.mktemp("live_server")) as server:
+        yield server
+
+
 @pytest.fixture
-def runtime(session_client):
+def server(request):
+    """The HTTP client and the runtime of the server under test."""
+    if "live_server" in request.fixturenames:
+        live_server = request.getfixturevalue("live_server")
+        return live_server.client, live_server.runtime
+    test_client = request.getfixturevalue("session_client")
+    return test_client, test_client.app.state.runtime
+
+
+@pytest.fixture
+def runtime(server):
     """The app's runtime, with an empty database and the clock at START_TIME."""
-    runtime = session_client.app.state.runtime
+    _, runtime = server
     delete_all_rows(runtime.engine)
     runtime.rate_limiter.storage.reset()
     runtime.adapters.clock.set_time(START_TIME)
@@ -47,8 +65,9 @@ def runtime(session_client):
 
 
 @pytest.fixture
-def anonymous_client(session_client, runtime):
-    return session_client
+def anonymous_client(server, runtime):
+    http_client, _ = server
+    return http_client
 
 
 @pytest.fixture
