@@ -1,1 +1,7 @@
-export const campaignRoutes = [];
+import { CampaignFormScreen } from './screens/CampaignFormScreen';
+import { CampaignsScreen } from './screens/CampaignsScreen';
+
+export const campaignRoutes = [
+  { name: 'Campaigns', component: CampaignsScreen, path: 'owner/campaigns' },
+  { name: 'CampaignForm', component: CampaignFormScreen },
+];

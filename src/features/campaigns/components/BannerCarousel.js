@@ -1,3 +1,105 @@
-export function BannerCarousel() {
-  return null;
+import { useLinkTo } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import {
+  useListBannersQuery,
+  useRecordBannerEventMutation,
+} from '../../../api';
+import { Row, Touchable } from '../../../components';
+import { createStylesHook, radii, spacing } from '../../../theme';
+import { useAccount } from '../../account/useAccount';
+import { useImpression } from '../useImpression';
+import { Banner } from './Banner';
+
+function PageDots({ count, activeIndex }) {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="xs" style={styles.dots}>
+      {Array.from({ length: count }, (_, index) => (
+        <View
+          key={index}
+          style={[styles.dot, index === activeIndex && styles.activeDot]}
+        />
+      ))}
+    </Row>
+  );
 }
+
+function BannerPager({ banners }) {
+  const styles = useStyles();
+  const openLink = useLinkTo();
+  const viewRef = useRef(null);
+  const { width } = useWindowDimensions();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [recordBannerEvent] = useRecordBannerEventMutation();
+  const activeIndex = Math.min(Math.max(pageIndex, 0), banners.length - 1);
+  const activeId = banners[activeIndex].id;
+
+  const recordEvent = (campaignId, kind) =>
+    recordBannerEvent({ campaignId, bannerEventRequest: { kind } });
+  useImpression(viewRef, activeId, () => recordEvent(activeId, 'impression'));
+
+  function openBanner({ id, target }) {
+    recordEvent(id, 'tap');
+    openLink(target.link);
+  }
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.pager}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      >
+        {banners.map(banner => (
+          <Touchable
+            key={banner.id}
+            aria-label={`Sponsored: ${banner.headline}. ${banner.target.name}`}
+            onPress={() => openBanner(banner)}
+            style={[styles.page, { width }]}
+          >
+            <Banner
+              image={banner.image}
+              headline={banner.headline}
+              targetName={banner.target.name}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {banners.length > 1 && (
+        <PageDots count={banners.length} activeIndex={activeIndex} />
+      )}
+    </View>
+  );
+}
+
+/** Renders nothing while loading, after a failure, or without a live campaign in the region. */
+export function BannerCarousel() {
+  // The server reads the region from the account: the argument is only the cache key.
+  const { currentData } = useListBannersQuery(useAccount().region.id);
+  return currentData?.items.length ? (
+    <BannerPager banners={currentData.items} />
+  ) : null;
+}
+
+const useStyles = createStylesHook(colors => ({
+  pager: { marginHorizontal: -spacing.lg },
+  page: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  dots: {
+    position: 'absolute',
+    right: spacing.xxxl,
+    bottom: 18,
+    pointerEvents: 'none',
+  },
+  dot: {
+    width: 6,
+    height: 6,
+    borderRadius: radii.full,
+    backgroundColor: colors.onDarkMuted,
+  },
+  activeDot: { width: 22, backgroundColor: colors.primary },
+}));

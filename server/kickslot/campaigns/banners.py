@@ -1,0 +1,110 @@
+"""The banners that a player sees, and their impressions and taps."""
+
+from collections import Counter
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from kickslot.accounts.authentication import OnboardedCaller
+from kickslot.campaigns.models import (
+    BannerEvent,
+    BannerEventKind,
+    Campaign,
+    CampaignDailyCount,
+    CampaignStatus,
+)
+from kickslot.campaigns.schemas import BannerResponse
+from kickslot.campaigns.service import get_region_date
+from kickslot.campaigns.targets import IS_CAMPAIGN_TARGET, TARGETS, map_targets_by_id
+from kickslot.core.errors import require_found
+from kickslot.core.runtime import Transaction
+from kickslot.media.service import build_image_response
+
+MAX_BANNER_COUNT = 6
+
+
+def select_live_campaigns(region_id: UUID, today: date) -> Select[Campaign]:
+    return (
+        select(Campaign)
+        .join(TARGETS, IS_CAMPAIGN_TARGET)
+        .where(
+            Campaign.status == CampaignStatus.ACTIVE,
+            Campaign.hidden_at.is_(None),
+            Campaign.region_ids.contains([region_id]),
+            Campaign.start_date <= today,
+            Campaign.end_date >= today,
+            TARGETS.c.is_listed,
+        )
+    )
+
+
+def list_live_banners(transaction: Transaction, user: OnboardedCaller) -> list[BannerResponse]:
+    """The order is shuffled per user and day, so that every campaign is first equally often."""
+    today = get_region_date(transaction, user.region_id)
+    campaigns = transaction.session.scalars(
+        select_live_campaigns(user.region_id, today)
+        .order_by(func.md5(func.concat(Campaign.id, f"{user.id}{today}")))
+        .limit(MAX_BANNER_COUNT)
+    ).all()
+    targets = map_targets_by_id(transaction, campaigns)
+    return [
+        BannerResponse(
+            id=campaign.id,
+            image=build_image_response(campaign.image_id),
+            headline=campaign.headline,
+            target=targets[campaign.target_id],
+        )
+        for campaign in campaigns
+    ]
+
+
+def count_event_once(
+    transaction: Transaction, user_id: UUID, campaign_id: UUID, day: date, kind: BannerEventKind
+) -> None:
+    count_key = {"campaign_id": campaign_id, "day": day, "kind": kind}
+    is_first_event = transaction.session.scalar(
+        insert(BannerEvent)
+        .values(user_id=user_id, **count_key)
+        .on_conflict_do_nothing()
+        .returning(BannerEvent.day)
+    )
+    if is_first_event:
+        transaction.session.execute(
+            insert(CampaignDailyCount)
+            .values(event_count=1, **count_key)
+            .on_conflict_do_update(
+                index_elements=list(count_key),
+                set_={"event_count": CampaignDailyCount.event_count + 1},
+            )
+        )
+
+
+def record_event(
+    transaction: Transaction, user: OnboardedCaller, campaign_id: UUID, kind: BannerEventKind
+) -> None:
+    """A tap also counts as an impression, so taps never exceed impressions."""
+    today = get_region_date(transaction, user.region_id)
+    statement = select_live_campaigns(user.region_id, today).where(Campaign.id == campaign_id)
+    require_found(transaction.session.scalar(statement), "banner")
+    count_event_once(transaction, user.id, campaign_id, today, BannerEventKind.IMPRESSION)
+    if kind == BannerEventKind.TAP:
+        count_event_once(transaction, user.id, campaign_id, today, kind)
+
+
+def count_owner_events(
+    transaction: Transaction, owner_id: UUID, start_date: date, end_date: date
+) -> Counter[BannerEventKind]:
+    """Sum all campaigns of `owner_id`. `end_date` is exclusive."""
+    rows = transaction.session.execute(
+        select(CampaignDailyCount.kind, func.sum(CampaignDailyCount.event_count))
+        .join(Campaign)
+        .where(
+            Campaign.owner_id == owner_id,
+            CampaignDailyCount.day >= start_date,
+            CampaignDailyCount.day < end_date,
+        )
+        .group_by(CampaignDailyCount.kind)
+    )
+    return Counter({kind: int(event_count) for kind, event_count in rows})
