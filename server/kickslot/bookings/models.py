@@ -74,6 +74,7 @@ class Booking(Entity):
     reference: Mapped[str] = mapped_column(unique=True)
     field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id"))
     booker_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
     source: Mapped[BookingSource]
     status: Mapped[BookingStatus]
     start: Mapped[datetime] = mapped_column("start_at")

@@ -17,6 +17,7 @@ from kickslot.bookings.schemas import (
 )
 from kickslot.core.pagination import Page, fetch_page
 from kickslot.core.runtime import AppRuntime
+from kickslot.teams.service import require_own_team
 
 router = APIRouter(prefix="/bookings")
 
@@ -25,8 +26,11 @@ router = APIRouter(prefix="/bookings")
 def create_booking(
     request: BookingRequest, user: CurrentUser, runtime: AppRuntime
 ) -> BookingResponse:
+    """A repeated request returns the caller's hold, with its team set to `teamId`."""
     with runtime.begin_transaction() as transaction:
+        require_own_team(transaction, user.id, request.team_id)
         booking = holds.hold_for_checkout(transaction, user.id, request)
+        booking.team_id = request.team_id
         return service.build_booking_response(booking, user.id, transaction.now)
 
 

@@ -28,7 +28,7 @@ class SlotRangeRequest(RequestModel):
 
 
 class BookingRequest(SlotRangeRequest):
-    pass
+    team_id: UUID | None = None
 
 
 class BookingGroup(StrEnum):
@@ -57,6 +57,7 @@ class BookingResponse(ResponseModel):
     id: UUID
     reference: str
     booker_id: UUID | None
+    team_id: UUID | None
     source: BookingSource
     status: BookingStatus
     release_reason: ReleaseReason | None

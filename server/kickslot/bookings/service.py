@@ -89,6 +89,7 @@ def build_booking_response(booking: Booking, user_id: UUID, now: datetime) -> Bo
         id=booking.id,
         reference=booking.reference,
         booker_id=booking.booker_id,
+        team_id=booking.team_id,
         source=booking.source,
         status=status,
         release_reason=(booking.release_reason or ReleaseReason.HOLD_EXPIRED)

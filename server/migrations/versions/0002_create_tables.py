@@ -233,6 +233,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "color",
+            sa.Enum(
+                "blue",
+                "red",
+                "green",
+                "purple",
+                "orange",
+                "teal",
+                "pink",
+                "slate",
+                name="teamcolor",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("crest_id", sa.Uuid(), nullable=True),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column("captain_id", sa.Uuid(), nullable=True),
+        sa.Column("member_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_ghost", sa.Boolean(), nullable=False),
+        sa.Column("contact", sa.Text(), nullable=True),
+        sa.Column("invite_code", sa.Text(), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("disbanded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("member_count BETWEEN 0 AND 30", name=op.f("ck_teams_member_count")),
+        sa.ForeignKeyConstraint(["captain_id"], ["users.id"], name=op.f("fk_teams_captain_id")),
+        sa.ForeignKeyConstraint(
+            ["crest_id"], ["images.id"], name=op.f("fk_teams_crest_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_teams_region_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_teams_invite_code")),
+    )
+    op.create_index(op.f("ix_teams_captain_id"), "teams", ["captain_id"], unique=False)
+    op.create_index(
+        op.f("ix_teams_region_id_name_id"), "teams", ["region_id", "name", "id"], unique=False
+    )
+    op.create_table(
+        "user_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_user_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_user_blocks_blocked_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_user_blocks_blocker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_blocks")),
+        sa.UniqueConstraint(
+            "blocker_id", "blocked_id", name=op.f("uq_user_blocks_blocker_id_blocked_id")
+        ),
+    )
+    op.create_index(op.f("ix_user_blocks_blocked_id"), "user_blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "banner_events",
         sa.Column("day", sa.Date(), nullable=False),
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
@@ -302,6 +365,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fields_complex_id"), "fields", ["complex_id"], unique=False)
     op.create_table(
+        "pending_memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("invitation", "request", name="pendingkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_pending_memberships_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_memberships_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_memberships")),
+        sa.UniqueConstraint(
+            "team_id", "user_id", name=op.f("uq_pending_memberships_team_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_pending_memberships_user_id"), "pending_memberships", ["user_id"], unique=False
+    )
+    op.create_table(
         "push_devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -356,6 +444,35 @@ def upgrade() -> None:
         op.f("ix_reservations_invitee_id"), "reservations", ["invitee_id"], unique=False
     )
     op.create_table(
+        "team_memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("left_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("was_removed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_team_memberships_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_team_memberships_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_team_memberships")),
+    )
+    op.create_index(
+        op.f("ix_team_memberships_team_id"), "team_memberships", ["team_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_team_memberships_team_id_user_id"),
+        "team_memberships",
+        ["team_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("left_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_team_memberships_user_id"), "team_memberships", ["user_id"], unique=False
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -377,6 +494,7 @@ def upgrade() -> None:
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("field_id", sa.Uuid(), nullable=False),
         sa.Column("booker_id", sa.Uuid(), nullable=True),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column(
             "source",
             sa.Enum(
@@ -451,6 +569,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["booker_id"], ["users.id"], name=op.f("fk_bookings_booker_id")),
         sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_bookings_field_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
         sa.UniqueConstraint("reference", name=op.f("uq_bookings_reference")),
     )
@@ -474,6 +593,66 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("home_team_id", sa.Uuid(), nullable=True),
+        sa.Column("away_team_id", sa.Uuid(), nullable=True),
+        sa.Column("tournament_id", sa.Uuid(), nullable=True),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("venue_name", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("home_score", sa.BigInteger(), nullable=True),
+        sa.Column("away_score", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "result_status",
+            sa.Enum(
+                "none",
+                "reported",
+                "confirmed",
+                "disputed",
+                name="resultstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(start_at IS NULL) = (end_at IS NULL) AND end_at > start_at",
+            name=op.f("ck_matches_period"),
+        ),
+        sa.CheckConstraint("home_team_id <> away_team_id", name=op.f("ck_matches_distinct_teams")),
+        sa.ForeignKeyConstraint(
+            ["away_team_id"], ["teams.id"], name=op.f("fk_matches_away_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_matches_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_team_id"], ["teams.id"], name=op.f("fk_matches_home_team_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_matches_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_matches_away_team_id_start_at"),
+        "matches",
+        ["away_team_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_matches_end_at"), "matches", ["end_at"], unique=False)
+    op.create_index(
+        op.f("ix_matches_home_team_id_start_at"),
+        "matches",
+        ["home_team_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_matches_start_at"), "matches", ["start_at"], unique=False)
+    op.create_index(op.f("ix_matches_tournament_id"), "matches", ["tournament_id"], unique=False)
     op.create_table(
         "notified_booking_events",
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -567,6 +746,43 @@ def upgrade() -> None:
         ["reservation_id"],
         unique=False,
     )
+    op.create_table(
+        "match_players",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="matchside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "origin",
+            sa.Enum(
+                "booker",
+                "roster",
+                "invitee",
+                "guest",
+                name="playerorigin",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "reply",
+            sa.Enum("in", "out", name="attendancereply", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_players_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_match_players_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_match_players")),
+        sa.UniqueConstraint("match_id", "user_id", name=op.f("uq_match_players_match_id_user_id")),
+    )
+    op.create_index(op.f("ix_match_players_user_id"), "match_players", ["user_id"], unique=False)
     op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
