@@ -26,6 +26,9 @@ from kickslot.venues.slots import is_hour_in_range, iterate_grid_days
 FREE_SLOT_COUNT = 3
 # A search with a time filter skips full fields, so it reads more candidates than it returns.
 CANDIDATES_PER_RESULT = 2
+# Each further batch is larger, so that many full fields cost few statements.
+BATCH_GROWTH_FACTOR = 8
+MAX_BATCH_SIZE = 2000
 
 SortKey = tuple[float, UUID]
 CandidateStatement = Select[Field, float, Sequence[OccupiedPeriod]]
@@ -106,6 +109,7 @@ def iterate_results(
                 yield sort_key, result
         if len(rows) < batch_size:
             return
+        batch_size = min(batch_size * BATCH_GROWTH_FACTOR, MAX_BATCH_SIZE)
 
 
 def search_listed_fields(

@@ -5,7 +5,7 @@ from uuid import uuid4
 from kickslot.bookings.descriptions import describe_booking, get_booking_link
 from kickslot.bookings.events import publish_booking_change
 from kickslot.bookings.models import Booking
-from kickslot.core.gateway import ProcessorRefund
+from kickslot.core.gateway import ProcessorPayment, ProcessorRefund
 from kickslot.core.money import format_amount
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
@@ -100,15 +100,26 @@ def refund_payment(
     return refund
 
 
+def cover_refund(transaction: Transaction, refund: Refund, amount: int) -> int:
+    """Count up to `amount`, refunded at the processor, toward `refund`. Return the part used."""
+    covered_amount = min(amount, refund.amount - refund.covered_amount)
+    refund.covered_amount += covered_amount
+    if refund.covered_amount == refund.amount:
+        refund.completed_at = refund.completed_at or transaction.now
+    return covered_amount
+
+
 def refund_mismatched_capture(
-    transaction: Transaction, booking: Booking, payment: Payment, amount: int, currency: str
+    transaction: Transaction, booking: Booking, payment: Payment, state: ProcessorPayment
 ) -> None:
     """Return a capture that differs from `payment`. It never counts toward the booking."""
-    if payment.refunds:
-        return
-    refund = add_refund(transaction, payment, amount, RefundReason.AMOUNT_MISMATCH)
-    add_outbox_message(transaction, REFUND_TOPIC, refund_id=refund.id)
-    notify_refund(transaction, booking, refund, currency)
+    if not payment.refunds:
+        refund = add_refund(transaction, payment, state.amount, RefundReason.AMOUNT_MISMATCH)
+        add_outbox_message(transaction, REFUND_TOPIC, refund_id=refund.id)
+        notify_refund(transaction, booking, refund, state.currency)
+    refund = payment.refunds[0]
+    covered_amount = sum(other.amount for other in state.refunds if other.refund_id is None)
+    cover_refund(transaction, refund, max(0, covered_amount - refund.covered_amount))
 
 
 def record_processor_refund(
@@ -118,11 +129,7 @@ def record_processor_refund(
     deducted_amount = min(processor_refund.amount, payment.net_amount)
     excess_amount = processor_refund.amount - deducted_amount
     for pending_refund in [refund for refund in payment.refunds if not refund.completed_at]:
-        covered_amount = min(excess_amount, pending_refund.amount - pending_refund.covered_amount)
-        excess_amount -= covered_amount
-        pending_refund.covered_amount += covered_amount
-        if pending_refund.covered_amount == pending_refund.amount:
-            pending_refund.completed_at = transaction.now
+        excess_amount -= cover_refund(transaction, pending_refund, excess_amount)
     refund = add_refund(transaction, payment, deducted_amount, RefundReason.MADE_AT_PROCESSOR)
     refund.provider_ref = processor_refund.provider_ref
     refund.completed_at = transaction.now

@@ -27,7 +27,7 @@ PAYMENT_ACCEPTED_TOPIC = "payment_accepted"
 
 def reclaim_slots(transaction: Transaction, booking: Booking) -> bool:
     """Free the slots of an expired `booking` from unpaid checkouts. Return whether it can."""
-    if booking.release_reason not in EXPIRY_REASONS:
+    if booking.source != BookingSource.CHECKOUT or booking.release_reason not in EXPIRY_REASONS:
         return False
     try:
         get_bookable_slots(transaction, booking.field_id, booking.start, booking.end)

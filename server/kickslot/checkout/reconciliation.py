@@ -50,7 +50,7 @@ def apply_capture(
 ) -> None:
     payment.next_poll_at = None
     if (state.amount, state.currency) != (payment.amount, payment.currency):
-        refund_mismatched_capture(transaction, booking, payment, state.amount, state.currency)
+        refund_mismatched_capture(transaction, booking, payment, state)
         apply_rejection(transaction, booking, payment)
         return
     is_new_approval = payment.approved_at is None

@@ -63,23 +63,31 @@ def claim_message(runtime: Runtime, message_id: UUID | None) -> OutboxMessage | 
         return message
 
 
+def call_handlers(runtime: Runtime, message: OutboxMessage) -> str | None:
+    """Call every handler of the topic, also after one has failed. Return the last error."""
+    last_error = None
+    for handler in handlers_by_topic[message.topic]:
+        try:
+            handler(runtime, message.payload)
+        except Exception as error:
+            logger.exception("outbox handler failed: topic=%s, id=%s", message.topic, message.id)
+            last_error = repr(error)
+    return last_error
+
+
 def process_message(runtime: Runtime, message_id: UUID | None = None) -> bool:
     """Process `message_id`, or the oldest due message. Return whether there was one."""
     message = claim_message(runtime, message_id)
     if message is None:
         return False
     is_message = OutboxMessage.id == message.id
-    try:
-        for handler in handlers_by_topic[message.topic]:
-            handler(runtime, message.payload)
-    except Exception as error:
-        logger.exception("outbox handler failed: topic=%s, id=%s", message.topic, message.id)
-        with runtime.begin_transaction() as transaction:
+    last_error = call_handlers(runtime, message)
+    with runtime.begin_transaction() as transaction:
+        if last_error:
             transaction.session.execute(
-                update(OutboxMessage).where(is_message).values(last_error=repr(error))
+                update(OutboxMessage).where(is_message).values(last_error=last_error)
             )
-    else:
-        with runtime.begin_transaction() as transaction:
+        else:
             transaction.session.execute(delete(OutboxMessage).where(is_message))
     return True
 

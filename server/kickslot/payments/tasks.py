@@ -2,12 +2,20 @@ from uuid import UUID
 
 from sqlalchemy import update
 
+from kickslot.core.gateway import GatewayError
 from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.runtime import Runtime
-from kickslot.payments.models import Refund
+from kickslot.payments.models import Payment, Refund
 
 REFUND_TOPIC = "refund_requested"
 TRANSFER_TOPIC = "transfer_requested"
+
+
+def schedule_poll(runtime: Runtime, payment_id: UUID) -> None:
+    with runtime.begin_transaction() as transaction:
+        transaction.session.execute(
+            update(Payment).where(Payment.id == payment_id).values(next_poll_at=transaction.now)
+        )
 
 
 @handle_topic(REFUND_TOPIC)
@@ -18,9 +26,14 @@ def submit_refund(runtime: Runtime, payload: Payload) -> None:
     if refund.completed_at:
         return
     assert payment_ref is not None, f"payment has no provider_ref: refund_id={refund.id}"
-    refund_ref = runtime.adapters.payment_gateway.create_refund(
-        refund.id, payment_ref, refund.amount - refund.covered_amount
-    )
+    try:
+        refund_ref = runtime.adapters.payment_gateway.create_refund(
+            refund.id, payment_ref, refund.amount - refund.covered_amount
+        )
+    except GatewayError:
+        # The cause may be a refund made at the processor whose webhook never arrived.
+        schedule_poll(runtime, refund.payment_id)
+        raise
     with runtime.begin_transaction() as transaction:
         transaction.session.execute(
             update(Refund)

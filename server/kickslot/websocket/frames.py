@@ -5,6 +5,8 @@ from kickslot.websocket.hub import Connection, Hub
 from kickslot.websocket.schemas import FRAME_ADAPTER, Frame, SubscriptionFrame
 
 MAX_CHANNEL_COUNT = 100
+# The user's and the session's channels, which every connection has.
+PRIVATE_CHANNEL_COUNT = 2
 
 
 def parse_frame(content: str | bytes) -> Frame:
@@ -19,7 +21,7 @@ def handle_subscription(hub: Hub, connection: Connection, frame: SubscriptionFra
     if frame.type == "unsubscribe":
         hub.unsubscribe(connection, channel)
         return
-    if len(connection.channels) >= MAX_CHANNEL_COUNT:
+    if len(connection.channels | {channel}) > MAX_CHANNEL_COUNT + PRIVATE_CHANNEL_COUNT:
         raise RateLimitError("You can follow 100 live updates at once.")
     hub.subscribe(connection, channel)
     connection.send_event({"type": "subscribed", "data": {"channel": channel}})

@@ -12,6 +12,7 @@ from kickslot.websocket.hub import RESYNC_EVENT, Connection, Hub
 from kickslot.websocket.schemas import MAX_FRAME_BYTES
 
 UNAUTHORIZED_CLOSE_CODE = 4401
+CONNECTED_EVENT = {"type": "connected", "data": None}
 
 router = APIRouter()
 
@@ -30,8 +31,8 @@ async def send_events(
     websocket: WebSocket, runtime: Runtime, token: str, connection: Connection
 ) -> None:
     while (event := await connection.queue.get())["type"] != SESSION_REVOKED_EVENT:
-        if event is RESYNC_EVENT:
-            # The session's revocation may be among the missed events.
+        if event is CONNECTED_EVENT or event is RESYNC_EVENT:
+            # The session may have been revoked while the connection was not subscribed.
             await run_in_threadpool(authenticate_token, runtime, token)
         await websocket.send_json(event)
     raise UnauthorizedError
@@ -42,7 +43,7 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -
     connection = Connection(await run_in_threadpool(authenticate_token, runtime, token))
     hub.subscribe(connection, get_user_channel(connection.caller.id))
     hub.subscribe(connection, get_session_channel(connection.caller.session_id))
-    connection.send_event({"type": "connected", "data": None})
+    connection.send_event(CONNECTED_EVENT)
     try:
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(receive_frames, websocket, hub, connection)
