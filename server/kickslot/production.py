@@ -3,6 +3,7 @@
 from celery import Celery
 from fastapi import FastAPI
 from pydantic import ValidationError
+from pydantic_settings import SettingsError
 
 from kickslot.app import create_app
 from kickslot.core.clock import SystemClock
@@ -18,6 +19,8 @@ def load_settings() -> ProductionSettings:
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit("\n".join(["Invalid environment variables:", *problems])) from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid JSON in an environment variable: {error}") from None
 
 
 def create_adapters(settings: ProductionSettings) -> Adapters:

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
 from typing import Protocol
 
 import aiosmtplib
@@ -35,6 +36,9 @@ class SmtpEmailSender:
     def send_email(self, email: Email) -> None:
         message = EmailMessage()
         message["From"] = self.settings.email_from
+        message["Date"] = formatdate(usegmt=True)
+        _, sender_address = parseaddr(self.settings.email_from)
+        message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
         message["To"] = email.recipient
         # A subject can hold users' text, and a header cannot hold a line break.
         message["Subject"] = " ".join(email.subject.split())
