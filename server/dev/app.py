@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.adapters import create_dev_adapters
 from dev.discovery import import_submodules
+from dev.oidc_provider import start_oidc_provider
 from dev.processor import router as processor_routes
 from dev.settings import DevSettings
 from dev.socket_bridge import SocketHeaderBridge
@@ -15,6 +16,8 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
+    settings.oidc_providers["local"] = start_oidc_provider(settings)
+    settings.oidc_redirect_urls.append(f"http://localhost:{settings.preview_port}/auth-callback")
     stand_ins = create_dev_adapters(settings)
     app = create_app(settings, stand_ins.build_adapters())
     app.state.stand_ins = stand_ins

@@ -15,3 +15,6 @@ class DevSettings(Settings):
     privacy_url: str = "https://example.com/privacy"
     support_url: str = "https://example.com/support"
     email_codes_per_client_hour: int = 1000
+    preview_port: int = 5173
+    # The local OpenID provider's port. With 0, it takes a free one.
+    oidc_port: int = 0

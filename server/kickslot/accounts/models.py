@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.core.database import Entity
@@ -56,3 +56,25 @@ class EmailCode(Entity):
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(default=0)
+
+
+class SocialIdentity(Entity):
+    """A user's account at an OpenID provider."""
+
+    __tablename__ = "social_identities"
+    __table_args__ = (UniqueConstraint("issuer", "subject"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    issuer: Mapped[str]
+    subject: Mapped[str]
+
+
+class SocialSignInCode(Entity):
+    """Carries a finished social sign-in from the browser to the app. Redeeming deletes it."""
+
+    __tablename__ = "social_sign_in_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    code_challenge: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -13,8 +13,10 @@ from kickslot.accounts.schemas import (
     OnboardingRequest,
     SignInProvider,
     SignInResponse,
+    SocialSignInRequest,
 )
 from kickslot.accounts.sessions import revoke_sessions
+from kickslot.accounts.social_sign_in import redeem_sign_in_code
 from kickslot.core.runtime import AppRuntime
 
 router = APIRouter()
@@ -47,6 +49,13 @@ def sign_in_with_email(request: EmailSignInRequest, runtime: AppRuntime) -> Sign
     redeem_email_code(runtime, request.email, EmailCodePurpose.SIGN_IN, request.code)
     with runtime.begin_transaction() as transaction:
         user = service.get_or_create_user(transaction, request.email)
+        return service.sign_in_user(transaction, user)
+
+
+@router.post("/auth/social-sign-in")
+def sign_in_with_social_code(request: SocialSignInRequest, runtime: AppRuntime) -> SignInResponse:
+    with runtime.begin_transaction() as transaction:
+        user = redeem_sign_in_code(transaction, request.code, request.code_verifier)
         return service.sign_in_user(transaction, user)
 
 

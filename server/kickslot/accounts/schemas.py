@@ -50,6 +50,16 @@ class EmailSignInRequest(RequestModel):
     code: EmailCodeDigits
 
 
+class AuthorizationQuery(RequestModel):
+    redirect_url: str = Field(max_length=2000)
+    code_challenge: str = Field(pattern=r"^[A-Za-z0-9_-]{43}$")
+
+
+class SocialSignInRequest(RequestModel):
+    code: str = Field(pattern=r"^[A-Za-z0-9_-]{1,100}$")
+    code_verifier: str = Field(pattern=r"^[A-Za-z0-9._~-]{43,128}$")
+
+
 class OnboardingRequest(RequestModel):
     username: Username
     nickname: Nickname

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from kickslot.accounts.models import AuthSession, EmailCode
+from kickslot.accounts.models import AuthSession, EmailCode, SocialSignInCode
 from kickslot.accounts.sessions import revoke_sessions
 from kickslot.core.jobs import run_periodically
 from kickslot.core.runtime import Runtime
@@ -14,4 +14,7 @@ def purge_expired_credentials(runtime: Runtime) -> None:
         # An expired code counts toward its address's limit for one hour.
         purge_time = transaction.now - timedelta(hours=1)
         transaction.session.execute(delete(EmailCode).where(EmailCode.created_at < purge_time))
+        transaction.session.execute(
+            delete(SocialSignInCode).where(SocialSignInCode.expires_at <= transaction.now)
+        )
         revoke_sessions(transaction, AuthSession.expires_at <= transaction.now)

@@ -16,6 +16,11 @@ class OidcProviderSettings(BaseModel):
     issuer_url: str
     client_id: str
     client_secret: SecretStr
+    token_endpoint_auth_method: Literal["client_secret_basic", "client_secret_post"] = (
+        "client_secret_basic"
+    )
+    # Added to the authorization URL, such as {"response_mode": "form_post"}.
+    authorize_params: dict[str, str] = {}
 
 
 class Settings(BaseSettings):
@@ -37,6 +42,8 @@ class Settings(BaseSettings):
     play_store_url: str | None = None
     email_codes_per_client_hour: int = 30
     oidc_providers: dict[str, OidcProviderSettings] = {}
+    # The only URLs that may receive a social sign-in code.
+    oidc_redirect_urls: list[str] = ["kickslot://auth-callback"]
 
     @field_validator("public_url")
     @classmethod

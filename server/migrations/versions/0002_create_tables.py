@@ -233,6 +233,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "social_identities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_social_identities_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_social_identities")),
+        sa.UniqueConstraint("issuer", "subject", name=op.f("uq_social_identities_issuer_subject")),
+    )
+    op.create_index(
+        op.f("ix_social_identities_user_id"), "social_identities", ["user_id"], unique=False
+    )
+    op.create_table(
+        "social_sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_social_sign_in_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_social_sign_in_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_social_sign_in_codes_code_hash")),
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -18,6 +18,7 @@ import { illustrations } from '../../../theme/illustrations';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider';
 import { LegalLinks } from '../components/LegalLinks';
 import { Logo } from '../components/Logo';
+import { SocialSignInButtons } from '../components/SocialSignInButtons';
 import { useSignIn } from '../useSignIn';
 
 export function SignInScreen({ navigation }) {
@@ -37,7 +38,7 @@ export function SignInScreen({ navigation }) {
     <DarkThemeProvider>
       <Screen isEdgeToEdge>
         <ScreenBody isFlush>
-          <View style={[styles.hero, { height: height * 0.46 }]}>
+          <View style={[styles.hero, { height: height * 0.44 }]}>
             <Image source={illustrations.night} style={styles.image} />
             <Scrim bottomOpacity={1} />
           </View>
@@ -65,6 +66,7 @@ export function SignInScreen({ navigation }) {
                 isLoading={form.isSubmitting}
                 onPress={form.submitForm}
               />
+              <SocialSignInButtons />
             </Card>
             <LegalLinks />
             {SignInFooter && <SignInFooter onSignIn={signIn} />}

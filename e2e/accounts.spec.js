@@ -1,0 +1,154 @@
+import { API_URL } from './support/addresses';
+import { createRegion, createUniqueName, createUser } from './support/api';
+import { expect, test } from './support/fixtures';
+import { getVisibleText, tapButton, tapTab } from './support/screens';
+import {
+  chooseRegion,
+  signInThroughScreens,
+  signUpThroughScreens,
+  submitProfileStep,
+} from './support/signUp';
+
+const getSignInButton = page =>
+  page.getByRole('button', { name: 'Send me a code' });
+const getHeading = (page, name) => page.getByRole('heading', { name });
+const readStorage = page =>
+  page.evaluate(() => JSON.stringify(Object.entries(localStorage)));
+const grantLocation = ({ lat, lng }) => ({
+  permissions: ['geolocation'],
+  geolocation: { latitude: lat, longitude: lng },
+});
+
+async function signOut(page) {
+  await tapTab(page, 'Profile');
+  await tapButton(page, /Sign out/);
+  await tapButton(page, 'Sign out');
+  await expect(getSignInButton(page)).toBeVisible();
+}
+
+async function authorizeAtProvider(page, claims) {
+  // The provider's page links to a stylesheet on the internet.
+  await page.context().route('https://**', route => route.abort());
+  const popupPromise = page.waitForEvent('popup');
+  await tapButton(page, 'Continue with Local ID');
+  const popup = await popupPromise;
+  await popup.getByPlaceholder('sub').fill(claims.email);
+  const userUrl = new URL(`/users/${claims.email}`, popup.url());
+  await page.request.put(userUrl.href, { data: claims });
+  await tapButton(popup, 'Authorize');
+}
+
+test('social sign-in needs a verified email, and opens its account', async ({
+  openApp,
+  player: { email },
+}) => {
+  const page = await openApp(null);
+
+  await authorizeAtProvider(page, { email, email_verified: false });
+  await expect(page.getByText("hasn't verified your email")).toBeVisible();
+  await authorizeAtProvider(page, { email, email_verified: true });
+
+  await expect(getHeading(page, ', Dani')).toBeVisible();
+});
+
+test('a link opened while signed out is followed after sign-up, once', async ({
+  openApp,
+  region,
+  player,
+}) => {
+  const page = await openApp(null, '/notifications');
+
+  await signUpThroughScreens(page, { region });
+  await expect(getHeading(page, 'Notifications')).toBeVisible();
+  await tapButton(page, 'Back');
+  await signOut(page);
+  await signInThroughScreens(page, player.email);
+
+  await expect(getHeading(page, ', Dani')).toBeVisible();
+});
+
+test("sign-up takes the device's region", async ({ openApp }) => {
+  const region = await createRegion({ lat: 43.26, lng: -2.93 });
+  const username = createUniqueName('player');
+  const page = await openApp(null, '/', grantLocation(region.centre));
+
+  await signInThroughScreens(page, `${username}@kickslot.test`);
+  await expect(getHeading(page, 'Welcome to Kickslot')).toBeVisible();
+  await tapButton(page, 'Continue');
+  await expect(page.getByText('Found from your location.')).toBeVisible();
+  await tapButton(page, 'Continue');
+  await submitProfileStep(page, { nickname: 'Alex', username });
+
+  await expect(getHeading(page, ', Alex')).toBeVisible();
+  await expect(getVisibleText(page, region.name).first()).toBeVisible();
+});
+
+test('the region follows the device at launch, and can be changed by hand', async ({
+  openApp,
+  region,
+  player,
+}) => {
+  const deviceRegion = await createRegion({ lat: 37.39, lng: -5.99 });
+  const page = await openApp(
+    player,
+    '/profile',
+    grantLocation(deviceRegion.centre),
+  );
+
+  await tapButton(page, new RegExp(`Region ${deviceRegion.name}`));
+  await chooseRegion(page, region);
+  await tapButton(page, 'Save region');
+
+  await expect(
+    page.getByRole('button', { name: `Region ${region.name}` }),
+  ).toBeVisible();
+});
+
+test('an edited nickname shows on the profile', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/profile');
+
+  await tapButton(page, 'Edit nickname');
+  await page.getByRole('textbox', { name: 'Nickname' }).fill(' Carmen Núñez ');
+  await tapButton(page, 'Save');
+
+  await expect(getVisibleText(page, 'Carmen Núñez')).toBeVisible();
+});
+
+test("a 401 returns to sign-in, and the next user does not get the last one's screen", async ({
+  openApp,
+  region,
+  player,
+}) => {
+  const nextPlayer = await createUser(region, { nickname: 'Marta' });
+  const page = await openApp(player, '/notifications');
+  await expect(getHeading(page, 'Notifications')).toBeVisible();
+
+  await player.post('/auth/sign-out');
+  await page.reload();
+  await signInThroughScreens(page, nextPlayer.email);
+
+  await expect(getHeading(page, ', Marta')).toBeVisible();
+});
+
+test('sign-out revokes the token and purges the cache', async ({
+  openApp,
+  player,
+}) => {
+  const page = await openApp(player);
+  await expect.poll(() => readStorage(page)).toContain(player.email);
+
+  await signOut(page);
+
+  await expect.poll(() => readStorage(page)).not.toContain(player.email);
+  await expect(player.get('/me')).rejects.toThrow('status=401');
+});
+
+test('sign-out works offline', async ({ openApp, player }) => {
+  const page = await openApp(player);
+  await expect(getHeading(page, ', Dani')).toBeVisible();
+  await page.route(`${API_URL}/**`, route => route.abort());
+
+  await signOut(page);
+
+  expect(await readStorage(page)).not.toContain(player.token);
+});
