@@ -1,1 +1,9 @@
-export const fieldRoutes = [];
+import { FieldDetailScreen } from './screens/FieldDetailScreen';
+
+export const fieldRoutes = [
+  {
+    name: 'FieldDetail',
+    component: FieldDetailScreen,
+    path: 'fields/:fieldId',
+  },
+];

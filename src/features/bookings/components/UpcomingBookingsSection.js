@@ -1,3 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { listPageItems } from '../../../api';
+import {
+  Card,
+  CardSkeleton,
+  QueryState,
+  SectionHeader,
+} from '../../../components';
+import { useSavedBookings } from '../useSavedBookings';
+import { BookingCard } from './BookingCard';
+import { NoBookings } from './NoBookings';
+
+const MAX_CARD_COUNT = 2;
+
+/** An interrupted payment comes first, since its hold is running out. */
+function selectShownBookings(bookings) {
+  const isUnpaid = booking => booking.status === 'pending_payment';
+  return [
+    ...bookings.filter(isUnpaid),
+    ...bookings.filter(booking => !isUnpaid(booking)),
+  ].slice(0, MAX_CARD_COUNT);
+}
+
 export function UpcomingBookingsSection() {
-  return null;
+  const navigation = useNavigation();
+  const query = useSavedBookings('upcoming');
+  const bookings = selectShownBookings(listPageItems(query.currentData));
+  return (
+    <>
+      <SectionHeader
+        icon="calendar-check"
+        title="Your bookings"
+        actionLabel="See all"
+        onAction={() => navigation.navigate('Bookings')}
+      />
+      <QueryState query={query} skeleton={<CardSkeleton count={1} />}>
+        {() =>
+          bookings.length ? (
+            bookings.map(booking => (
+              <BookingCard key={booking.id} booking={booking} />
+            ))
+          ) : (
+            <Card isFlush>
+              <NoBookings />
+            </Card>
+          )
+        }
+      </QueryState>
+    </>
+  );
 }

@@ -1,0 +1,144 @@
+import {
+  ActionBar,
+  AmountRow,
+  Card,
+  Notice,
+  OverlayHeader,
+  Photo,
+  Pill,
+  QueryState,
+  SavedAtNote,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  Stack,
+  Text,
+  useTopInset,
+} from '../../../components';
+import { createStylesHook, radii, spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/money';
+import { usePaymentRefresh } from '../../checkout/usePayment';
+import { VenueCard } from '../../fields/components/VenueCard';
+import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
+import {
+  findPendingPayment,
+  getKeyAmount,
+  getPaymentAction,
+} from '../bookingAmounts';
+import { BOOKING_STATUS_PILLS, getBookingNote } from '../bookingLabels';
+import { BookingCancellation } from '../components/BookingCancellation';
+import { BookingTitle } from '../components/BookingTitle';
+import { PayButton } from '../components/PayButton';
+import { PaymentHistory } from '../components/PaymentHistory';
+import { PriceBreakdown } from '../components/PriceBreakdown';
+import { useSavedBooking } from '../useSavedBookings';
+
+// Clears the back button, and shows some of the photo.
+const HERO_TOP_PADDING = 112;
+
+function BookingHero({ booking }) {
+  const styles = useStyles();
+  const paddingTop = useTopInset() + HERO_TOP_PADDING;
+  const { field } = booking;
+  return (
+    <Photo
+      hasScrim
+      size="detail"
+      image={field.photos[0]}
+      fallbackKey={field.id}
+      style={{ paddingTop }}
+    >
+      <Stack gap="sm" align="flex-start" style={styles.heroContent}>
+        <Pill {...BOOKING_STATUS_PILLS[booking.status]} />
+        <BookingTitle booking={booking} variant="heading" />
+      </Stack>
+    </Photo>
+  );
+}
+
+function PriceCard({ booking }) {
+  const { paidAmount, balance, currency } = booking;
+  return (
+    <Card>
+      <Text variant="caption" color="accent" selectable>
+        Booking {booking.reference}
+      </Text>
+      <PriceBreakdown booking={booking} />
+      {booking.status !== 'cancelled' && (
+        <>
+          <AmountRow
+            label="Paid so far"
+            amount={paidAmount}
+            currency={currency}
+            color="success"
+          />
+          <AmountRow label="Left to pay" amount={balance} currency={currency} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function PaymentBar({ booking }) {
+  const action = getPaymentAction(booking);
+  const { label, amount } = getKeyAmount(booking);
+  return (
+    action && (
+      <ActionBar caption={label} value={formatMoney(amount, booking.currency)}>
+        <PayButton bookingId={booking.id} {...action} />
+      </ActionBar>
+    )
+  );
+}
+
+export function BookingDetailScreen({ route }) {
+  const styles = useStyles();
+  const query = useSavedBooking(route.params.bookingId);
+  const booking = query.currentData;
+  usePaymentRefresh(booking && findPendingPayment(booking));
+
+  if (!booking) {
+    return (
+      <Screen>
+        <ScreenHeader title="Booking" />
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen isEdgeToEdge>
+      <ScreenBody isFlush onRefresh={query.refetch}>
+        <BookingHero booking={booking} />
+        <Stack gap="md" style={styles.sheet}>
+          <Notice tone="neutral" message={getBookingNote(booking)} />
+          {booking.owedByVenueAmount > 0 && (
+            <Notice
+              tone="warning"
+              message={`The venue owes you the ${formatMoney(booking.owedByVenueAmount, booking.currency)} paid there.`}
+            />
+          )}
+          <BookingMatchCard booking={booking} />
+          <PriceCard booking={booking} />
+          <PaymentHistory booking={booking} />
+          <VenueCard complex={booking.field.complex} />
+          <BookingCancellation booking={booking} />
+          <SavedAtNote query={query} />
+        </Stack>
+      </ScreenBody>
+      <OverlayHeader />
+      <PaymentBar booking={booking} />
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  heroContent: { paddingHorizontal: spacing.lg, paddingBottom: 40 },
+  sheet: {
+    marginTop: -(radii.xxl + spacing.md),
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.background,
+  },
+}));

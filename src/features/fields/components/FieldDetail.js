@@ -1,0 +1,141 @@
+import { StyleSheet } from 'react-native';
+import { useGetFieldQuery } from '../../../api';
+import {
+  ActionBar,
+  Button,
+  IconButton,
+  OverlayHeader,
+  QueryState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  Stack,
+  Text,
+} from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { isAccessError } from '../../../hooks/useSavedQuery';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/money';
+import { formatFieldName } from '../fieldLabels';
+import { MAX_SLOT_COUNT } from '../slots';
+import { useLiveSlotGrid } from '../useLiveSlotGrid';
+import { useSlotSelection } from '../useSlotSelection';
+import { FieldSummary } from './FieldSummary';
+import { PhotoGallery } from './PhotoGallery';
+import { SlotGrid } from './SlotGrid';
+import { VenueCard } from './VenueCard';
+
+function ShareButton({ field }) {
+  const { sharing } = useServices();
+  const [shareField] = useAsyncAction(() =>
+    sharing.shareText(
+      `${formatFieldName(field)}\n${field.complex.address}\nkickslot://fields/${field.id}`,
+    ),
+  );
+  return (
+    <IconButton
+      icon="share-variant"
+      label="Share this field"
+      variant="overlay"
+      onPress={shareField}
+    />
+  );
+}
+
+function SelectionBar({ slots, currency, onContinue }) {
+  const price = slots.reduce((sum, slot) => sum + slot.price, 0);
+  const fee = slots.reduce((sum, slot) => sum + slot.fee, 0);
+  const hasSelection = slots.length > 0;
+  return (
+    <ActionBar
+      caption={
+        hasSelection
+          ? `${formatMoney(price, currency)} + ${formatMoney(fee, currency)} fee`
+          : `Up to ${MAX_SLOT_COUNT} hours in a row`
+      }
+      value={hasSelection ? formatMoney(price + fee, currency) : 'Pick a time'}
+    >
+      <Button
+        requiresNetwork
+        label="Continue"
+        trailingIcon="arrow-right"
+        isDisabled={!hasSelection}
+        onPress={onContinue}
+      />
+    </ActionBar>
+  );
+}
+
+/**
+ * A whole screen: a field with its live grid, opened on `date`.
+ *
+ * @param {{onContinue: (period: {fieldId: string, start: string, end: string}) => void}} props
+ */
+export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
+  const fieldQuery = useGetFieldQuery({ fieldId });
+  const gridQuery = useLiveSlotGrid(fieldId);
+  const selection = useSlotSelection(gridQuery.currentData?.days ?? [], date);
+  const { day, selectedSlots, selectDate } = selection;
+  const field = fieldQuery.currentData;
+
+  function submitSelection() {
+    // The user's own hold is about to occupy the selected slots.
+    selectDate(day.date);
+    onContinue({
+      fieldId,
+      start: selectedSlots[0].start,
+      end: selectedSlots[selectedSlots.length - 1].end,
+    });
+  }
+
+  if (!field || isAccessError(fieldQuery.error)) {
+    return (
+      <Screen>
+        <ScreenHeader title="Field" />
+        <QueryState query={fieldQuery}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen isEdgeToEdge>
+      <ScreenBody
+        isFlush
+        onRefresh={() =>
+          Promise.all([fieldQuery.refetch(), gridQuery.refetch()])
+        }
+      >
+        <PhotoGallery field={field} />
+        <FieldSummary field={field} distanceKm={distanceKm} />
+        <QueryState query={gridQuery}>
+          {({ days }) => (
+            <SlotGrid
+              days={days}
+              currency={field.currency}
+              selection={selection}
+            />
+          )}
+        </QueryState>
+        <Stack gap="md" style={styles.details}>
+          <Text variant="detail" color="muted">
+            {field.depositPct}% deposit · a management fee of {field.feePct}% is
+            added.
+          </Text>
+          <VenueCard complex={field.complex} />
+        </Stack>
+      </ScreenBody>
+      <OverlayHeader>
+        <ShareButton field={field} />
+      </OverlayHeader>
+      <SelectionBar
+        slots={selectedSlots}
+        currency={field.currency}
+        onContinue={submitSelection}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: spacing.lg },
+});
