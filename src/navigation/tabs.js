@@ -1,9 +1,13 @@
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
+import { ChallengesScreen } from '../features/challenges/screens/ChallengesScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { FieldSearchScreen } from '../features/fields/screens/FieldSearchScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { ScheduleScreen } from '../features/ownerSchedule/screens/ScheduleScreen';
 import { OwnerFieldsScreen } from '../features/ownerVenues/screens/OwnerFieldsScreen';
+import { LeaguesScreen } from '../features/tournaments/screens/LeaguesScreen';
+
+const leaguesTab = { name: 'Leagues', component: LeaguesScreen, path: 'leagues', title: 'Leagues', icon: 'trophy' };
 
 const profileTab = {
   name: 'Profile',
@@ -22,6 +26,8 @@ export const playerTabs = [
     title: 'Fields',
     icon: 'magnify',
   },
+  { name: 'Challenges', component: ChallengesScreen, path: 'challenges', title: 'Challenges', icon: 'sword-cross' },
+  leaguesTab,
   profileTab,
 ];
 
@@ -47,5 +53,6 @@ export const ownerTabs = [
     title: 'Fields',
     icon: 'soccer-field',
   },
+  leaguesTab,
   profileTab,
 ];

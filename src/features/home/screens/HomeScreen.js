@@ -4,8 +4,11 @@ import { Screen, ScreenBody, TabHeader } from '../../../components';
 import { useAccount } from '../../account/useAccount';
 import { UpcomingBookingsSection } from '../../bookings/components/UpcomingBookingsSection';
 import { BannerCarousel } from '../../campaigns/components/BannerCarousel';
+import { NearbyChallengesSection } from '../../challenges/components/NearbyChallengesSection';
+import { VacanciesSection } from '../../matchDay/components/VacanciesSection';
 import { NextMatchSection } from '../../matches/components/NextMatchSection';
 import { NotificationsButton } from '../../notifications/components/NotificationsButton';
+import { PendingRatingCard } from '../../reputation/components/PendingRatingCard';
 import { TeamsButton } from '../../teams/components/TeamsButton';
 import { ShortcutGrid } from '../components/ShortcutGrid';
 
@@ -37,9 +40,9 @@ export function HomeScreen() {
       </TabHeader>
       <ScreenBody onRefresh={refreshSections}>
         <BannerCarousel />
-        <NextMatchSection />
+        <PendingRatingCard /><NextMatchSection />
         <UpcomingBookingsSection />
-        <ShortcutGrid />
+        <NearbyChallengesSection /><VacanciesSection /><ShortcutGrid />
       </ScreenBody>
     </Screen>
   );
