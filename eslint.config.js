@@ -10,6 +10,7 @@ module.exports = [
   },
   {
     files: ['index.js', 'src/**'],
+    ignores: ['**/*.test.js'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }],
       'no-restricted-globals': ['error', 'document', 'localStorage', 'window'],

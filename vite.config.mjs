@@ -4,7 +4,7 @@ import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 
 const SOURCE_LIBRARY_PATTERN =
-  /node_modules\/(react-native-(modal|animatable|confetti-cannon)|@react-native\/assets-registry)\/.*\.js$/;
+  /node_modules\/(react-native-(modal|animatable|confetti-cannon)|@react-native\/assets-registry)\/.*\.js(\?|$)/;
 const extensions = ['.web.js', '.web.ts', '.mjs', '.js', '.ts', '.json'];
 
 /** Compiles the libraries that ship JSX or Flow in .js files. */
@@ -30,7 +30,7 @@ const projectSourcePlugin = {
   name: 'compile-project-jsx',
   enforce: 'pre',
   transform: {
-    filter: { id: { include: /\.js$/, exclude: [/node_modules/, /\0/] } },
+    filter: { id: { include: /\.js(\?|$)/, exclude: [/node_modules/, /\0/] } },
     handler: (code, filename) =>
       transformWithOxc(code, filename, { lang: 'jsx' }),
   },
@@ -49,6 +49,10 @@ export default defineConfig(({ mode }) => {
     define,
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: {
+      // The scanner misses the imports that the JSX transform adds.
+      include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
+      // The optimizer parses an entry before any plugin runs, and this entry has Flow types.
+      exclude: ['react-native-confetti-cannon'],
       rolldownOptions: {
         moduleTypes: { '.js': 'jsx' },
         plugins: [librarySourcePlugin],

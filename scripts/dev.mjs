@@ -1,7 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import {
   API_PORT,
   DATABASE_URL,
+  METRO_PORT,
   PREVIEW_PORT,
   checkPorts,
   checkServerPackages,
@@ -12,7 +13,6 @@ import {
   waitForPorts,
 } from './stack.mjs';
 
-const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 // This computer's network address. When set, a phone on the network can reach the servers.
 const { DEV_HOST } = process.env;
 
@@ -24,6 +24,8 @@ checkServerPackages();
 await checkPorts({ API_PORT, METRO_PORT, PREVIEW_PORT });
 console.log('Preparing the database…');
 prepareDatabase(env, process.argv.slice(2));
+// dev/index.js reads the API's address from this file.
+writeFileSync('dev/server.local.json', `{ "apiUrl": "${env.API_URL}" }\n`);
 startProcesses(
   [
     ...listServerCommands({ env, listenAddress, apiOptions: '--reload' }),

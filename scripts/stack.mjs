@@ -10,6 +10,7 @@ export const DATABASE_URL =
   process.env.DATABASE_URL ??
   'postgresql://postgres@localhost:5432/kickslot_dev';
 export const API_PORT = Number(process.env.API_PORT ?? 8000);
+export const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 
 export function exitWithMessage(message) {
@@ -22,6 +23,24 @@ export function runServerCommand(commandArguments, options) {
     stdio: 'inherit',
     ...options,
   });
+}
+
+/** Runs React Native's command line, and exits if it fails. */
+export function runReactNative(commandArguments) {
+  const { status } = spawnSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...commandArguments],
+    { stdio: 'inherit' },
+  );
+  if (status !== 0) {
+    process.exit(1);
+  }
+}
+
+/** Builds and starts the app against the Metro server of `npm run dev`. */
+export function runReactNativeBuild(command) {
+  const metroOptions = ['--no-packager', '--port', String(METRO_PORT)];
+  runReactNative([command, ...metroOptions, ...process.argv.slice(2)]);
 }
 
 export function checkServerPackages() {

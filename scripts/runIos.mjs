@@ -1,0 +1,3 @@
+import { runReactNativeBuild } from './stack.mjs';
+
+runReactNativeBuild('run-ios');
