@@ -1,1 +1,5 @@
-export const dashboardRoutes = [];
+import { SettlementScreen } from './screens/SettlementScreen';
+
+export const dashboardRoutes = [
+  { name: 'Settlement', component: SettlementScreen },
+];

@@ -1,0 +1,42 @@
+import { expect, test } from '../support/fixtures';
+import { getVisibleText, tapButton } from '../support/screens';
+import { captureScreen, signInDemoUser } from './capture';
+
+test('banner on Home', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('dani'));
+  await expect(getVisibleText(page, 'Sponsored').first()).toBeVisible();
+  await captureScreen(page, 'campaign-banner');
+});
+
+test('campaigns', async ({ openApp }) => {
+  const page = await openApp(
+    await signInDemoUser('carmen'),
+    '/owner/campaigns',
+  );
+  await expect(getVisibleText(page, 'Paused')).toBeVisible();
+  await captureScreen(page, 'campaigns');
+
+  await tapButton(page, /^End: Weekday mornings/);
+  await expect(getVisibleText(page, 'End this campaign?')).toBeVisible();
+  await captureScreen(page, 'campaign-end');
+
+  await tapButton(page, 'Not now');
+  await tapButton(page, /^Edit: Weekday mornings/);
+  await expect(page.getByLabel('Headline')).toBeVisible();
+  await captureScreen(page, 'campaign-form');
+
+  await getVisibleText(page, 'Last day').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'campaign-form-dates');
+});
+
+test('first campaign', async ({ openApp, owner, field }) => {
+  const page = await openApp(owner, '/owner/campaigns');
+  await expect(getVisibleText(page, 'Fill your quiet hours')).toBeVisible();
+  await captureScreen(page, 'campaigns-empty');
+
+  await tapButton(page, 'Create a campaign');
+  await expect(page.getByRole('radio', { name: field.name })).toBeChecked();
+  await tapButton(page, 'Publish');
+  await expect(getVisibleText(page, 'This is required.').first()).toBeVisible();
+  await captureScreen(page, 'campaign-form-invalid');
+});

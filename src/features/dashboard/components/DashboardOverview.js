@@ -1,0 +1,133 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import {
+  useGetMonthStatisticsQuery,
+  useGetRevenueQuery,
+  useGetTodayBookingsQuery,
+} from '../../../api';
+import {
+  CardSkeleton,
+  ListRow,
+  QueryState,
+  ScreenBody,
+  SectionHeader,
+  Skeleton,
+  SkeletonBlock,
+  Stack,
+  StatTiles,
+} from '../../../components';
+import { radii } from '../../../theme';
+import { SetupProgressCard } from '../../ownerVenues/components/SetupProgressCard';
+import { formatCompactNumber } from '../chartScale';
+import { formatMonth, getMonth } from '../months';
+import { OccupancyCard } from './OccupancyCard';
+import { RevenueCard } from './RevenueCard';
+import { TodaySection } from './TodaySection';
+
+const MISSING_VALUE = '–';
+
+function StatisticTiles({ statistics }) {
+  const { occupancy, rating, impressions, taps } = statistics ?? {};
+  const formatValue = (value, format) =>
+    typeof value === 'number' ? format(value) : MISSING_VALUE;
+  return (
+    <StatTiles
+      stats={[
+        {
+          label: 'Occupancy',
+          value: formatValue(occupancy?.percentage, value => `${value}%`),
+        },
+        {
+          label: 'Rating',
+          value: formatValue(rating, value => value.toFixed(1)),
+        },
+        {
+          label: 'Ad views',
+          value: formatValue(impressions, formatCompactNumber),
+        },
+        { label: 'Ad taps', value: formatValue(taps, formatCompactNumber) },
+      ]}
+    />
+  );
+}
+
+function DashboardSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={290} radius={radii.lg} />
+      <SkeletonBlock height={62} radius={radii.lg} />
+      <SkeletonBlock height={140} radius={radii.lg} />
+    </Skeleton>
+  );
+}
+
+export function DashboardOverview({ complex }) {
+  const navigation = useNavigation();
+  const { id: complexId, currency } = complex;
+  const [tappedMonth, setTappedMonth] = useState(null);
+  const revenueQuery = useGetRevenueQuery({ complexId });
+  const month = tappedMonth ?? getMonth(complex.today);
+  const statisticsQuery = useGetMonthStatisticsQuery({ complexId, month });
+  const todayQuery = useGetTodayBookingsQuery({ complexId });
+
+  const { refetch: refetchRevenue } = revenueQuery;
+  const { refetch: refetchStatistics } = statisticsQuery;
+  const { refetch: refetchToday } = todayQuery;
+  const refetchAll = useCallback(
+    () => Promise.all([refetchRevenue(), refetchStatistics(), refetchToday()]),
+    [refetchRevenue, refetchStatistics, refetchToday],
+  );
+  // The tab stays mounted, and no event announces banner views or a new day.
+  useFocusEffect(
+    useCallback(() => {
+      refetchAll();
+    }, [refetchAll]),
+  );
+
+  return (
+    <ScreenBody onRefresh={refetchAll}>
+      <SetupProgressCard complex={complex} />
+      <QueryState
+        query={{ ...revenueQuery, refetch: refetchAll }}
+        skeleton={<DashboardSkeleton />}
+      >
+        {({ months }) => (
+          <>
+            <RevenueCard
+              months={months}
+              currency={currency}
+              selectedMonth={month}
+              onSelect={setTappedMonth}
+            />
+            <StatisticTiles statistics={statisticsQuery.currentData} />
+            <TodaySection query={todayQuery} currency={currency} />
+            <SectionHeader
+              title={`Occupancy in ${formatMonth(month)}`}
+              icon="view-grid-outline"
+            />
+            <QueryState
+              query={statisticsQuery}
+              skeleton={<CardSkeleton count={1} />}
+            >
+              {({ occupancy }) => <OccupancyCard occupancy={occupancy} />}
+            </QueryState>
+            <Stack>
+              <ListRow
+                icon="bank-outline"
+                title="Settlement"
+                subtitle={`Every payment and refund in ${formatMonth(month)}`}
+                onPress={() => navigation.navigate('Settlement', { month })}
+              />
+              <ListRow
+                icon="bullhorn-outline"
+                title="Banner campaigns"
+                subtitle="Ad views and taps add up all your campaigns"
+                onPress={() => navigation.navigate('Campaigns')}
+              />
+            </Stack>
+          </>
+        )}
+      </QueryState>
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,152 @@
+import { View } from 'react-native';
+import { Card, Row, Stack, Text } from '../../../components';
+import { createStylesHook } from '../../../theme';
+import { formatCount } from '../../../utils/text';
+import { formatHour } from '../../../utils/time';
+
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const LEGEND_PERCENTAGES = [0, 25, 50, 75, 100];
+const HOURS_PER_LABEL = 4;
+const CELL_GAP = 3;
+const WEEKDAY_WIDTH = 38;
+
+function HeatCell({ percentage, style }) {
+  const styles = useStyles();
+  return percentage === null ? (
+    <View style={[styles.cell, styles.closedCell, style]} />
+  ) : (
+    <View style={[styles.cell, styles.openCell, style]}>
+      <View style={[styles.heat, { opacity: percentage / 100 }]} />
+    </View>
+  );
+}
+
+function describeRow({ weekday, percentages }, hours) {
+  const descriptions = percentages
+    .map(
+      (percentage, index) =>
+        percentage && `${formatHour(hours[index])} ${percentage}%`,
+    )
+    .filter(Boolean);
+  return `${WEEKDAY_NAMES[weekday - 1]}: ${descriptions.join(', ') || 'no bookings'}`;
+}
+
+function HeatMap({ hours, rows }) {
+  const styles = useStyles();
+  const labelledHours = hours.filter(
+    (_, index) => index % HOURS_PER_LABEL === 0,
+  );
+  const labelWidth = `${(100 * HOURS_PER_LABEL) / hours.length}%`;
+  return (
+    <View style={styles.grid}>
+      {rows.map(row => (
+        <Row
+          key={row.weekday}
+          accessible
+          role="img"
+          aria-label={describeRow(row, hours)}
+          gap={null}
+        >
+          <Text
+            variant="detail"
+            color="muted"
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {WEEKDAY_NAMES[row.weekday - 1]}
+          </Text>
+          <View style={styles.cells}>
+            {row.percentages.map((percentage, index) => (
+              <HeatCell key={index} percentage={percentage} />
+            ))}
+          </View>
+        </Row>
+      ))}
+      <Row aria-hidden gap={null} style={styles.hourLabels}>
+        {labelledHours.map((hour, index) => (
+          <Text
+            key={index}
+            variant="detail"
+            color="muted"
+            style={{ width: labelWidth }}
+          >
+            {formatHour(hour)}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function Legend() {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden wrap gap="xs">
+      <HeatCell percentage={null} style={styles.legendCell} />
+      <Stack fill>
+        <Text variant="detail" color="muted">
+          Not on sale
+        </Text>
+      </Stack>
+      <Text variant="detail" color="muted">
+        Empty
+      </Text>
+      {LEGEND_PERCENTAGES.map(percentage => (
+        <HeatCell
+          key={percentage}
+          percentage={percentage}
+          style={styles.legendCell}
+        />
+      ))}
+      <Text variant="detail" color="muted">
+        Full
+      </Text>
+    </Row>
+  );
+}
+
+export function OccupancyCard({ occupancy }) {
+  const { bookedSlotCount, slotCount, percentage } = occupancy;
+  return (
+    <Card>
+      {slotCount === 0 ? (
+        <Text color="muted">No hours were on sale in this month.</Text>
+      ) : (
+        <>
+          <Text variant="row">
+            {bookedSlotCount.toLocaleString('en')} of{' '}
+            {formatCount(slotCount, 'hour')} booked ({percentage}%)
+          </Text>
+          <HeatMap hours={occupancy.hours} rows={occupancy.rows} />
+          <Legend />
+        </>
+      )}
+      <Text variant="detail" color="muted">
+        Confirmed bookings, phone ones too, out of all your fields' opening
+        hours up to today. Blocked hours don't count.
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  grid: { gap: CELL_GAP },
+  weekday: { width: WEEKDAY_WIDTH },
+  cells: { flex: 1, flexDirection: 'row', gap: CELL_GAP },
+  cell: {
+    flexGrow: 1,
+    flexBasis: 0,
+    height: 18,
+    borderRadius: 4,
+    overflow: 'hidden',
+  },
+  openCell: { backgroundColor: colors.inset },
+  closedCell: {
+    height: 2,
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+  },
+  heat: { flex: 1, backgroundColor: colors.primary },
+  legendCell: { flexGrow: 0, flexBasis: 12, maxHeight: 12 },
+  hourLabels: { marginLeft: WEEKDAY_WIDTH },
+}));

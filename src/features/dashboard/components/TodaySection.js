@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  Button,
+  Card,
+  CardSkeleton,
+  Pill,
+  QueryState,
+  Row,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../components';
+import { formatMoney } from '../../../utils/money';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatTime } from '../../../utils/time';
+
+const COLLAPSED_BOOKING_COUNT = 4;
+
+function TodayBookingCard({ booking, currency }) {
+  const navigation = useNavigation();
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('OwnerBooking', { bookingId: booking.id })
+      }
+    >
+      <Row gap="md">
+        <Text variant="section">{formatTime(booking.start)}</Text>
+        <Stack fill>
+          <Text variant="row" numberOfLines={1}>
+            {booking.customerName}
+          </Text>
+          <Text variant="detail" color="muted" numberOfLines={1}>
+            {joinDetails(booking.fieldName, booking.isWeekly && 'weekly')}
+          </Text>
+        </Stack>
+        {booking.balance > 0 ? (
+          <Pill
+            tone="warning"
+            label={`${formatMoney(booking.balance, currency)} due`}
+          />
+        ) : (
+          <Pill tone="success" label="Paid" />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+function TodayBookings({ bookings, totalBalance, currency }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownBookings = isExpanded
+    ? bookings
+    : bookings.slice(0, COLLAPSED_BOOKING_COUNT);
+  if (bookings.length === 0) {
+    return (
+      <Card>
+        <Text color="muted">
+          No bookings today. Enter phone and walk-in customers in Schedule.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <Text color="muted">
+        {formatCount(bookings.length, 'booking')} ·{' '}
+        {totalBalance > 0
+          ? `${formatMoney(totalBalance, currency)} still to collect`
+          : 'all paid'}
+      </Text>
+      {shownBookings.map(booking => (
+        <TodayBookingCard
+          key={booking.id}
+          booking={booking}
+          currency={currency}
+        />
+      ))}
+      {bookings.length > COLLAPSED_BOOKING_COUNT && (
+        <Button
+          isCompact
+          variant="text"
+          label={isExpanded ? 'Show fewer' : `Show all ${bookings.length}`}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function TodaySection({ query, currency }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader
+        title="Today"
+        icon="calendar-today"
+        actionLabel="Schedule"
+        onAction={() => navigation.navigate('Schedule')}
+      />
+      <QueryState query={query} skeleton={<CardSkeleton count={1} />}>
+        {today => <TodayBookings {...today} currency={currency} />}
+      </QueryState>
+    </>
+  );
+}
