@@ -20,4 +20,25 @@ import { teamRoutes } from '../features/teams/routes';
 import { tournamentRoutes } from '../features/tournaments/routes';
 
 /** Every screen that is pushed over the tabs, as `{name, component, path?, options?}`. */
-export const signedInRoutes = [...bookingRoutes, ...campaignRoutes, ...challengeRoutes, ...chatRoutes, ...checkoutRoutes, ...costSharingRoutes, ...dashboardRoutes, ...fieldRoutes, ...matchDayRoutes, ...matchRoutes, ...notificationRoutes, ...ownerScheduleRoutes, ...ownerVenueRoutes, ...playerRoutes, ...rebookingRoutes, ...reputationRoutes, ...resultRoutes, ...settingsRoutes, ...teamRoutes, ...tournamentRoutes];
+export const signedInRoutes = [
+  ...bookingRoutes,
+  ...campaignRoutes,
+  ...challengeRoutes,
+  ...chatRoutes,
+  ...checkoutRoutes,
+  ...costSharingRoutes,
+  ...dashboardRoutes,
+  ...fieldRoutes,
+  ...matchDayRoutes,
+  ...matchRoutes,
+  ...notificationRoutes,
+  ...ownerScheduleRoutes,
+  ...ownerVenueRoutes,
+  ...playerRoutes,
+  ...rebookingRoutes,
+  ...reputationRoutes,
+  ...resultRoutes,
+  ...settingsRoutes,
+  ...teamRoutes,
+  ...tournamentRoutes,
+];

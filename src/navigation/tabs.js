@@ -7,7 +7,13 @@ import { ScheduleScreen } from '../features/ownerSchedule/screens/ScheduleScreen
 import { OwnerFieldsScreen } from '../features/ownerVenues/screens/OwnerFieldsScreen';
 import { LeaguesScreen } from '../features/tournaments/screens/LeaguesScreen';
 
-const leaguesTab = { name: 'Leagues', component: LeaguesScreen, path: 'leagues', title: 'Leagues', icon: 'trophy' };
+const leaguesTab = {
+  name: 'Leagues',
+  component: LeaguesScreen,
+  path: 'leagues',
+  title: 'Leagues',
+  icon: 'trophy',
+};
 
 const profileTab = {
   name: 'Profile',
@@ -26,7 +32,13 @@ export const playerTabs = [
     title: 'Fields',
     icon: 'magnify',
   },
-  { name: 'Challenges', component: ChallengesScreen, path: 'challenges', title: 'Challenges', icon: 'sword-cross' },
+  {
+    name: 'Challenges',
+    component: ChallengesScreen,
+    path: 'challenges',
+    title: 'Challenges',
+    icon: 'sword-cross',
+  },
   leaguesTab,
   profileTab,
 ];

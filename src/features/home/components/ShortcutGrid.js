@@ -5,6 +5,7 @@ import { Card, IconTile, Row, Text } from '../../../components';
 const SHORTCUTS = [
   { label: 'Bookings', icon: 'calendar-check', routeName: 'Bookings' },
   { label: 'Teams', icon: 'shield-account', routeName: 'Teams' },
+  { label: 'Rankings', icon: 'podium', routeName: 'Rankings' },
   {
     label: 'Players nearby',
     icon: 'account-group',

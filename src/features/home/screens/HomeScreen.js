@@ -40,9 +40,12 @@ export function HomeScreen() {
       </TabHeader>
       <ScreenBody onRefresh={refreshSections}>
         <BannerCarousel />
-        <PendingRatingCard /><NextMatchSection />
+        <PendingRatingCard />
+        <NextMatchSection />
         <UpcomingBookingsSection />
-        <NearbyChallengesSection /><VacanciesSection /><ShortcutGrid />
+        <NearbyChallengesSection />
+        <VacanciesSection />
+        <ShortcutGrid />
       </ScreenBody>
     </Screen>
   );
