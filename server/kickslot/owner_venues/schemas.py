@@ -10,11 +10,10 @@ from kickslot.core.schemas import Coordinates, RequestModel, ResponseModel
 from kickslot.media.schemas import ImageResponse
 from kickslot.owner_venues.time_zones import list_time_zone_names
 from kickslot.venues.models import Amenity, Surface
-from kickslot.venues.schemas import FieldFormat
+from kickslot.venues.schemas import FieldFormat, validate_phone
 
 MAX_PHOTO_COUNT = 10
 MAX_RULE_COUNT = 20
-PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ().-]*[0-9]){6,15}\)?")
 MULTIPLIER_PATTERN = re.compile(r"[x×]? *(?P<whole>[0-9]?)(?:[.,](?P<fraction>[0-9]{0,2})0*)?")
 
 Weekday = Annotated[int, Field(ge=1, le=7)]
@@ -50,12 +49,6 @@ class OpeningPeriodSchema(RequestModel):
     weekday: Weekday
     open_hour: StartHour
     close_hour: EndHour
-
-
-def validate_phone(phone: str) -> str:
-    if not PHONE_PATTERN.fullmatch(phone):
-        raise ValueError("Enter a phone number with 6 to 15 digits.")
-    return phone
 
 
 def validate_time_zone(time_zone: str) -> str:

@@ -1,9 +1,18 @@
+import re
 from enum import IntEnum
 from uuid import UUID
 
 from kickslot.core.schemas import Coordinates, ResponseModel
 from kickslot.media.schemas import ImageResponse
 from kickslot.venues.models import Amenity, Surface
+
+PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ().-]*[0-9]){6,15}\)?")
+
+
+def validate_phone(phone: str) -> str:
+    if not PHONE_PATTERN.fullmatch(phone):
+        raise ValueError("Enter a phone number with 6 to 15 digits.")
+    return phone
 
 
 class FieldFormat(IntEnum):

@@ -1,0 +1,109 @@
+import { useWatch } from 'react-hook-form';
+import {
+  BottomSheet,
+  Button,
+  ChipGroup,
+  FormField,
+  FormTextField,
+  Notice,
+} from '../../../components';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { getErrorMessage } from '../../../api';
+import { WEEKDAY_OPTIONS } from '../weeklyHours';
+import { HourRangeInput } from './HourRangeInput';
+
+const NEW_RULE = {
+  weekdays: [1, 2, 3, 4, 5],
+  startHour: 18,
+  endHour: 22,
+  multiplier: '',
+};
+
+/** The API validates the whole list, and names an input as `rules.2.multiplier`. */
+const removeListPrefix = error => ({
+  ...error,
+  validationErrors: error.validationErrors?.map(({ field, message }) => ({
+    field: field.replace(/^rules\.\d+\./, ''),
+    message,
+  })),
+});
+
+/** Edits `rule`, or a new rule without one. Give each opening a new `key`. */
+export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
+  const form = useApiForm({
+    defaultValues: rule ?? NEW_RULE,
+    onSubmit: values =>
+      onSave(values).then(onClose, error =>
+        Promise.reject(removeListPrefix(error)),
+      ),
+  });
+  const [deleteRule, isDeleting] = useAsyncAction(
+    () => onDelete().then(onClose),
+    error => form.setError('root', { message: getErrorMessage(error) }),
+  );
+  const [startHour, endHour] = useWatch({
+    control: form.control,
+    name: ['startHour', 'endHour'],
+  });
+
+  function changeHours(newStartHour, newEndHour) {
+    form.setValue('startHour', newStartHour);
+    form.setValue('endHour', newEndHour);
+  }
+
+  return (
+    <BottomSheet
+      title={rule ? 'Edit rule' : 'New rule'}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice message={form.formError} />
+          <Button
+            requiresNetwork
+            label="Save rule"
+            isLoading={form.isSubmitting}
+            isDisabled={isDeleting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        form={form}
+        name="multiplier"
+        label="Multiply the base price by"
+        hint="From 0.5 to 3. Type 1.5 for half as much again, or 0.8 for 20% off."
+        inputMode="decimal"
+      />
+      <FormField form={form} name="weekdays" label="Days">
+        {input => (
+          <ChipGroup
+            isMultiple
+            label="Days"
+            options={WEEKDAY_OPTIONS}
+            {...input}
+          />
+        )}
+      </FormField>
+      <HourRangeInput
+        startLabel="From"
+        endLabel="Until"
+        startHour={startHour}
+        endHour={endHour}
+        onChange={changeHours}
+      />
+      {rule && (
+        <Button
+          requiresNetwork
+          variant="danger"
+          label="Delete rule"
+          isLoading={isDeleting}
+          isDisabled={form.isSubmitting}
+          onPress={deleteRule}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useSetComplexPublicationMutation } from '../../../api';
+import {
+  Button,
+  ConfirmSheet,
+  FormFooter,
+  Notice,
+  Text,
+} from '../../../components';
+import { showToast } from '../../../store/toastSlice';
+import { useComplexMutation } from '../useComplexMutation';
+
+export function PublicationFooter({ complex }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const setComplexPublication = useComplexMutation(
+    useSetComplexPublicationMutation,
+  );
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const isCompleted = step => complex.completedSteps.includes(step);
+  const isReady = isCompleted('payout') && isCompleted('field');
+
+  const setPublication = isPublished =>
+    setComplexPublication({
+      complexId: complex.id,
+      publicationRequest: { isPublished },
+    });
+
+  async function publishComplex() {
+    await setPublication(true);
+    dispatch(showToast('Published. Players can book now.'));
+    navigation.popTo('Tabs');
+  }
+
+  return (
+    <FormFooter>
+      {complex.status === 'published' ? (
+        <Button
+          requiresNetwork
+          variant="danger"
+          label="Hide from players"
+          onPress={() => setOpenSheet('hide')}
+        />
+      ) : (
+        <>
+          {!isReady && (
+            <Text variant="detail" color="muted" align="center">
+              Publishing needs a verified bank and a field.
+            </Text>
+          )}
+          <Button
+            requiresNetwork
+            label="Publish"
+            isDisabled={!isReady}
+            onPress={() => setOpenSheet('publish')}
+          />
+        </>
+      )}
+      <ConfirmSheet
+        isVisible={openSheet === 'publish'}
+        title={`Publish ${complex.name}?`}
+        message="Players will find it and can book any free time straight away."
+        confirmLabel="Publish now"
+        onConfirm={publishComplex}
+        onClose={closeSheet}
+      >
+        {!isCompleted('bookings') && (
+          <Notice
+            tone="warning"
+            message="Your schedule is empty. Enter your phone and weekly customers first, or players could take their times."
+          />
+        )}
+      </ConfirmSheet>
+      <ConfirmSheet
+        isVisible={openSheet === 'hide'}
+        isDestructive
+        title={`Hide ${complex.name}?`}
+        message="Players won't find or book it until you publish again. Existing bookings stay."
+        confirmLabel="Hide complex"
+        onConfirm={() => setPublication(false)}
+        onClose={closeSheet}
+      />
+    </FormFooter>
+  );
+}

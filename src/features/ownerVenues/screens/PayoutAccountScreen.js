@@ -1,0 +1,73 @@
+import { useCallback, useEffect } from 'react';
+import {
+  useConnectPayoutAccountMutation,
+  useRefreshPayoutAccountMutation,
+} from '../../../api';
+import {
+  Button,
+  EmptyState,
+  FormFooter,
+  ProcessorPage,
+  QueryState,
+} from '../../../components';
+import { VenueScreen } from '../components/VenueScreen';
+
+function PayoutConnection({ complex }) {
+  const complexId = complex.id;
+  const [connectPayoutAccount, connection] = useConnectPayoutAccountMutation();
+  const [refreshPayoutAccount] = useRefreshPayoutAccountMutation();
+  const openPage = useCallback(() => {
+    connectPayoutAccount({ complexId });
+  }, [complexId, connectPayoutAccount]);
+
+  useEffect(openPage, [openPage]);
+
+  const pageQuery = {
+    currentData: connection.isSuccess ? connection.data : undefined,
+    error: connection.error,
+    refetch: openPage,
+  };
+  return (
+    <>
+      <QueryState query={pageQuery}>
+        {({ url }) => (
+          <ProcessorPage
+            url={url}
+            onPageLoad={() => refreshPayoutAccount({ complexId })}
+          />
+        )}
+      </QueryState>
+      {complex.payoutStatus === 'rejected' && (
+        <FormFooter errorMessage="The processor couldn't verify the last details you sent.">
+          <Button
+            requiresNetwork
+            variant="secondary"
+            label="Start again"
+            onPress={openPage}
+          />
+        </FormFooter>
+      )}
+    </>
+  );
+}
+
+export function PayoutAccountScreen({ navigation, route }) {
+  return (
+    <VenueScreen title="Payout account" complexId={route.params.complexId}>
+      {({ complex }) =>
+        complex.payoutStatus === 'verified' ? (
+          <EmptyState
+            icon="check-bold"
+            tone="success"
+            title="Your bank is connected"
+            message="Your share of every online payment goes to this account."
+            actionLabel="Continue"
+            onAction={navigation.goBack}
+          />
+        ) : (
+          <PayoutConnection complex={complex} />
+        )
+      }
+    </VenueScreen>
+  );
+}
