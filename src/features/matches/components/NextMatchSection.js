@@ -1,3 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { SectionHeader } from '../../../components';
+import { useNextMatch } from '../useNextMatch';
+import { MatchCard } from './MatchCard';
+
 export function NextMatchSection() {
-  return null;
+  const navigation = useNavigation();
+  const { match } = useNextMatch();
+  if (!match) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title="Next match"
+        icon="calendar-check"
+        actionLabel="See all"
+        onAction={() => navigation.navigate('Matches')}
+      />
+      <MatchCard match={match} />
+    </>
+  );
 }

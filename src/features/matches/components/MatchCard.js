@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Icon,
+  IconTile,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { Crest } from '../../teams/components/Crest';
+import { formatScore, hasTwoTeams } from '../matchLabels';
+import { MatchBand } from './MatchBand';
+
+const CREST_SIZE = 36;
+
+function Opponents({ match }) {
+  const hasScore = match.resultStatus === 'confirmed';
+  return (
+    <Row>
+      <Crest team={match.homeTeam} size={CREST_SIZE} />
+      <Text variant="label" numberOfLines={3} style={styles.fill}>
+        {match.homeTeam.name}
+      </Text>
+      <Text
+        variant={hasScore ? 'section' : 'caption'}
+        color={hasScore ? 'text' : 'muted'}
+      >
+        {formatScore(match)}
+      </Text>
+      <Text variant="label" align="right" numberOfLines={3} style={styles.fill}>
+        {match.awayTeam.name}
+      </Text>
+      <Crest team={match.awayTeam} size={CREST_SIZE} />
+    </Row>
+  );
+}
+
+function SingleSide({ match }) {
+  return (
+    <Row>
+      {match.homeTeam ? (
+        <Crest team={match.homeTeam} size={CREST_SIZE} />
+      ) : (
+        <IconTile icon="soccer" size={CREST_SIZE} isRound />
+      )}
+      <Text variant="row" style={styles.fill}>
+        {match.title}
+      </Text>
+    </Row>
+  );
+}
+
+/** Opens the match. `children` go under the pressable part, so they may be controls. */
+export function MatchCard({ match, children }) {
+  const navigation = useNavigation();
+  return (
+    <Card isFlush>
+      <Touchable
+        onPress={() => navigation.navigate('Match', { matchId: match.id })}
+      >
+        <MatchBand match={match} />
+        <Stack gap="md" style={styles.body}>
+          {hasTwoTeams(match) ? (
+            <Opponents match={match} />
+          ) : (
+            <SingleSide match={match} />
+          )}
+          <Row gap="xs">
+            <Icon name="map-marker" size={16} color="muted" />
+            <Text variant="detail" color="muted" style={styles.fill}>
+              {match.venueName ?? 'Venue to be set'}
+            </Text>
+            <Icon name="chevron-right" size={16} color="muted" />
+          </Row>
+        </Stack>
+      </Touchable>
+      {children && <Stack style={styles.footer}>{children}</Stack>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
+  fill: { flex: 1 },
+});

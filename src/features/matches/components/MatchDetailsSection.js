@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Card, IconButton, ListRow } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { formatDate, formatTime } from '../../../utils/time';
+import { FORMAT_LABELS, SURFACE_LABELS } from '../../fields/fieldLabels';
+
+function DirectionsButton({ location }) {
+  const { links } = useServices();
+  const [openDirections] = useAsyncAction(() => links.openDirections(location));
+  return (
+    <IconButton icon="directions" label="Directions" onPress={openDirections} />
+  );
+}
+
+export function MatchDetailsSection({ match }) {
+  const navigation = useNavigation();
+  const { start, end, field, bookingId } = match;
+  return (
+    <Card isFlush style={styles.card}>
+      <ListRow
+        icon="clock-outline"
+        title={start ? formatDate(start, 'EEEE d MMMM') : 'Date to be set'}
+        subtitle={joinDetails(
+          start && `${formatTime(start)}–${formatTime(end)}`,
+          field && FORMAT_LABELS[field.format],
+          field && SURFACE_LABELS[field.surface],
+        )}
+      />
+      <ListRow
+        icon="map-marker"
+        title={match.venueName ?? 'Venue to be set'}
+        subtitle={field?.complex.address}
+        trailing={
+          field && <DirectionsButton location={field.complex.location} />
+        }
+      />
+      {match.canViewBooking && (
+        <ListRow
+          icon="receipt-text-outline"
+          title="Booking and payments"
+          onPress={() => navigation.navigate('Booking', { bookingId })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
+});

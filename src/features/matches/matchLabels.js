@@ -1,0 +1,7 @@
+/** The score once it counts, and "VS" until then. */
+export const formatScore = match =>
+  match.resultStatus === 'confirmed'
+    ? `${match.homeScore}–${match.awayScore}`
+    : 'VS';
+
+export const hasTwoTeams = match => Boolean(match.homeTeam && match.awayTeam);

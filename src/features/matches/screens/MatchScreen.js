@@ -1,0 +1,35 @@
+import { useGetMatchQuery } from '../../../api';
+import {
+  QueryState,
+  SavedAtNote,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../../components';
+import { useSavedQuery } from '../../../hooks/useSavedQuery';
+import { LineUpSection } from '../components/LineUpSection';
+import { MatchDetailsSection } from '../components/MatchDetailsSection';
+import { MatchHero } from '../components/MatchHero';
+
+export function MatchScreen({ route }) {
+  const { matchId } = route.params;
+  const query = useSavedQuery(
+    `match:${matchId}`,
+    useGetMatchQuery({ matchId }),
+  );
+  return (
+    <Screen>
+      <ScreenHeader title="Match" />
+      <QueryState query={query}>
+        {match => (
+          <ScreenBody onRefresh={query.refetch}>
+            <MatchHero match={match} />
+            <MatchDetailsSection match={match} />
+            <LineUpSection match={match} />
+            <SavedAtNote query={query} />
+          </ScreenBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

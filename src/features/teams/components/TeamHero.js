@@ -1,0 +1,24 @@
+import { Pill, Stack, Text } from '../../../components';
+import { joinDetails } from '../../../utils/text';
+import { formatDate } from '../../../utils/time';
+import { CrestRing } from './CrestRing';
+
+export function TeamHero({ team }) {
+  return (
+    <Stack gap="sm" align="center">
+      <CrestRing team={team} />
+      <Stack>
+        <Text variant="title" role="heading" align="center">
+          {team.name}
+        </Text>
+        <Text color="muted" align="center">
+          {joinDetails(
+            team.regionName,
+            `Since ${formatDate(team.createdAt, 'MMM yyyy')}`,
+          )}
+        </Text>
+      </Stack>
+      {team.isGhost && <Pill label="Placeholder" icon="ghost-outline" />}
+    </Stack>
+  );
+}

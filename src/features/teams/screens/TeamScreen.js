@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useGetTeamQuery } from '../../../api';
+import {
+  IconButton,
+  QueryState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+  Tabs,
+} from '../../../components';
+import { TeamMatchesSection } from '../../matches/components/TeamMatchesSection';
+import { LeaveTeamButton } from '../components/LeaveTeamButton';
+import { MembershipSection } from '../components/MembershipSection';
+import { RosterSection } from '../components/RosterSection';
+import { TeamHero } from '../components/TeamHero';
+import { isTeamMember } from '../teamRelations';
+
+const TABS = [
+  { value: 'roster', label: 'Roster' },
+  { value: 'matches', label: 'Matches' },
+];
+
+function TeamTabs({ team }) {
+  const [tab, setTab] = useState('roster');
+  if (team.memberCount === 0) {
+    return <TeamMatchesSection team={team} />;
+  }
+  return (
+    <>
+      <Tabs options={TABS} value={tab} onChange={setTab} />
+      {tab === 'roster' ? (
+        <>
+          <RosterSection team={team} />
+          {isTeamMember(team) && <LeaveTeamButton team={team} />}
+        </>
+      ) : (
+        <TeamMatchesSection team={team} />
+      )}
+    </>
+  );
+}
+
+export function TeamScreen({ navigation, route }) {
+  const { teamId } = route.params;
+  const query = useGetTeamQuery({ teamId });
+  return (
+    <Screen>
+      <ScreenHeader title="Team">
+        {query.currentData?.relation === 'captain' && (
+          <IconButton
+            icon="pencil-outline"
+            label="Edit team"
+            onPress={() => navigation.navigate('TeamForm', { teamId })}
+          />
+        )}
+      </ScreenHeader>
+      <QueryState query={query}>
+        {team => (
+          <ScreenBody onRefresh={query.refetch}>
+            <TeamHero team={team} />
+            <MembershipSection team={team} />
+            <TeamTabs team={team} />
+          </ScreenBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export const isTeamMember = team =>
+  ['captain', 'member'].includes(team.relation);
