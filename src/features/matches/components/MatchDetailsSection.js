@@ -42,7 +42,7 @@ export function MatchDetailsSection({ match }) {
         <ListRow
           icon="receipt-text-outline"
           title="Booking and payments"
-          onPress={() => navigation.navigate('Booking', { bookingId })}
+          onPress={() => navigation.navigate('BookingDetail', { bookingId })}
         />
       )}
     </Card>
