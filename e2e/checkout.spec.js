@@ -206,9 +206,12 @@ test("closing the processor's page after paying ends on the receipt, without a w
 }) => {
   const payment = await openProcessorPage(page, player);
   // Keeps the screen from learning the outcome before it closes.
-  await page.route('**/refresh', route => route.fulfill({ json: payment }));
+  await page.route('**/refresh', route =>
+    page.url().includes('/payments/')
+      ? route.fulfill({ json: payment })
+      : route.continue(),
+  );
   await approveWithoutWebhook(payment);
-  await page.unroute('**/refresh');
 
   await page.goBack();
 

@@ -98,3 +98,21 @@ test("the grid follows another player's booking, and deselects the slot", async 
   ).toBeVisible();
   await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
+
+test('two consecutive slots reach checkout as one booking', async ({
+  openApp,
+  player,
+  field,
+}) => {
+  const page = await openApp(player, `/fields/${field.id}`);
+  await openSlotDay(page, await findSaturdaySlot(player, field));
+  await getSlotTile(page, '20:00, €150.00').click();
+  await getSlotTile(page, '19:00, €150.00').click();
+
+  await tapButton(page, 'Continue');
+
+  await expect(getVisibleText(page, '19:00–21:00')).toBeVisible();
+  await expect(page.getByRole('radio', { name: /30% deposit/ })).toContainText(
+    '€97.20',
+  );
+});

@@ -1,5 +1,9 @@
 import { API_URL } from '../support/addresses';
-import { createPaidBooking, findSaturdaySlot } from '../support/api';
+import {
+  createComplex,
+  createPaidBooking,
+  findSaturdaySlot,
+} from '../support/api';
 import {
   createPendingPayment,
   getCheckoutPath,
@@ -96,4 +100,27 @@ test('bookings', async ({ openApp, player, field }) => {
   const demoPage = await openApp(await signInDemoUser('dani'), '/bookings');
   await tapTab(demoPage, 'Past');
   await captureWithText(demoPage, 'Played', 'bookings-past');
+});
+
+test('long names and large amounts', async ({ openApp, player, owner }) => {
+  const [field] = await createComplex(owner, {
+    complex: { name: 'Polideportivo Municipal Vicente Calderón' },
+    fields: [
+      { name: 'Campo Central Cubierto Alfredo Di Stéfano', base_price: 123450 },
+    ],
+  });
+  const page = await openApp(player, '/fields');
+  await captureWithText(page, field.name, 'field-search-long');
+  await getVisibleText(page, field.name).click();
+  await getSlotTile(page, /€/).last().click();
+  await captureScreen(page, 'field-detail-long');
+  await tapButton(page, 'Continue');
+  await captureWithText(page, 'Due now', 'checkout-long');
+  // Another hold ends this one, without moving the clock that all screenshots share.
+  await createPendingPayment(
+    player,
+    field,
+    await findSaturdaySlot(player, field),
+  );
+  await captureWithText(page, 'Your hold has ended', 'checkout-expired');
 });

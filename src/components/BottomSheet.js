@@ -102,7 +102,7 @@ const useStyles = createStylesHook(colors => ({
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  footer: { paddingHorizontal: spacing.lg },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useTopInset } from './Screen';
@@ -91,15 +91,27 @@ export function TabHeader({
   );
 }
 
-/** Floats over an edge-to-edge screen's photo. Render it after the scrolling content. */
-export function OverlayHeader({ children }) {
-  const top = useTopInset();
+/**
+ * Floats over an edge-to-edge screen's photo. Render it after the scrolling content. With a
+ * `title` it is an opaque bar, dark in both themes like the photo under the status bar.
+ */
+export function OverlayHeader({ title, children }) {
+  const { inverse } = useColors();
+  const paddingTop = useTopInset() + spacing.md;
+  const barStyle = title ? { backgroundColor: inverse } : styles.transparent;
   return (
     <Row
       justify="space-between"
-      style={[styles.header, styles.overlay, { top }]}
+      style={[styles.header, styles.overlay, barStyle, { paddingTop }]}
     >
       <BackButton variant="overlay" />
+      {title && (
+        <Stack fill style={styles.title}>
+          <Text variant="section" color="onDark" numberOfLines={1}>
+            {title}
+          </Text>
+        </Stack>
+      )}
       <Row>{children}</Row>
     </Row>
   );
@@ -109,10 +121,6 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   title: { marginLeft: spacing.xs },
   eyebrow: { flexShrink: 1 },
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    pointerEvents: 'box-none',
-  },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
+  transparent: { pointerEvents: 'box-none' },
 });

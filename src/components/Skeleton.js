@@ -70,5 +70,5 @@ export function CardSkeleton({ count = 3, style }) {
 
 const useStyles = createStylesHook(colors => ({
   container: { gap: spacing.md },
-  block: { backgroundColor: colors.inset },
+  block: { backgroundColor: colors.border },
 }));

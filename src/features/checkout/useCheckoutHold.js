@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import {
   useCreateBookingMutation,
   useGetBookingQuery,
@@ -12,24 +12,26 @@ import {
 export function useCheckoutHold({ fieldId, start, end }) {
   const [createBooking, hold] = useCreateBookingMutation();
   const [releaseHold] = useReleaseHoldMutation();
-  const [requests] = useState([]);
+  const latestRequest = useRef(null);
   const bookingId = hold.isSuccess ? hold.data.id : undefined;
   const query = useGetBookingQuery({ bookingId }, { skip: !bookingId });
 
   const requestHold = useCallback(() => {
-    requests.push(createBooking({ bookingRequest: { fieldId, start, end } }));
-  }, [createBooking, end, fieldId, requests, start]);
+    latestRequest.current = createBooking({
+      bookingRequest: { fieldId, start, end },
+    });
+  }, [createBooking, end, fieldId, start]);
 
   useEffect(() => {
     requestHold();
     // The response can arrive after the user has left. The API ignores the release of a
     // confirmed booking.
     return () => {
-      requests
-        .pop()
-        .then(({ data }) => data && releaseHold({ bookingId: data.id }));
+      latestRequest.current.then(
+        ({ data }) => data && releaseHold({ bookingId: data.id }),
+      );
     };
-  }, [releaseHold, requestHold, requests]);
+  }, [releaseHold, requestHold]);
 
   const latest = query.currentData ? query : hold;
   return {

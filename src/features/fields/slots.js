@@ -64,3 +64,5 @@ export function groupSlots({ date, slots }) {
     slots: slots.filter(slot => getSectionTitle(slot, date) === title),
   }));
 }
+
+export const getLowestPrice = field => Math.min(...getHourlyPrices(field));

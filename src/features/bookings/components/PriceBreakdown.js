@@ -1,5 +1,6 @@
 import { differenceInHours } from 'date-fns';
-import { AmountRow } from '../../../components';
+import { AmountRow, Stack } from '../../../components';
+import { createStylesHook, spacing } from '../../../theme';
 
 function getAdjustmentLabel({ source, basePrice, price }, hourCount) {
   if (!['checkout', 'challenge'].includes(source)) {
@@ -12,32 +13,35 @@ function getAdjustmentLabel({ source, basePrice, price }, hourCount) {
     : label;
 }
 
-/** The rows from the base price to the total. */
+/** The rows from the field price to the total. */
 export function PriceBreakdown({ booking }) {
+  const styles = useStyles();
   const { basePrice, price, fee, total, currency } = booking;
   const hourCount = differenceInHours(booking.end, booking.start);
   return (
     <>
-      {price !== basePrice && (
-        <>
-          <AmountRow
-            label="Base price"
-            amount={basePrice}
-            currency={currency}
-          />
-          <AmountRow
-            isSigned
-            label={getAdjustmentLabel(booking, hourCount)}
-            amount={price - basePrice}
-            currency={currency}
-          />
-        </>
-      )}
       <AmountRow
         label={`Field price (${hourCount} h)`}
         amount={price}
         currency={currency}
       />
+      {price !== basePrice && (
+        <Stack gap="xs" style={styles.parts}>
+          <AmountRow
+            label="Base price"
+            color="muted"
+            amount={basePrice}
+            currency={currency}
+          />
+          <AmountRow
+            isSigned
+            color="muted"
+            label={getAdjustmentLabel(booking, hourCount)}
+            amount={price - basePrice}
+            currency={currency}
+          />
+        </Stack>
+      )}
       {fee > 0 && (
         <AmountRow
           label={`Management fee (${booking.field.feePct}%)`}
@@ -49,3 +53,11 @@ export function PriceBreakdown({ booking }) {
     </>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  parts: {
+    paddingLeft: spacing.md,
+    borderLeftWidth: 2,
+    borderColor: colors.border,
+  },
+}));

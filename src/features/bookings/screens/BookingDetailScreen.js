@@ -3,13 +3,12 @@ import {
   AmountRow,
   Card,
   Notice,
-  OverlayHeader,
   Photo,
+  PhotoScreenBody,
   Pill,
   QueryState,
   SavedAtNote,
   Screen,
-  ScreenBody,
   ScreenHeader,
   Stack,
   Text,
@@ -19,6 +18,7 @@ import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { usePaymentRefresh } from '../../checkout/usePayment';
 import { VenueCard } from '../../fields/components/VenueCard';
+import { formatFieldName } from '../../fields/fieldLabels';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
 import {
   findPendingPayment,
@@ -107,7 +107,10 @@ export function BookingDetailScreen({ route }) {
   }
   return (
     <Screen isEdgeToEdge>
-      <ScreenBody isFlush onRefresh={query.refetch}>
+      <PhotoScreenBody
+        title={formatFieldName(booking.field)}
+        onRefresh={query.refetch}
+      >
         <BookingHero booking={booking} />
         <Stack gap="md" style={styles.sheet}>
           <Notice tone="neutral" message={getBookingNote(booking)} />
@@ -124,8 +127,7 @@ export function BookingDetailScreen({ route }) {
           <BookingCancellation booking={booking} />
           <SavedAtNote query={query} />
         </Stack>
-      </ScreenBody>
-      <OverlayHeader />
+      </PhotoScreenBody>
       <PaymentBar booking={booking} />
     </Screen>
   );

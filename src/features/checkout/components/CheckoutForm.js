@@ -36,11 +36,11 @@ function listPaymentOptions({ total, depositDue, depositPct, currency }) {
   return depositDue < total ? [depositOption, fullOption] : [fullOption];
 }
 
-export function CheckoutForm({ booking }) {
+export function CheckoutForm({ booking, onPaymentError }) {
   const { field, currency } = booking;
   const options = listPaymentOptions(booking);
   const [kind, setKind] = useState(options[0].kind);
-  const [payBooking, isPaying] = usePayBooking(booking.id);
+  const [payBooking, isPaying] = usePayBooking(booking.id, onPaymentError);
   const selectedOption = options.find(option => option.kind === kind);
   return (
     <>

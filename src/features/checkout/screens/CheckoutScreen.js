@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { getErrorMessage } from '../../../api';
 import { QueryState, Screen, ScreenHeader } from '../../../components';
 import { useCountdown } from '../../../hooks/useCountdown';
 import { showToast } from '../../../store/toastSlice';
@@ -12,7 +13,7 @@ import { Spinner } from '../components/Spinner';
 import { openReceipt } from '../openReceipt';
 import { useCheckoutHold } from '../useCheckoutHold';
 
-const REFUSAL_STATUSES = [409, 422];
+const isRefusal = error => [409, 422].includes(error?.status);
 
 export function CheckoutScreen({ navigation, route }) {
   const { fieldId, start } = route.params;
@@ -37,7 +38,7 @@ export function CheckoutScreen({ navigation, route }) {
   );
 
   useEffect(() => {
-    if (REFUSAL_STATUSES.includes(error?.status)) {
+    if (isRefusal(error)) {
       dispatch(showToast(error.message));
       returnToGrid();
     }
@@ -50,12 +51,24 @@ export function CheckoutScreen({ navigation, route }) {
     }
   }, [approvedPayment, isFocused, navigation]);
 
+  function showPaymentError(paymentError) {
+    dispatch(showToast(getErrorMessage(paymentError)));
+    // A confirmed booking goes on to its receipt once it is refetched.
+    if (
+      navigation.isFocused() &&
+      isRefusal(paymentError) &&
+      paymentError.code !== 'already_confirmed'
+    ) {
+      returnToGrid();
+    }
+  }
+
   function renderBooking() {
     if (approvedPayment) {
       return <Spinner message="Getting your receipt" />;
     }
     return secondsLeft ? (
-      <CheckoutForm booking={booking} />
+      <CheckoutForm booking={booking} onPaymentError={showPaymentError} />
     ) : (
       <HoldEnded
         releaseReason={booking.releaseReason}

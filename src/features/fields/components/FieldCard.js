@@ -12,7 +12,7 @@ import { spacing } from '../../../theme';
 import { formatShortMoney } from '../../../utils/money';
 import { formatDistance, joinDetails } from '../../../utils/text';
 import { FORMAT_LABELS, SURFACE_LABELS } from '../fieldLabels';
-import { getHourlyPrices } from '../slots';
+import { getHourlyPrices, getLowestPrice } from '../slots';
 import { FreeTimes } from './FreeTimes';
 
 function FieldTags({ field, tone }) {
@@ -41,7 +41,7 @@ function FieldPrice({ field }) {
       <Text variant="detail" color="muted">
         {new Set(prices).size > 1 && 'from '}
         <Text variant="section">
-          {formatShortMoney(Math.min(...prices), field.currency)}
+          {formatShortMoney(getLowestPrice(field), field.currency)}
         </Text>{' '}
         /h
       </Text>

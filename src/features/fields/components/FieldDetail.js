@@ -4,10 +4,9 @@ import {
   ActionBar,
   Button,
   IconButton,
-  OverlayHeader,
+  PhotoScreenBody,
   QueryState,
   Screen,
-  ScreenBody,
   ScreenHeader,
   Stack,
   Text,
@@ -99,8 +98,9 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
   }
   return (
     <Screen isEdgeToEdge>
-      <ScreenBody
-        isFlush
+      <PhotoScreenBody
+        title={formatFieldName(field)}
+        actions={<ShareButton field={field} />}
         onRefresh={() =>
           Promise.all([fieldQuery.refetch(), gridQuery.refetch()])
         }
@@ -123,10 +123,7 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
           </Text>
           <VenueCard complex={field.complex} />
         </Stack>
-      </ScreenBody>
-      <OverlayHeader>
-        <ShareButton field={field} />
-      </OverlayHeader>
+      </PhotoScreenBody>
       <SelectionBar
         slots={selectedSlots}
         currency={field.currency}

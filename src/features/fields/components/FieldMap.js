@@ -6,7 +6,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { formatShortMoney } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
-import { getHourlyPrices } from '../slots';
+import { getLowestPrice } from '../slots';
 
 const MIN_RADIUS_KM = 1;
 // Keeps the farthest marker off the map's edge.
@@ -18,7 +18,7 @@ function buildMarkers(fields, selectedComplexId) {
   return Array.from(complexIds, id => {
     const complexFields = fields.filter(field => field.complex.id === id);
     const [{ complex, currency }] = complexFields;
-    const price = Math.min(...complexFields.flatMap(getHourlyPrices));
+    const price = Math.min(...complexFields.map(getLowestPrice));
     const label = formatShortMoney(price, currency);
     return {
       id,
@@ -37,7 +37,9 @@ function MapWithCards({ fields, centre, renderCard }) {
   const [pressedComplexId, setPressedComplexId] = useState(null);
   const { complex } =
     fields.find(field => field.complex.id === pressedComplexId) ?? fields[0];
-  const complexFields = fields.filter(field => field.complex.id === complex.id);
+  const complexFields = fields
+    .filter(field => field.complex.id === complex.id)
+    .sort((first, second) => getLowestPrice(first) - getLowestPrice(second));
   // With several fields, the next card's edge shows that the row scrolls.
   const cardWidth =
     width - 2 * spacing.lg - (complexFields.length > 1 ? spacing.lg : 0);
