@@ -95,6 +95,7 @@ class TodayBooking(ResponseModel):
     customer_name: str
     field_name: str
     is_weekly: bool
+    is_finished: bool
     balance: int
 
 

@@ -56,6 +56,7 @@ def list_today_bookings(transaction: Transaction, complex_: Complex) -> list[Tod
             customer_name=customer_name,
             field_name=booking.field.name,
             is_weekly=is_weekly,
+            is_finished=booking.end <= transaction.now,
             balance=booking.balance,
         )
         for booking, customer_name, is_weekly in rows

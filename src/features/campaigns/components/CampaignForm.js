@@ -151,7 +151,8 @@ export function CampaignForm({ campaign, targets, regions, today }) {
       </ScreenBody>
       <FormFooter
         errorMessage={
-          form.formError ?? (hasInputErrors && 'Check the details in red.')
+          form.formError ??
+          (hasInputErrors && 'Check the marked details above.')
         }
       >
         <Row>

@@ -14,42 +14,14 @@ import {
   Skeleton,
   SkeletonBlock,
   Stack,
-  StatTiles,
 } from '../../../components';
 import { radii } from '../../../theme';
 import { SetupProgressCard } from '../../ownerVenues/components/SetupProgressCard';
-import { formatCompactNumber } from '../chartScale';
 import { formatMonth, getMonth } from '../months';
 import { OccupancyCard } from './OccupancyCard';
 import { RevenueCard } from './RevenueCard';
+import { StatisticTiles } from './StatisticTiles';
 import { TodaySection } from './TodaySection';
-
-const MISSING_VALUE = '–';
-
-function StatisticTiles({ statistics }) {
-  const { occupancy, rating, impressions, taps } = statistics ?? {};
-  const formatValue = (value, format) =>
-    typeof value === 'number' ? format(value) : MISSING_VALUE;
-  return (
-    <StatTiles
-      stats={[
-        {
-          label: 'Occupancy',
-          value: formatValue(occupancy?.percentage, value => `${value}%`),
-        },
-        {
-          label: 'Rating',
-          value: formatValue(rating, value => value.toFixed(1)),
-        },
-        {
-          label: 'Ad views',
-          value: formatValue(impressions, formatCompactNumber),
-        },
-        { label: 'Ad taps', value: formatValue(taps, formatCompactNumber) },
-      ]}
-    />
-  );
-}
 
 function DashboardSkeleton() {
   return (

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Card, Pill, Row, Stack, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { formatMonth, formatMonthAndYear, shiftMonth } from '../months';
+import { formatDate } from '../../../utils/time';
+import { shiftMonth } from '../months';
 import { RevenueChart } from './RevenueChart';
 
 function ChangePill({ month, changePct }) {
-  const previousMonthName = formatMonth(shiftMonth(month, -1));
+  const previousMonthName = formatDate(shiftMonth(month, -1), 'MMM');
   const isDecrease = changePct < 0;
   return (
     <Pill
@@ -25,7 +26,7 @@ export function RevenueCard({ months, currency, selectedMonth, onSelect }) {
       <Stack>
         <Row wrap justify="space-between" style={styles.titleRow}>
           <Text variant="caption" color="muted">
-            Revenue · {formatMonthAndYear(selected.month)}
+            Revenue · {formatDate(selected.month, 'MMM yyyy')}
           </Text>
           {selected === latest && <Pill label="So far" />}
           {selected.changePct !== null && <ChangePill {...selected} />}
@@ -42,7 +43,7 @@ export function RevenueCard({ months, currency, selectedMonth, onSelect }) {
       />
       <Text variant="detail" color="muted">
         Payments in the app and at the venue, less fees and refunds, each in the
-        month it happened.
+        month it happened. Swipe the chart for earlier months.
       </Text>
     </Card>
   );

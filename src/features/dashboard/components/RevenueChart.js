@@ -57,9 +57,10 @@ function Plot({ fractions, selectedIndex, columnWidth }) {
 export function RevenueChart({ months, currency, selectedMonth, onSelect }) {
   const scrollRef = useRef(null);
   const [viewportWidth, setViewportWidth] = useState(0);
-  // Half a column shows at the edge, as a cue that the chart scrolls.
-  const visibleColumnCount =
-    Math.floor(viewportWidth / MIN_TOUCH_SIZE - 0.5) + 0.5;
+  const visibleColumnCount = Math.max(
+    1,
+    Math.floor(viewportWidth / MIN_TOUCH_SIZE),
+  );
   const columnWidth = Math.max(
     MIN_TOUCH_SIZE,
     viewportWidth / visibleColumnCount,
@@ -80,6 +81,7 @@ export function RevenueChart({ months, currency, selectedMonth, onSelect }) {
       <ScrollView
         ref={scrollRef}
         horizontal
+        snapToInterval={columnWidth}
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) =>
           setViewportWidth(nativeEvent.layout.width)

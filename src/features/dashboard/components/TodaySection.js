@@ -50,9 +50,11 @@ function TodayBookingCard({ booking, currency }) {
 
 function TodayBookings({ bookings, totalBalance, currency }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownBookings = isExpanded
-    ? bookings
-    : bookings.slice(0, COLLAPSED_BOOKING_COUNT);
+  // Collapsed, the list skips the bookings that need nothing more.
+  const openBookings = bookings
+    .filter(({ isFinished, balance }) => !isFinished || balance > 0)
+    .slice(0, COLLAPSED_BOOKING_COUNT);
+  const shownBookings = isExpanded ? bookings : openBookings;
   if (bookings.length === 0) {
     return (
       <Card>
@@ -77,7 +79,7 @@ function TodayBookings({ bookings, totalBalance, currency }) {
           currency={currency}
         />
       ))}
-      {bookings.length > COLLAPSED_BOOKING_COUNT && (
+      {bookings.length > openBookings.length && (
         <Button
           isCompact
           variant="text"
