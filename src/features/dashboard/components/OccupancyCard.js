@@ -3,8 +3,8 @@ import { Card, Row, Stack, Text } from '../../../components';
 import { createStylesHook } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { formatHour } from '../../../utils/time';
+import { WEEKDAY_OPTIONS, getWeekdayName } from '../../ownerVenues/weeklyHours';
 
-const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const LEGEND_PERCENTAGES = [0, 25, 50, 75, 100];
 const HOURS_PER_LABEL = 4;
 const CELL_GAP = 3;
@@ -28,7 +28,7 @@ function describeRow({ weekday, percentages }, hours) {
         percentage && `${formatHour(hours[index])} ${percentage}%`,
     )
     .filter(Boolean);
-  return `${WEEKDAY_NAMES[weekday - 1]}: ${descriptions.join(', ') || 'no bookings'}`;
+  return `${getWeekdayName(weekday)}: ${descriptions.join(', ') || 'no bookings'}`;
 }
 
 function HeatMap({ hours, rows }) {
@@ -53,7 +53,7 @@ function HeatMap({ hours, rows }) {
             numberOfLines={1}
             style={styles.weekday}
           >
-            {WEEKDAY_NAMES[row.weekday - 1]}
+            {WEEKDAY_OPTIONS[row.weekday - 1].label}
           </Text>
           <View style={styles.cells}>
             {row.percentages.map((percentage, index) => (
