@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import {
+  useCancelOwnerBookingMutation,
+  useEndBookingSeriesMutation,
+} from '../../../api';
+import { Card, ConfirmSheet, ListRow, Stack } from '../../../components';
+import { formatCount } from '../../../utils/text';
+import { formatDate } from '../../../utils/time';
+import { RepaymentRows } from './RepaymentRows';
+
+function describeNotice({ source, customer }) {
+  return source === 'front_desk' && customer.invitationStatus !== 'accepted'
+    ? `Kickslot can't notify ${customer.name}, so let them know yourself.`
+    : "We'll tell the players.";
+}
+
+function CancellationSheet({ booking, effect, repayment, ...props }) {
+  return (
+    <ConfirmSheet
+      isDestructive
+      cancelLabel="Keep it"
+      message={`${effect} ${describeNotice(booking)}`}
+      {...props}
+    >
+      <Card>
+        <RepaymentRows {...repayment} currency={booking.currency} />
+      </Card>
+    </ConfirmSheet>
+  );
+}
+
+export function BookingActions({ booking }) {
+  const { id: bookingId, customer, isWeekly, isChangeable, series } = booking;
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const [cancelBooking] = useCancelOwnerBookingMutation();
+  const [endSeries] = useEndBookingSeriesMutation();
+  const closeSheet = () => setOpenSheet(null);
+  const dateText = formatDate(booking.start);
+  const seriesCountText = formatCount(series?.bookingCount ?? 0, 'booking');
+  return (
+    <Stack>
+      {isChangeable && (
+        <ListRow
+          icon="calendar-arrow-right"
+          title="Move booking"
+          subtitle="To another free slot, at the same price"
+          onPress={() => navigation.navigate('MoveBooking', { booking })}
+        />
+      )}
+      {booking.source === 'front_desk' && (
+        <ListRow
+          icon="account-edit-outline"
+          title="Edit customer"
+          subtitle="Name, phone and username"
+          onPress={() =>
+            navigation.navigate('EditCustomer', { bookingId, customer })
+          }
+        />
+      )}
+      {isChangeable && (
+        <ListRow
+          icon="calendar-remove-outline"
+          tone="error"
+          title={isWeekly ? 'Skip this date' : 'Cancel booking'}
+          subtitle={isWeekly ? 'The other weeks stay' : 'With a full refund'}
+          onPress={() => setOpenSheet('cancel')}
+        />
+      )}
+      {series && (
+        <ListRow
+          icon="repeat-off"
+          tone="error"
+          title="End the series"
+          subtitle={`Cancels ${seriesCountText} from ${dateText} on`}
+          onPress={() => setOpenSheet('endSeries')}
+        />
+      )}
+      <CancellationSheet
+        booking={booking}
+        isVisible={openSheet === 'cancel'}
+        title={isWeekly ? `Skip ${dateText}?` : 'Cancel this booking?'}
+        effect="The slot becomes free, and everything paid goes back."
+        repayment={{
+          refundAmount: booking.onlinePaidAmount,
+          owedByVenueAmount: booking.venuePaidAmount,
+        }}
+        confirmLabel={isWeekly ? 'Skip date' : 'Cancel and refund'}
+        onConfirm={() => cancelBooking({ bookingId }).unwrap()}
+        onClose={closeSheet}
+      />
+      <CancellationSheet
+        booking={booking}
+        isVisible={openSheet === 'endSeries'}
+        title="End this weekly booking?"
+        effect={`This cancels ${seriesCountText} from ${dateText} on. Earlier weeks stay.`}
+        repayment={series ?? { refundAmount: 0 }}
+        confirmLabel="End series"
+        onConfirm={() => endSeries({ bookingId }).unwrap()}
+        onClose={closeSheet}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import { FormTextField } from '../../../components';
+
+export function CustomerFields({ form, hasUsername = true }) {
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="customerName"
+        label="Customer name"
+        placeholder="A person or a team"
+        autoCapitalize="words"
+        maxLength={60}
+      />
+      <FormTextField
+        form={form}
+        name="customerPhone"
+        label="Phone"
+        hint="You can leave this empty for a walk-in."
+        keyboardType="phone-pad"
+        maxLength={30}
+      />
+      {hasUsername && (
+        <FormTextField
+          form={form}
+          name="username"
+          label="Kickslot username (optional)"
+          hint="Once they accept, it appears among their own bookings."
+          icon="at"
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={30}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { Icon, Text, Touchable } from '../../../components';
+import { createStylesHook, radii, spacing, useColors } from '../../../theme';
+import { formatShortMoney } from '../../../utils/money';
+import { formatTime } from '../../../utils/time';
+
+const OWNER_SOURCES = ['front_desk', 'fixture'];
+
+function describeBooking(booking, currency) {
+  const { customerName, source, balance, isWeekly } = booking;
+  return {
+    title: customerName,
+    note: balance ? `${formatShortMoney(balance, currency)} due` : 'Paid',
+    tone: OWNER_SOURCES.includes(source) ? 'violet' : 'info',
+    isWeekly,
+  };
+}
+
+function describeSlot(slot, currency) {
+  if (slot.booking) {
+    return describeBooking(slot.booking, currency);
+  }
+  if (slot.status === 'blocked') {
+    return { title: 'Blocked', note: slot.blockReason, tone: 'error' };
+  }
+  if (slot.status === 'held') {
+    return { title: 'On hold', note: 'Not paid yet', tone: 'warning' };
+  }
+  if (!slot.isOpen) {
+    return { note: 'Closed' };
+  }
+  return slot.hasEnded
+    ? { note: 'Not booked' }
+    : { note: formatShortMoney(slot.price, currency), isFree: true };
+}
+
+export function SlotCell({
+  slot,
+  currency,
+  height,
+  isSelected,
+  isDisabled,
+  onPress,
+  onLongPress,
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { title, note, tone, isFree, isWeekly } = describeSlot(slot, currency);
+  const label = [
+    `${slot.fieldName} ${formatTime(slot.start)}`,
+    isFree ? 'Free' : title,
+    isWeekly && 'Weekly',
+    note,
+    isSelected && 'Selected',
+  ];
+  const toneStyle = tone && {
+    backgroundColor: colors[`${tone}Tint`],
+    borderColor: colors[tone],
+  };
+  return (
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      disabled={isDisabled}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[
+        styles.cell,
+        { height },
+        tone && [styles.occupied, toneStyle],
+        !tone && isDisabled && styles.unavailable,
+        isSelected && styles.selected,
+      ]}
+    >
+      {isSelected && <Icon name="check" size={16} color="accent" />}
+      {isWeekly && (
+        <Icon name="repeat" size={12} color={tone} style={styles.weeklyIcon} />
+      )}
+      {title && (
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+      )}
+      {note && !(isSelected && title) ? (
+        <Text variant="detail" color="muted" numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  occupied: { borderWidth: 0, borderBottomWidth: 3 },
+  unavailable: {
+    borderColor: colors.transparent,
+    backgroundColor: colors.inset,
+  },
+  selected: {
+    borderWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.primary,
+    backgroundColor: colors.accentTint,
+  },
+  weeklyIcon: { position: 'absolute', top: 2, right: spacing.xs },
+}));
