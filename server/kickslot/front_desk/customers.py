@@ -8,6 +8,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from kickslot.accounts.models import User
 from kickslot.bookings.models import Booking, BookingSource
 from kickslot.front_desk.models import Reservation, reservation_bookings
+from kickslot.teams.models import Team
 
 
 def select_reservation_column(column: InstrumentedAttribute[Any]) -> ColumnElement[Any]:
@@ -20,6 +21,12 @@ def select_reservation_column(column: InstrumentedAttribute[Any]) -> ColumnEleme
     )
 
 
+TEAM_NAME = (
+    select(Team.name)
+    .where(Team.id == Booking.team_id, Team.hidden_at.is_(None))
+    .correlate(Booking)
+    .scalar_subquery()
+)
 BOOKER_NICKNAME = (
     select(User.nickname)
     .where(User.id == Booking.booker_id, User.deleted_at.is_(None))
@@ -28,6 +35,7 @@ BOOKER_NICKNAME = (
 )
 CUSTOMER_NAME: ColumnElement[str] = func.coalesce(
     select_reservation_column(Reservation.customer_name),
+    TEAM_NAME,
     BOOKER_NICKNAME,
     case((Booking.source == BookingSource.FIXTURE, "Tournament match"), else_="Former player"),
 )

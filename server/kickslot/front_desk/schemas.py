@@ -1,4 +1,3 @@
-import re
 from datetime import datetime
 from itertools import combinations
 from typing import Annotated
@@ -12,18 +11,16 @@ from kickslot.bookings.owner_entries import SlotConflict
 from kickslot.bookings.schemas import SlotRangeRequest
 from kickslot.core.schemas import Instant, RequestModel, ResponseModel
 from kickslot.front_desk.models import InvitationStatus
+from kickslot.owner_venues.schemas import validate_phone
 from kickslot.payments.schemas import PaymentResponse
 from kickslot.venues.schemas import FieldResponse
 
 MAX_WEEK_COUNT = 52
 MAX_PERIOD_COUNT = 8
-PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ().-]*[0-9]){6,15}")
 
 
 def validate_optional_phone(phone: str) -> str:
-    if phone and not PHONE_PATTERN.fullmatch(phone):
-        raise ValueError("Enter a phone number with 6 to 15 digits.")
-    return phone
+    return phone and validate_phone(phone)
 
 
 def normalize_optional_username(username: str) -> str:

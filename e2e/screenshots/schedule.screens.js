@@ -1,0 +1,112 @@
+import { addDaysToDate, getDatePart } from '../../src/utils/time';
+import {
+  createComplex,
+  createPaidBooking,
+  findSaturdaySlot,
+} from '../support/api';
+import { expect, test } from '../support/fixtures';
+import {
+  createReservation,
+  findScheduleRow,
+  getCell,
+  goToDate,
+} from '../support/schedule';
+import { getVisibleText, tapButton } from '../support/screens';
+import { captureScreen, signInDemoUser } from './capture';
+
+const FIELD_NAMES = ['Field 1', 'Field 2', 'Field 3', 'Field 4', 'Rooftop'];
+const LONG_NAME = 'Asociación de Veteranos de Chamartín Sur';
+
+async function captureWithText(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('schedule', async ({ openApp }) => {
+  const owner = await signInDemoUser('carmen');
+  const page = await openApp(owner, '/owner/schedule');
+  await captureWithText(page, 'Rooftop', 'schedule-today');
+
+  await page.getByRole('radio').nth(1).click();
+  await getCell(page, '.* 23:00, Free').first().click();
+  await getCell(page, '.* 23:00, Free').last().click();
+  await captureScreen(page, 'schedule-selection');
+
+  await tapButton(page, 'Block');
+  await captureWithText(page, 'Only you see this', 'schedule-block');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Select every field at 20:00');
+  await tapButton(page, 'Block');
+  await captureWithText(page, 'Move or cancel', 'schedule-block-refused');
+});
+
+test('front desk', async ({ openApp, owner, player }) => {
+  const fields = FIELD_NAMES.map(name => ({ name }));
+  const [field] = await createComplex(owner, { fields });
+  const slot = await findSaturdaySlot(player, field);
+  const takenDate = addDaysToDate(getDatePart(slot.start), 21);
+  const takenSlot = await findScheduleRow(owner, field, takenDate, '19:00');
+  await createReservation(owner, field, takenSlot, { customerName: LONG_NAME });
+  const page = await openApp(owner, '/owner/schedule');
+  await goToDate(page, takenDate);
+  await getCell(page, 'Field 1 19:00').scrollIntoViewIfNeeded();
+  await getCell(page, 'Field 4 19:00').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'schedule-many-fields');
+
+  await goToDate(page, slot.start);
+  await getCell(page, 'Field 1 19:00').click();
+  await tapButton(page, 'Add booking');
+  await tapButton(page, 'Save booking');
+  await captureWithText(page, 'This is required', 'front-desk-form');
+
+  await page.getByLabel('Customer name').fill(LONG_NAME);
+  await page.getByLabel('Phone', { exact: true }).fill('+34 600 333 444');
+  await page.getByLabel(/Kickslot username/).fill(player.username);
+  await page.getByRole('tab', { name: 'Every week' }).click();
+  await page.getByLabel('Increase weeks').click();
+  await captureScreen(page, 'front-desk-weekly');
+  await tapButton(page, 'Check dates');
+  await captureWithText(page, 'left out', 'front-desk-conflicts');
+
+  await tapButton(page, /^Save \d+ bookings/);
+  await getCell(page, 'Field 1 19:00, Asociación').click();
+  await captureWithText(page, 'End the series', 'owner-booking-weekly');
+
+  const playerPage = await openApp(player, '/notifications');
+  await tapButton(playerPage, /Is this booking yours/);
+  await captureWithText(playerPage, 'Decline', 'reservation-invitation');
+});
+
+test('owner booking', async ({ openApp, owner, player, field }) => {
+  const slot = await findSaturdaySlot(player, field);
+  const { id } = await createPaidBooking(player, field, slot);
+  const page = await openApp(owner, `/owner/bookings/${id}`);
+  await tapButton(page, 'Record payment');
+  await page.getByLabel(/Amount in/).fill('50');
+  await captureScreen(page, 'owner-booking-payment');
+  await tapButton(page, 'Mark as paid');
+  await captureWithText(page, '€50.00 at the venue', 'owner-booking');
+
+  await tapButton(page, /Cancel booking/);
+  await captureWithText(page, 'Keep it', 'owner-booking-cancel');
+  await tapButton(page, 'Keep it');
+  await tapButton(page, /Move booking/);
+  await getCell(page, 'Field 1 21:00').click();
+  await captureScreen(page, 'owner-booking-move');
+});
+
+test('closure', async ({ openApp, owner, player, field }) => {
+  const slot = await findSaturdaySlot(player, field);
+  await createPaidBooking(player, field, slot);
+  const phoneSlot = await findSaturdaySlot(player, field, '20:00');
+  await createReservation(owner, field, phoneSlot);
+  const page = await openApp(owner, '/owner/schedule');
+  await goToDate(page, slot.start);
+  await tapButton(page, 'Close fields');
+  await captureWithText(page, 'Until', 'closure');
+
+  await tapButton(page, 'See what it affects');
+  await captureWithText(page, 'Booked value', 'closure-preview');
+  await tapButton(page, 'Close and refund');
+  await captureWithText(page, 'Tell these customers', 'closure-result');
+});
