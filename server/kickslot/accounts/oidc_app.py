@@ -9,6 +9,7 @@ from authlib.integrations.starlette_client import OAuth
 from fastapi import APIRouter, FastAPI, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import HTMLResponse, RedirectResponse
+from joserfc.errors import JoseError
 from starlette.datastructures import URL
 from starlette.middleware.sessions import SessionMiddleware
 
@@ -24,7 +25,7 @@ OIDC_PATH = "/auth/oidc"
 STATE_LIFETIME_SECONDS = 600
 PROVIDER_TIMEOUT_SECONDS = 10
 # KeyError and ValueError come from a provider's malformed response.
-PROVIDER_ERRORS = (AuthlibBaseError, httpx2.HTTPError, KeyError, ValueError)
+PROVIDER_ERRORS = (AuthlibBaseError, JoseError, httpx2.HTTPError, KeyError, ValueError)
 CANCELLATION_ERRORS = ("access_denied", "user_cancelled_authorize")
 
 logger = logging.getLogger(__name__)
