@@ -6,7 +6,8 @@ export const createCodeVerifier = () => bytesToHex(randomBytes(32));
 /** The S256 method of RFC 7636. */
 export function createCodeChallenge(codeVerifier) {
   const digest = sha256(utf8ToBytes(codeVerifier));
-  return global.btoa(String.fromCharCode(...digest))
+  return global
+    .btoa(String.fromCharCode(...digest))
     .replaceAll('+', '-')
     .replaceAll('/', '_')
     .replaceAll('=', '');

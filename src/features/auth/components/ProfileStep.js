@@ -29,7 +29,7 @@ export function ProfileStep({ form }) {
         autoComplete="username-new"
         autoCorrect={false}
       />
-      <Stack>
+      <Stack gap="sm">
         <FormField form={form} name="confirmsAge">
           {input => <CheckboxRow label="I am 14 or over" {...input} />}
         </FormField>

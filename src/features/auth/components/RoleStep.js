@@ -20,7 +20,7 @@ export function RoleStep({ form }) {
   return (
     <>
       <StepIntro icon="soccer" title="Welcome to Kickslot">
-        How will you use it? An account keeps its role.
+        How will you use it? You can't change this later.
       </StepIntro>
       <FormField form={form} name="role">
         {({ value, onChange }) => (

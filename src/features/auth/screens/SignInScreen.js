@@ -58,6 +58,7 @@ export function SignInScreen({ navigation }) {
                 autoComplete="email"
                 autoCapitalize="none"
                 autoCorrect={false}
+                returnKeyType="send"
                 onSubmitEditing={form.submitForm}
               />
               <Notice message={form.formError} />
