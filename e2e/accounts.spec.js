@@ -1,5 +1,10 @@
 import { API_URL } from './support/addresses';
-import { createRegion, createUniqueName, createUser } from './support/api';
+import {
+  createComplex,
+  createRegion,
+  createUniqueName,
+  createUser,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, tapButton, tapTab } from './support/screens';
 import {
@@ -37,6 +42,40 @@ async function authorizeAtProvider(page, claims) {
   await page.request.put(userUrl.href, { data: claims });
   await tapButton(popup, 'Authorize');
 }
+
+test('acceptance 1: a new player has no bookings and is prompted to find a field', async ({
+  openApp,
+  region,
+}) => {
+  const page = await openApp(null);
+
+  await signUpThroughScreens(page, { region });
+
+  await expect(getVisibleText(page, 'No bookings yet')).toBeVisible();
+  await tapButton(page, 'Find a field');
+  await expect(getHeading(page, 'Find a field')).toBeVisible();
+});
+
+test('acceptance 12: with location denied, search uses the chosen city', async ({
+  openApp,
+  owner,
+}) => {
+  const chosenRegion = await createRegion({
+    city: 'Vigo',
+    lat: 42.24,
+    lng: -8.72,
+  });
+  const localOwner = await createUser(chosenRegion, { role: 'owner' });
+  await createComplex(localOwner, { fields: [{ name: 'Harbour Field' }] });
+  await createComplex(owner, { fields: [{ name: 'Distant Field' }] });
+  const page = await openApp(null, '/', { permissions: [] });
+
+  await signUpThroughScreens(page, { region: chosenRegion });
+  await tapTab(page, 'Fields');
+
+  await expect(getVisibleText(page, 'Harbour Field')).toBeVisible();
+  await expect(page.getByText('Distant Field')).toHaveCount(0);
+});
 
 test('social sign-in needs a verified email, and opens its account', async ({
   openApp,
