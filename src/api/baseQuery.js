@@ -12,6 +12,8 @@ import { endSession, selectToken } from '../store/sessionSlice';
 
 export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
+const PROBE_TIMEOUT_MS = 3000;
+
 const httpClient = axios.create({
   timeout: 15000,
   paramsSerializer: { indexes: null },
@@ -34,6 +36,14 @@ function convertError({ code, response }) {
   return { status: null, code: 'unreachable', message };
 }
 
+/** One dropped request does not mean offline: recovering would refetch it in a loop. */
+function probeApi(baseURL) {
+  return httpClient.get('/config', { baseURL, timeout: PROBE_TIMEOUT_MS }).then(
+    () => true,
+    ({ response }) => Boolean(response),
+  );
+}
+
 export async function baseQuery({ body, ...request }, queryApi) {
   const { dispatch, extra: services, getState, signal } = queryApi;
   const token = selectToken(getState());
@@ -50,7 +60,9 @@ export async function baseQuery({ body, ...request }, queryApi) {
   } catch (axiosError) {
     const error = convertError(axiosError);
     if (!axios.isCancel(axiosError) && error.code !== 'timeout') {
-      dispatch(setApiReachable(error.code !== 'unreachable'));
+      const isReachable =
+        error.code !== 'unreachable' || (await probeApi(services.apiBaseUrl));
+      dispatch(setApiReachable(isReachable));
     }
     // A late reply to an earlier session must not end the current one.
     if (error.status === 401 && token && token === selectToken(getState())) {

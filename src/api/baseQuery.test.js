@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createMemoryStorage } from '../../jest/renderWithProviders';
-import { selectIsOffline } from '../store/connectivitySlice';
+import { selectIsOffline, setApiReachable } from '../store/connectivitySlice';
 import { createStore } from '../store/createStore';
 import { selectToken, setToken } from '../store/sessionSlice';
 import { baseQuery } from './baseQuery';
@@ -100,9 +100,18 @@ test('an unreachable API puts the app offline', async () => {
   expect(selectIsOffline(store.getState())).toBe(true);
 });
 
-test('a response puts the app online again', async () => {
-  server.once('request', request => request.destroy());
+test('one dropped request leaves the app online', async () => {
+  server.on('request', (request, response) =>
+    request.url === '/me' ? request.destroy() : response.end('{}'),
+  );
+
   await sendRequest();
+
+  expect(selectIsOffline(store.getState())).toBe(false);
+});
+
+test('a response puts the app online again', async () => {
+  store.dispatch(setApiReachable(false));
 
   await sendAndRespond(200, '{}');
 
