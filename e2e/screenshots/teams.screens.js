@@ -1,6 +1,14 @@
+import {
+  createPaidBooking,
+  createUser,
+  findSaturdaySlot,
+} from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
+import { createTeam } from '../support/teams';
 import { captureScreen, signInDemoUser } from './capture';
+
+const CREST_PATH = 'assets/illustrations/pitch-day.jpg';
 
 async function captureWithText(page, text, name) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
@@ -74,4 +82,29 @@ test('matches', async ({ openApp }) => {
     .first()
     .click();
   await captureWithText(page, 'Line-ups', 'match');
+});
+
+test('long names and an uploaded crest', async ({ openApp, region, field }) => {
+  const captain = await createUser(region, {
+    nickname: 'Maximiliano Fernández de la Torre Ibáñez',
+  });
+  const team = await createTeam(captain, {
+    name: 'Real Club Deportivo Veteranos del Barrio',
+    memberCount: 3,
+  });
+  const slot = await findSaturdaySlot(captain, field);
+  await createPaidBooking(captain, field, slot, { teamId: team.id });
+  const page = await openApp(captain, `/teams/${team.id}`);
+  await tapButton(page, 'Edit team');
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose photo');
+  await (await fileChooser).setFiles(CREST_PATH);
+  await captureWithText(page, 'Remove the image', 'team-form-uploaded');
+
+  await tapButton(page, 'Save');
+  await captureWithText(page, '(you)', 'team-long-name');
+
+  await tapTab(page, 'Matches');
+  await tapButton(page, /Confirmed/);
+  await captureWithText(page, 'Line-up', 'match-one-team');
 });

@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Label, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from kickslot.core.errors import InvalidFieldError
@@ -25,6 +25,11 @@ class Page(ResponseModel, Generic[T]):
     next_cursor: str | None
 
 
+def collate_name(column: InstrumentedAttribute[Any]) -> Label[Any]:
+    """Return a sort key that puts "Álvaro" before "bruno", whatever the database's collation."""
+    return column.collate("und-x-icu").label(column.key)
+
+
 def encode_cursor(sort_key: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(sort_key)).decode()
 
@@ -33,6 +38,8 @@ def decode_cursor(cursor: str, key_types: Sequence[type]) -> tuple[Any, ...]:
     key_type: Any = tuple[*key_types]  # type: ignore[valid-type]
     try:
         sort_key: tuple[Any, ...] = TypeAdapter(key_type).validate_json(urlsafe_b64decode(cursor))
+        if any(isinstance(value, str) and "\0" in value for value in sort_key):
+            raise ValueError(f"sort_key must not contain NUL: sort_key={sort_key!r}")
     except ValueError as error:
         raise InvalidFieldError("cursor", "This list has changed. Refresh it.") from error
     return sort_key
@@ -42,7 +49,7 @@ def fetch_page(
     session: Session,
     statement: Select[T],
     query: PageQuery,
-    sort_columns: Sequence[InstrumentedAttribute[Any]],
+    sort_columns: Sequence[InstrumentedAttribute[Any] | Label[Any]],
     *,
     is_descending: bool = False,
 ) -> tuple[list[T], str | None]:
@@ -56,5 +63,5 @@ def fetch_page(
     if len(entities) <= query.limit:
         return entities, None
     last_entity = entities[query.limit - 1]
-    next_cursor = encode_cursor([getattr(last_entity, column.key) for column in sort_columns])
+    next_cursor = encode_cursor([getattr(last_entity, str(column.key)) for column in sort_columns])
     return entities[: query.limit], next_cursor

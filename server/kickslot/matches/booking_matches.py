@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.bookings.models import SECURED_STATUSES, Booking, BookingSource, BookingStatus
+from kickslot.bookings.owner_changes import list_customer_ids
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import MatchChange, announce_match_change
 from kickslot.matches.line_ups import list_line_up_ids
@@ -107,5 +108,5 @@ def synchronize_match(transaction: Transaction, booking_id: UUID) -> Match | Non
     copy_booking_schedule(match, booking)
     # Without `moved_at`, the only possible difference is a renamed field or complex.
     if booking.moved_at and previous_schedule != (match.start, match.end, match.venue_name):
-        announce_match_change(transaction, match, MatchChange.MOVED, [booking.booker_id])
+        announce_match_change(transaction, match, MatchChange.MOVED, list_customer_ids(booking))
     return match

@@ -14,6 +14,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kickslot.accounts.models import User
+from kickslot.core.pagination import collate_name
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import AttendanceReply, Match, MatchPlayer, MatchSide, PlayerOrigin
 from kickslot.teams.models import TeamMembership
@@ -99,7 +100,7 @@ def list_line_up(transaction: Transaction, match_id: UUID) -> list[LineUpPlayer]
         select(User, columns.side, columns.origin, columns.reply, columns.is_participant)
         .join(LINE_UPS, columns.user_id == User.id)
         .where(columns.match_id == match_id)
-        .order_by(User.nickname, User.id)
+        .order_by(collate_name(User.nickname), User.id)
     )
     return [LineUpPlayer(*row) for row in rows]
 

@@ -5,13 +5,12 @@ from fastapi import APIRouter, Query
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.accounts.models import User
-from kickslot.core.pagination import Page, fetch_page
+from kickslot.core.pagination import Page, collate_name, fetch_page
 from kickslot.core.runtime import AppRuntime
 from kickslot.players import service
 from kickslot.players.schemas import NameSearchQuery, PlayerListItem, PlayerResponse
-from kickslot.teams.models import Team
 from kickslot.teams.schemas import TeamSummary
-from kickslot.teams.service import build_team_summary
+from kickslot.teams.service import TEAM_SORT_COLUMNS, build_team_summary
 
 router = APIRouter(tags=["teams"])
 
@@ -23,7 +22,7 @@ def list_nearby_players(
     with runtime.begin_read() as transaction:
         statement = service.select_nearby_players(user, query.search)
         players, next_cursor = fetch_page(
-            transaction.session, statement, query, [User.nickname, User.id]
+            transaction.session, statement, query, [collate_name(User.nickname), User.id]
         )
         return Page(items=service.build_player_items(transaction, players), next_cursor=next_cursor)
 
@@ -34,7 +33,7 @@ def list_nearby_teams(
 ) -> Page[TeamSummary]:
     with runtime.begin_read() as transaction:
         statement = service.select_nearby_teams(user.region_id, query.search)
-        teams, next_cursor = fetch_page(transaction.session, statement, query, [Team.name, Team.id])
+        teams, next_cursor = fetch_page(transaction.session, statement, query, TEAM_SORT_COLUMNS)
     return Page(items=[build_team_summary(team) for team in teams], next_cursor=next_cursor)
 
 

@@ -9,6 +9,7 @@ from kickslot.accounts.authentication import Caller
 from kickslot.accounts.models import Role, User
 from kickslot.accounts.service import build_user_summary
 from kickslot.core.clock import convert_to_local
+from kickslot.core.pagination import collate_name
 from kickslot.core.runtime import Transaction
 from kickslot.teams.invitations import find_pending, is_open_to
 from kickslot.teams.invite_links import build_invite_link
@@ -38,7 +39,7 @@ def list_members(transaction: Transaction, team: Team) -> list[User]:
         select(User)
         .join(TeamMembership)
         .where(TeamMembership.team_id == team.id, IS_MEMBERSHIP_CURRENT)
-        .order_by(User.id != team.captain_id, User.nickname, User.id)
+        .order_by(User.id != team.captain_id, collate_name(User.nickname), User.id)
     )
     return list(transaction.session.scalars(statement))
 

@@ -27,7 +27,9 @@ def list_my_teams(
 ) -> Page[TeamSummary]:
     with runtime.begin_read() as transaction:
         statement = select(Team).where(Team.id.in_(service.select_team_ids(user.id)))
-        teams, next_cursor = fetch_page(transaction.session, statement, query, [Team.name, Team.id])
+        teams, next_cursor = fetch_page(
+            transaction.session, statement, query, service.TEAM_SORT_COLUMNS
+        )
     return Page(items=[service.build_team_summary(team) for team in teams], next_cursor=next_cursor)
 
 

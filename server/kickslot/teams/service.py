@@ -6,11 +6,13 @@ from sqlalchemy import Select, and_, or_, select
 
 from kickslot.accounts.models import Role, User
 from kickslot.core.errors import ForbiddenError, InvalidFieldError, require_found
+from kickslot.core.pagination import collate_name
 from kickslot.core.runtime import Transaction
 from kickslot.media.service import build_optional_image_response
 from kickslot.teams.models import IS_MEMBERSHIP_CURRENT, Team, TeamMembership
 from kickslot.teams.schemas import TeamSummary
 
+TEAM_SORT_COLUMNS = (collate_name(Team.name), Team.id)
 # Whether a user can be found and invited.
 IS_ACTIVE_PLAYER = and_(
     User.role == Role.PLAYER,

@@ -1,6 +1,7 @@
 import pytest
 
 from dev.factories import add_region
+from kickslot.core.pagination import encode_cursor
 from tests.support.client import read_json
 from tests.support.database import record_statements
 from tests.support.teams import create_team
@@ -50,6 +51,20 @@ def test_next_page_continues_after_equal_nicknames(player, create_client):
     second_page = read_json(player.get("/nearby/players", cursor=first_page["nextCursor"]))
 
     assert {item["id"] for item in first_page["items"] + second_page["items"]} == expected_ids
+
+
+def test_pages_are_alphabetical_despite_case_and_accents(player, create_client):
+    for nickname in ("Zoe", "bruno", "Álvaro"):
+        create_client(nickname=nickname)
+    first_page = read_json(player.get("/nearby/players", limit=1))
+
+    assert list_nicknames(player, cursor=first_page["nextCursor"]) == ["bruno", "Zoe"]
+
+
+def test_cursor_with_nul_character_is_rejected(player):
+    response = player.get("/nearby/players", cursor=encode_cursor(["\0", player.id]))
+
+    assert response.status_code == 422
 
 
 def test_profile_has_teams_and_no_email(player, other_player):
