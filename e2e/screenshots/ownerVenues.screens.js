@@ -51,9 +51,9 @@ test('checklist', async ({ openApp, owner }) => {
 
   await tapButton(page, 'Connect account');
   await decideOnProcessorPage(page, 'Decline');
-  await captureWhenVisible(page, 'Start again', 'payout-rejected');
+  await captureWhenVisible(page, "wasn't verified", 'payout-rejected');
 
-  await tapButton(page, 'Start again');
+  await tapButton(page, 'Try again');
   await decideOnProcessorPage(page, 'Approve');
   await captureWhenVisible(page, 'Your bank is connected', 'payout-verified');
 
@@ -95,7 +95,7 @@ test('fields and prices', async ({ openApp }) => {
   await tapButton(page, 'Prices: Field 1');
   await captureWhenVisible(page, 'with fee', 'prices');
 
-  await getVisibleText(page, 'Sunday').scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'with fee').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'owner-prices-week');
 
   await page.getByRole('button', { name: /^×/ }).first().click();

@@ -39,4 +39,6 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 36 } });
+const styles = StyleSheet.create({
+  value: { minWidth: 36, fontVariant: ['tabular-nums'] },
+});

@@ -151,7 +151,6 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           label="Deposit (%)"
           hint="From 10 to 100. Players pay this share to confirm a booking."
           inputMode="numeric"
-          maxLength={3}
         />
       </ScreenBody>
       <FormFooter errorMessage={describeErrors(form)}>

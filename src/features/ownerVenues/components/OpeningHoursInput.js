@@ -4,7 +4,6 @@ import {
   BottomSheet,
   Button,
   Card,
-  ChipGroup,
   Icon,
   InputFrame,
   Stack,
@@ -19,6 +18,7 @@ import {
   replaceOpeningHours,
 } from '../weeklyHours';
 import { HourRangeInput } from './HourRangeInput';
+import { WeekdayInput } from './WeekdayInput';
 
 export const DEFAULT_HOURS = { openHour: 9, closeHour: 23 };
 const OPEN_OPTIONS = [
@@ -110,13 +110,7 @@ export function OpeningHoursInput({ value, onChange }) {
           />
         )}
         <InputFrame label="Apply to">
-          <ChipGroup
-            isMultiple
-            label="Days"
-            options={WEEKDAY_OPTIONS}
-            value={weekdays}
-            onChange={setWeekdays}
-          />
+          <WeekdayInput value={weekdays} onChange={setWeekdays} />
         </InputFrame>
       </BottomSheet>
     </>

@@ -1,17 +1,16 @@
 import { useWatch } from 'react-hook-form';
+import { getErrorMessage } from '../../../api';
 import {
   BottomSheet,
   Button,
-  ChipGroup,
   FormField,
   FormTextField,
   Notice,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { getErrorMessage } from '../../../api';
-import { WEEKDAY_OPTIONS } from '../weeklyHours';
 import { HourRangeInput } from './HourRangeInput';
+import { WeekdayInput } from './WeekdayInput';
 
 const NEW_RULE = {
   weekdays: [1, 2, 3, 4, 5],
@@ -74,18 +73,11 @@ export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
         form={form}
         name="multiplier"
         label="Multiply the base price by"
-        hint="From 0.5 to 3. Type 1.5 for half as much again, or 0.8 for 20% off."
+        hint="From 0.5 to 3. Type 1.5 for 50% more, or 0.8 for 20% off."
         inputMode="decimal"
       />
       <FormField form={form} name="weekdays" label="Days">
-        {input => (
-          <ChipGroup
-            isMultiple
-            label="Days"
-            options={WEEKDAY_OPTIONS}
-            {...input}
-          />
-        )}
+        {input => <WeekdayInput {...input} />}
       </FormField>
       <HourRangeInput
         startLabel="From"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useSkipSetupStepMutation } from '../../../api';
 import { setComplexId } from '../../../store/settingsSlice';
+import { showToast } from '../../../store/toastSlice';
 import { SETUP_STEPS, findNextStep } from '../setupSteps';
 import { useComplexMutation } from '../useComplexMutation';
 import { SetupStepCard } from './SetupStepCard';
@@ -31,6 +32,15 @@ function useStepHandlers(complex) {
     navigation.popTo('Tabs', { screen });
   }
 
+  function openSchedule() {
+    openTab('Schedule');
+    if (complex.status === 'draft') {
+      dispatch(
+        showToast('Add your bookings here, then publish from Dashboard.'),
+      );
+    }
+  }
+
   return {
     complex: () => navigation.navigate('ComplexForm', { complexId }),
     ...(complex.payoutStatus !== 'verified' && {
@@ -43,7 +53,7 @@ function useStepHandlers(complex) {
     ...(fieldId && {
       photos: () => navigation.navigate('FieldPhotos', { fieldId }),
       prices: () => navigation.navigate('PricingRules', { fieldId }),
-      bookings: () => openTab('Schedule'),
+      bookings: openSchedule,
     }),
   };
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Stack, Text } from '../../../components';
 import { radii, spacing, useColors } from '../../../theme';
 import { formatShortMoney } from '../../../utils/money';
-import { countHours, formatHourRange, getWeekdayName } from '../weeklyHours';
+import { formatHourRange, formatWeekdays } from '../weeklyHours';
 
 // By the sign of a period's difference from the base price.
 const PRICE_LEVELS = {
@@ -10,6 +10,17 @@ const PRICE_LEVELS = {
   0: { background: 'inset', color: 'text' },
   '-1': { background: 'successTint', color: 'success', icon: 'arrow-down' },
 };
+
+/** Returns `{weekdays, periods}` for each set of days that have the same periods. */
+function groupEqualDays(days) {
+  const groupsByKey = new Map();
+  days.forEach(({ weekday, periods }) => {
+    const key = JSON.stringify(periods);
+    const weekdays = [...(groupsByKey.get(key)?.weekdays ?? []), weekday];
+    groupsByKey.set(key, { weekdays, periods });
+  });
+  return [...groupsByKey.values()];
+}
 
 function PricePeriod({
   period: { startHour, endHour, price, total },
@@ -19,53 +30,52 @@ function PricePeriod({
   const colors = useColors();
   const { background, color, icon } =
     PRICE_LEVELS[Math.sign(price - basePrice)];
-  const periodStyle = {
-    backgroundColor: colors[background],
-    flexGrow: countHours(startHour, endHour),
-  };
   return (
-    <Stack accessible style={[styles.period, periodStyle]}>
-      <Text variant="detail" color="muted">
-        {formatHourRange(startHour, endHour)}
-      </Text>
-      <Row gap="xs">
-        <Text variant="row" color={color}>
-          {formatShortMoney(price, currency)}
+    <Row
+      accessible
+      style={[styles.period, { backgroundColor: colors[background] }]}
+    >
+      <Stack fill>
+        <Text>{formatHourRange(startHour, endHour)}</Text>
+      </Stack>
+      <Stack align="flex-end">
+        <Row gap="xs">
+          {icon && <Icon name={icon} size={14} color={color} />}
+          <Text variant="row" color={color}>
+            {formatShortMoney(price, currency)}
+          </Text>
+        </Row>
+        <Text variant="detail" color="muted">
+          {formatShortMoney(total, currency)} with fee
         </Text>
-        {icon && <Icon name={icon} size={14} color={color} />}
-      </Row>
-      <Text variant="detail" color="muted">
-        {formatShortMoney(total, currency)} with fee
-      </Text>
-    </Stack>
+      </Stack>
+    </Row>
   );
 }
 
 export function WeekPreview({ days, basePrice, currency }) {
-  return (
-    <Card>
-      {days.map(({ weekday, periods }) => (
-        <Stack key={weekday} gap="xs">
-          <Text variant="caption" color="muted">
-            {getWeekdayName(weekday)}
-          </Text>
-          <Row wrap gap="xs" align="stretch">
-            {periods.map(period => (
-              <PricePeriod
-                key={period.startHour}
-                period={period}
-                basePrice={basePrice}
-                currency={currency}
-              />
-            ))}
-            {periods.length === 0 && <Text color="muted">Closed</Text>}
-          </Row>
-        </Stack>
-      ))}
+  return groupEqualDays(days).map(({ weekdays, periods }) => (
+    <Card key={weekdays[0]}>
+      <Text variant="row">{formatWeekdays(weekdays)}</Text>
+      <Stack gap="xs">
+        {periods.map(period => (
+          <PricePeriod
+            key={period.startHour}
+            period={period}
+            basePrice={basePrice}
+            currency={currency}
+          />
+        ))}
+        {periods.length === 0 && <Text color="muted">Closed</Text>}
+      </Stack>
     </Card>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({
-  period: { padding: spacing.sm, borderRadius: radii.sm },
+  period: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+  },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   useConnectPayoutAccountMutation,
   useRefreshPayoutAccountMutation,
@@ -14,6 +14,9 @@ import { VenueScreen } from '../components/VenueScreen';
 
 function PayoutConnection({ complex }) {
   const complexId = complex.id;
+  const isRejected = complex.payoutStatus === 'rejected';
+  // The status stays rejected until the processor accepts new details.
+  const [isRetrying, setIsRetrying] = useState(isRejected);
   const [connectPayoutAccount, connection] = useConnectPayoutAccountMutation();
   const [refreshPayoutAccount] = useRefreshPayoutAccountMutation();
   const openPage = useCallback(() => {
@@ -22,6 +25,21 @@ function PayoutConnection({ complex }) {
 
   useEffect(openPage, [openPage]);
 
+  if (isRejected && !isRetrying) {
+    return (
+      <EmptyState
+        icon="bank-off-outline"
+        tone="error"
+        title="Your bank wasn't verified"
+        message="The processor couldn't confirm your details. Check them and send them again."
+        actionLabel="Try again"
+        onAction={() => {
+          setIsRetrying(true);
+          openPage();
+        }}
+      />
+    );
+  }
   const pageQuery = {
     currentData: connection.isSuccess ? connection.data : undefined,
     error: connection.error,
@@ -37,7 +55,7 @@ function PayoutConnection({ complex }) {
           />
         )}
       </QueryState>
-      {complex.payoutStatus === 'rejected' && (
+      {isRejected && (
         <FormFooter errorMessage="The processor couldn't verify the last details you sent.">
           <Button
             requiresNetwork
