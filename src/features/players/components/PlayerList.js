@@ -45,5 +45,5 @@ const useStyles = createStylesHook(colors => ({
     borderLeftColor: colors.primary,
     backgroundColor: colors.accentTint,
   },
-  player: { flex: 1 },
+  player: { flex: 1, paddingVertical: spacing.sm },
 }));
