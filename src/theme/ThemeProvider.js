@@ -35,7 +35,12 @@ export function ThemeProvider({ children }) {
     }),
     [isMotionReduced, scheme],
   );
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  // PaperProvider resets `animation.scale` to 1, so the inner provider restores it.
+  return (
+    <PaperProvider theme={theme}>
+      <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
+    </PaperProvider>
+  );
 }
 
 /** For screens that are dark in both themes, such as sign-in. */

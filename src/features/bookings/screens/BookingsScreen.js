@@ -38,7 +38,12 @@ const EMPTY_STATES = {
 
 export function BookingsScreen() {
   const [group, setGroup] = useState('upcoming');
-  const query = useSavedBookings(group);
+  // Every group loads at once, so that each is saved for offline use.
+  const queriesByGroup = {
+    upcoming: useSavedBookings('upcoming'),
+    past: useSavedBookings('past'),
+    cancelled: useSavedBookings('cancelled'),
+  };
   return (
     <Screen>
       <ScreenHeader title="My bookings" />
@@ -50,7 +55,7 @@ export function BookingsScreen() {
       />
       <PaginatedList
         key={group}
-        query={query}
+        query={queriesByGroup[group]}
         renderItem={booking => <BookingCard booking={booking} />}
         empty={EMPTY_STATES[group]}
       />
