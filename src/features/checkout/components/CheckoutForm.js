@@ -89,8 +89,7 @@ export function CheckoutForm({ booking, onPaymentError }) {
 
 const styles = StyleSheet.create({
   photo: {
-    minHeight: 136,
-    justifyContent: 'flex-end',
+    paddingTop: 78,
     padding: spacing.lg,
     borderRadius: radii.xl,
   },
