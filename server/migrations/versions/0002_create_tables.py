@@ -814,6 +814,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_match_players_user_id"), "match_players", ["user_id"], unique=False)
     op.create_table(
+        "player_stats",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="matchside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("goals", sa.BigInteger(), nullable=False),
+        sa.Column("assists", sa.BigInteger(), nullable=False),
+        sa.Column("yellow", sa.BigInteger(), nullable=False),
+        sa.Column("red", sa.BigInteger(), nullable=False),
+        sa.Column("minutes", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_player_stats_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_player_stats_team_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_player_stats_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_player_stats")),
+        sa.UniqueConstraint("match_id", "user_id", name=op.f("uq_player_stats_match_id_user_id")),
+    )
+    op.create_index(op.f("ix_player_stats_user_id"), "player_stats", ["user_id"], unique=False)
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
