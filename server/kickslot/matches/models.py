@@ -41,6 +41,8 @@ class Match(Entity):
     cancelled_at: Mapped[datetime | None]
     home_score: Mapped[int | None]
     away_score: Mapped[int | None]
+    home_shootout_score: Mapped[int | None]
+    away_shootout_score: Mapped[int | None]
     result_status: Mapped[ResultStatus] = mapped_column(default=ResultStatus.NONE)
 
     booking: Mapped[Booking | None] = relationship()

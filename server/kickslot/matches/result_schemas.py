@@ -29,7 +29,7 @@ class ResultRequest(RequestModel):
     away_score: GoalCount
     home_shootout_score: GoalCount | None = None
     away_shootout_score: GoalCount | None = None
-    players: PlayerStatRequests = []
+    players: PlayerStatRequests = Field(default_factory=list)
 
     @field_validator("players")
     @classmethod

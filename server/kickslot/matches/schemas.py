@@ -42,6 +42,8 @@ class MatchSummary(ResponseModel):
     venue_name: str | None
     home_score: int | None
     away_score: int | None
+    home_shootout_score: int | None
+    away_shootout_score: int | None
     result_status: ResultStatus
 
 

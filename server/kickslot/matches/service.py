@@ -81,6 +81,8 @@ def build_match_summary(match: Match, now: datetime) -> MatchSummary:
         venue_name=match.venue_name,
         home_score=match.home_score,
         away_score=match.away_score,
+        home_shootout_score=match.home_shootout_score,
+        away_shootout_score=match.away_shootout_score,
         result_status=match.result_status,
     )
 

@@ -638,6 +638,8 @@ def upgrade() -> None:
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("home_score", sa.BigInteger(), nullable=True),
         sa.Column("away_score", sa.BigInteger(), nullable=True),
+        sa.Column("home_shootout_score", sa.BigInteger(), nullable=True),
+        sa.Column("away_shootout_score", sa.BigInteger(), nullable=True),
         sa.Column(
             "result_status",
             sa.Enum(
