@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kickslot.core.database import Entity
+from kickslot.core.database import Base, Entity
 
 
 class NotificationKind(StrEnum):
@@ -35,6 +35,15 @@ class Notification(Entity):
     link: Mapped[str]
     collapse_key: Mapped[str | None]
     read_at: Mapped[datetime | None]
+
+
+class MutedNotificationKind(Base):
+    """A kind that reaches the user's inbox with no push and no in-app alert."""
+
+    __tablename__ = "muted_notification_kinds"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    kind: Mapped[NotificationKind] = mapped_column(primary_key=True)
 
 
 class PushDevice(Entity):
