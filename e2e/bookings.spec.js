@@ -39,7 +39,7 @@ test('a player pays the rest, then cancels for the refund shown', async ({
   await tapButton(page, 'Back');
   await expect(getVisibleText(page, 'No bookings yet')).toBeVisible();
   await tapTab(page, 'Cancelled');
-  await expect(getVisibleText(page, '€162.00')).toBeVisible();
+  await expect(getVisibleText(page, /^€162\.00$/)).toBeVisible();
 });
 
 test('a refund that shrinks while it is shown needs a second confirmation', async ({

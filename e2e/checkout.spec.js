@@ -244,9 +244,10 @@ test('an app killed after paying shows the booking as confirmed, without a webho
 
   const page = await openApp(player);
 
+  await expect(getVisibleText(page, /^Confirmed$/).first()).toBeVisible();
   await expect(
-    page.getByRole('button', { name: 'Pay the rest' }),
-  ).toBeVisible();
+    page.getByRole('button', { name: 'Resume payment' }),
+  ).toHaveCount(0);
 });
 
 test('a hold that times out shows a spinner, then a retry', async ({

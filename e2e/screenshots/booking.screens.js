@@ -27,7 +27,7 @@ async function captureWithText(page, text, name) {
 test('field search and detail', async ({ openApp }) => {
   const player = await signInDemoUser('dani');
   const page = await openApp(player);
-  await captureWithText(page, 'Left to pay', 'home');
+  await captureWithText(page, 'Next match', 'home');
   await tapTab(page, 'Fields');
   await captureWithText(page, 'nearest first', 'field-search');
   await tapButton(page, 'Filters');

@@ -6,6 +6,7 @@ import {
   QueryState,
   SectionHeader,
 } from '../../../components';
+import { useNextMatch } from '../../matches/useNextMatch';
 import { useSavedBookings } from '../useSavedBookings';
 import { BookingCard } from './BookingCard';
 import { NoBookings } from './NoBookings';
@@ -24,11 +25,19 @@ function selectShownBookings(bookings) {
 export function UpcomingBookingsSection() {
   const navigation = useNavigation();
   const query = useSavedBookings('upcoming');
-  const bookings = selectShownBookings(listPageItems(query.currentData));
+  const { match } = useNextMatch();
+  const upcomingBookings = listPageItems(query.currentData);
+  // Home already shows the next match's booking as that match.
+  const bookings = selectShownBookings(
+    upcomingBookings.filter(({ id }) => id !== match?.bookingId),
+  );
+  if (upcomingBookings.length > 0 && bookings.length === 0) {
+    return null;
+  }
   return (
     <>
       <SectionHeader
-        icon="calendar-check"
+        icon="ticket-confirmation"
         title="Your bookings"
         actionLabel="See all"
         onAction={() => navigation.navigate('Bookings')}
