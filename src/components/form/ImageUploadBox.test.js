@@ -10,6 +10,11 @@ jest.mock('../../api/baseQuery', () => ({
 
 const image = { id: 'image-id' };
 
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 async function choosePhoto({
   pickImage = async () => 'file',
   onUploaded,
@@ -18,7 +23,7 @@ async function choosePhoto({
     <ImageUploadBox title="Photo" onUploaded={onUploaded} />,
     { imagePicker: { pickImage } },
   );
-  fireEvent.press(await screen.findByRole('button', { name: 'Choose photo' }));
+  await pressButton('Choose photo');
 }
 
 beforeEach(() => {
@@ -44,7 +49,7 @@ test('a failed upload is retried without choosing the file again', async () => {
     .mockResolvedValueOnce({ data: image });
   await choosePhoto({ pickImage, onUploaded });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry upload' }));
+  await pressButton('Retry upload');
 
   await waitFor(() => expect(onUploaded).toHaveBeenCalledWith(image));
   expect(pickImage).toHaveBeenCalledTimes(1);
