@@ -12,7 +12,10 @@ const image = { id: 'image-id' };
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not returned, since it lasts as long as the upload.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 async function choosePhoto({
