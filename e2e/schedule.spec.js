@@ -104,6 +104,10 @@ test('the front desk enters a weekly booking that the player accepts', async ({
   expect((await player.get('/bookings')).items).toHaveLength(3);
 
   await getCell(page, 'Field 1 19:00, Old Boots').click();
+  await tapButton(page, /Edit customer/);
+  await page.getByLabel('Customer name').fill('Old Boots FC');
+  await tapButton(page, 'Save');
+  await expect(getVisibleText(page, 'Old Boots FC')).toBeVisible();
   await tapButton(page, /End the series/);
   await tapButton(page, 'End series');
   await expect(getVisibleText(page, 'The venue cancelled')).toBeVisible();
@@ -146,6 +150,8 @@ test('a closure previews its cost, then cancels, refunds and blocks', async ({
   const page = await openSchedule(openApp, owner, slot);
 
   await tapButton(page, 'Close fields');
+  await tapButton(page, /^Start time/);
+  await page.getByRole('radio', { name: '18:00' }).click();
   await page.getByRole('radio', { name: 'Rain' }).click();
   await tapButton(page, 'See what it affects');
   await expect(page.getByText('€48.60', { exact: true })).toBeVisible();
@@ -154,6 +160,7 @@ test('a closure previews its cost, then cancels, refunds and blocks', async ({
   await tapButton(page, 'Back to the schedule');
 
   await expect(getCell(page, 'Field 1 19:00, Blocked, Rain')).toBeVisible();
+  await expect(getCell(page, 'Field 1 17:00, Free')).toBeVisible();
   expect(await player.get(`/bookings/${id}`)).toMatchObject({
     status: 'cancelled',
     paidAmount: 0,

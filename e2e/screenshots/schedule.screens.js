@@ -72,6 +72,9 @@ test('front desk', async ({ openApp, owner, player }) => {
   await getCell(page, 'Field 1 19:00, Asociación').click();
   await captureWithText(page, 'End the series', 'owner-booking-weekly');
 
+  await tapButton(page, /Edit customer/);
+  await captureWithText(page, 'Customer name', 'owner-booking-customer');
+
   const playerPage = await openApp(player, '/notifications');
   await tapButton(playerPage, /Is this booking yours/);
   await captureWithText(playerPage, 'Decline', 'reservation-invitation');
@@ -103,10 +106,19 @@ test('closure', async ({ openApp, owner, player, field }) => {
   const page = await openApp(owner, '/owner/schedule');
   await goToDate(page, slot.start);
   await tapButton(page, 'Close fields');
-  await captureWithText(page, 'Until', 'closure');
+  await tapButton(page, /^Start time/);
+  await captureWithText(page, '23:00', 'closure-hour');
+  await page.getByRole('radio', { name: '18:00' }).click();
+  await captureWithText(page, 'End date', 'closure');
 
   await tapButton(page, 'See what it affects');
   await captureWithText(page, 'Booked value', 'closure-preview');
   await tapButton(page, 'Close and refund');
   await captureWithText(page, 'Tell these customers', 'closure-result');
+});
+
+test('closed day', async ({ openApp, owner }) => {
+  await createComplex(owner, { complex: { opening_hours: [] } });
+  const page = await openApp(owner, '/owner/schedule');
+  await captureWithText(page, 'Edit opening hours', 'schedule-closed');
 });

@@ -39,7 +39,8 @@ def find_invitee(transaction: Transaction, username: str) -> User | None:
 
 def set_invitee(transaction: Transaction, reservation: Reservation, username: str) -> None:
     """An unchanged `username` is not invited again, even after declining."""
-    if username == ((reservation.invitee and reservation.invitee.username) or ""):
+    current_username = reservation.invitee.username if reservation.invitee else None
+    if username == (current_username or ""):
         return
     if reservation.invitation_status == InvitationStatus.ACCEPTED:
         raise InvalidFieldError("username", "This player has accepted, so they can't be changed.")

@@ -11,9 +11,8 @@ from kickslot.bookings.owner_entries import SlotConflict
 from kickslot.bookings.schemas import SlotRangeRequest
 from kickslot.core.schemas import Instant, RequestModel, ResponseModel
 from kickslot.front_desk.models import InvitationStatus
-from kickslot.owner_venues.schemas import validate_phone
 from kickslot.payments.schemas import PaymentResponse
-from kickslot.venues.schemas import FieldResponse
+from kickslot.venues.schemas import FieldResponse, validate_phone
 
 MAX_WEEK_COUNT = 52
 MAX_PERIOD_COUNT = 8
@@ -47,7 +46,7 @@ class ReservationSlot(RequestModel):
 class ReservationRequest(CustomerRequest):
     idempotency_key: str = Field(min_length=1, max_length=64)
     # The first week's bookings.
-    periods: list[SlotRangeRequest] = Field(min_length=1, max_length=MAX_PERIOD_COUNT)
+    periods: list[SlotRangeRequest] = Field(min_length=1)
     # The price of each booking. If empty, the field's prices apply.
     agreed_price: TypedAmount = ""
     week_count: int = Field(default=1, ge=1, le=MAX_WEEK_COUNT)
@@ -58,7 +57,9 @@ class ReservationRequest(CustomerRequest):
 
     @field_validator("periods")
     @classmethod
-    def reject_overlap(cls, periods: list[SlotRangeRequest]) -> list[SlotRangeRequest]:
+    def validate_periods(cls, periods: list[SlotRangeRequest]) -> list[SlotRangeRequest]:
+        if len(periods) > MAX_PERIOD_COUNT:
+            raise ValueError(f"Add at most {MAX_PERIOD_COUNT} bookings at once. Pick fewer slots.")
         for first, second in combinations(periods, 2):
             is_same_field = first.field_id == second.field_id
             if is_same_field and first.start < second.end and second.start < first.end:

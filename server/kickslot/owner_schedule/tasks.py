@@ -1,5 +1,7 @@
 """Tells the owner what players did. The owner's own actions and abandoned holds send nothing."""
 
+from sqlalchemy.dialects.postgresql import insert
+
 from kickslot.bookings.descriptions import describe_booking
 from kickslot.bookings.events import BOOKING_CONFIRMED_TOPIC, BOOKING_RELEASED_TOPIC
 from kickslot.bookings.models import Booking, BookingSource, ReleaseReason
@@ -10,12 +12,23 @@ from kickslot.core.runtime import Runtime, Transaction
 from kickslot.front_desk.details import get_customer_name
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
-from kickslot.owner_schedule.notified_events import claim_event
+from kickslot.owner_schedule.models import NotifiedBookingEvent
 from kickslot.payments.models import Payment, PaymentKind
 
 PLAYER_SOURCES = (BookingSource.CHECKOUT, BookingSource.CHALLENGE)
 # The notification of a new booking already reports the payments that confirmed it.
 LATER_PAYMENT_KINDS = (PaymentKind.BALANCE, PaymentKind.TEAMMATE_SHARE)
+
+
+def claim_event(transaction: Transaction, booking: Booking, event_key: str) -> bool:
+    """Return True only the first time that it is called for `booking` and `event_key`."""
+    statement = (
+        insert(NotifiedBookingEvent)
+        .values(booking_id=booking.id, event_key=event_key)
+        .on_conflict_do_nothing()
+        .returning(NotifiedBookingEvent.event_key)
+    )
+    return transaction.session.scalar(statement) is not None
 
 
 def notify_owner(

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useBlockSlotsMutation } from '../../../api';
 import {
@@ -38,6 +39,7 @@ function BlockingBookings({ slots, onOpenBooking }) {
   );
 }
 
+/** Booked slots are left out of the block, and listed so that they can be cancelled first. */
 export function BlockSheet({
   complexId,
   slots,
@@ -49,20 +51,28 @@ export function BlockSheet({
   const dispatch = useDispatch();
   const [blockSlots] = useBlockSlotsMutation();
   const bookedSlots = listBookedSlots(slots);
-  const countText = formatCount(slots.length, 'slot');
+  const blockableSlots = slots.filter(slot => !slot.booking);
+  const currentReason = slots.find(slot => slot.blockReason)?.blockReason ?? '';
+  const countText = formatCount(
+    blockableSlots.length,
+    bookedSlots.length > 0 ? 'other slot' : 'slot',
+  );
   const form = useApiForm({
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
       await blockSlots({
         complexId,
-        blockRequest: { slots: slots.map(toSlotRequest), reason },
+        blockRequest: { slots: blockableSlots.map(toSlotRequest), reason },
       }).unwrap();
       dispatch(showToast(`${countText} blocked.`));
-      form.reset();
+      form.reset({ reason: '' });
       onClose();
       onBlocked();
     },
   });
+  const { reset } = form;
+  useEffect(() => reset({ reason: currentReason }), [currentReason, reset]);
+
   return (
     <BottomSheet
       title="Block slots"
@@ -70,12 +80,12 @@ export function BlockSheet({
       onClose={onClose}
       onHidden={() => form.clearErrors()}
       footer={
-        bookedSlots.length === 0 && (
+        blockableSlots.length > 0 && (
           <>
             <Notice message={form.formError} />
             <Button
               requiresNetwork
-              label={slots.length > 0 ? `Block ${countText}` : 'Block'}
+              label={`Block ${countText}`}
               isLoading={form.isSubmitting}
               onPress={form.submitForm}
             />
@@ -83,19 +93,16 @@ export function BlockSheet({
         )
       }
     >
-      {bookedSlots.length > 0 ? (
+      {bookedSlots.length > 0 && (
         <BlockingBookings slots={bookedSlots} onOpenBooking={onOpenBooking} />
-      ) : (
-        <>
-          {slots.some(slot => slot.status === 'held') && (
-            <Notice
-              tone="warning"
-              message="A player is holding one of these slots. Blocking cancels the hold, refunds anything paid and tells them."
-            />
-          )}
-          <ReasonField form={form} />
-        </>
       )}
+      {slots.some(slot => slot.status === 'held') && (
+        <Notice
+          tone="warning"
+          message="A player is holding one of these slots. Blocking cancels the hold, refunds anything paid and tells them."
+        />
+      )}
+      {blockableSlots.length > 0 && <ReasonField form={form} />}
     </BottomSheet>
   );
 }

@@ -7,7 +7,6 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { joinDetails } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { CallButton } from './CallButton';
 
@@ -23,7 +22,7 @@ const STATUSES = {
   cancelled: { label: 'Cancelled', tone: 'error' },
 };
 const INVITATION_LABELS = {
-  pending: 'not accepted yet',
+  pending: 'invited',
   accepted: 'accepted',
   declined: 'declined',
 };
@@ -36,14 +35,20 @@ function describeAccount({ username, invitationStatus }) {
 export function BookingSummaryCard({ booking }) {
   const { customer, start, end, series } = booking;
   const source = SOURCES[booking.source];
-  const contactText = joinDetails(customer.phone, describeAccount(customer));
+  const contactLines = [customer.phone, describeAccount(customer)].filter(
+    Boolean,
+  );
   return (
     <Card>
       <Row gap="md">
         <IconTile isRound icon={source.icon} tone={source.tone} size={48} />
         <Stack fill>
-          <Text variant="heading">{customer.name}</Text>
-          {contactText ? <Text color="muted">{contactText}</Text> : null}
+          <Text variant="section">{customer.name}</Text>
+          {contactLines.map(line => (
+            <Text key={line} color="muted">
+              {line}
+            </Text>
+          ))}
         </Stack>
         <CallButton customer={customer} />
       </Row>

@@ -1,14 +1,5 @@
-import {
-  Card,
-  ChipGroup,
-  DateField,
-  FormField,
-  Row,
-  Stack,
-  Stepper,
-  Text,
-} from '../../../components';
-import { formatHour } from '../../../utils/time';
+import { Card, ChipGroup, DateField, FormField } from '../../../components';
+import { HourField } from './HourField';
 import { ReasonField } from './ReasonField';
 
 function BoundaryCard({
@@ -24,7 +15,7 @@ function BoundaryCard({
       <FormField form={form} name={`${prefix}Date`}>
         {({ value, onChange }) => (
           <DateField
-            label={label}
+            label={`${label} date`}
             value={value}
             minimumDate={minimumDate}
             onChange={date => {
@@ -35,19 +26,8 @@ function BoundaryCard({
         )}
       </FormField>
       <FormField form={form} name={`${prefix}Hour`}>
-        {({ value, onChange }) => (
-          <Row>
-            <Stack fill>
-              <Text color="muted">Time</Text>
-            </Stack>
-            <Stepper
-              label={`${prefix} time`}
-              value={value}
-              max={maxHour}
-              formatValue={formatHour}
-              onChange={onChange}
-            />
-          </Row>
+        {input => (
+          <HourField label={`${label} time`} maxHour={maxHour} {...input} />
         )}
       </FormField>
     </Card>
@@ -76,7 +56,7 @@ export function ClosureFields({ form, fieldOptions, today }) {
       <BoundaryCard
         form={form}
         prefix="start"
-        label="From"
+        label="Start"
         minimumDate={today}
         maxHour={23}
         onDateChange={keepEndAfterStart}
@@ -84,7 +64,7 @@ export function ClosureFields({ form, fieldOptions, today }) {
       <BoundaryCard
         form={form}
         prefix="end"
-        label="Until"
+        label="End"
         minimumDate={form.watch('startDate')}
         maxHour={24}
       />

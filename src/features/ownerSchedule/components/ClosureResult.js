@@ -18,7 +18,7 @@ export function ClosureResult({ impact, onDone }) {
         <Notice
           tone="success"
           icon="check-circle-outline"
-          message="The fields are closed. Players who booked in the app have been told and refunded."
+          message="The fields are closed. Anyone who booked in the app has been told, and their refund is on its way."
         />
         <ClosureImpactCard impact={impact} />
         {customers.length > 0 && (

@@ -26,6 +26,7 @@ export function MoveTargetPicker({
         getCellProps={slot => ({
           isSelected: targetSlots.some(({ key }) => key === slot.key),
           isDisabled: findMoveTarget(slots, booking, slot).length === 0,
+          isPriceHidden: true,
           onPress: () => setFirstSlot(slot),
         })}
       />

@@ -15,7 +15,7 @@ function describeBooking(booking, currency) {
   };
 }
 
-function describeSlot(slot, currency) {
+function describeSlot(slot, currency, isPriceHidden) {
   if (slot.booking) {
     return describeBooking(slot.booking, currency);
   }
@@ -28,8 +28,11 @@ function describeSlot(slot, currency) {
   if (!slot.isOpen) {
     return { note: 'Closed' };
   }
-  return slot.hasEnded
-    ? { note: 'Not booked' }
+  if (slot.hasEnded) {
+    return { note: 'Not booked' };
+  }
+  return isPriceHidden
+    ? { note: 'Free' }
     : { note: formatShortMoney(slot.price, currency), isFree: true };
 }
 
@@ -39,12 +42,17 @@ export function SlotCell({
   height,
   isSelected,
   isDisabled,
+  isPriceHidden,
   onPress,
   onLongPress,
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const { title, note, tone, isFree, isWeekly } = describeSlot(slot, currency);
+  const { title, note, tone, isFree, isWeekly } = describeSlot(
+    slot,
+    currency,
+    isPriceHidden,
+  );
   const label = [
     `${slot.fieldName} ${formatTime(slot.start)}`,
     isFree ? 'Free' : title,
