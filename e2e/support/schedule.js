@@ -13,6 +13,7 @@ export async function goToDate(page, dateOrTime) {
   await tapButton(page, 'Done');
   const name = new RegExp(`^${formatDate(dateOrTime, 'EEEE d MMMM')}`);
   await expect(page.getByRole('radio', { name })).toBeChecked();
+  await expect(page.getByRole('radio', { name })).toBeInViewport();
   await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 

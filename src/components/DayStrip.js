@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { createStylesHook, radii, spacing } from '../theme';
 import { joinDetails } from '../utils/text';
@@ -19,6 +20,24 @@ const getItemLayout = (_, index) => ({
 export function DayStrip({ days, value, onChange }) {
   const styles = useStyles();
   const selectedIndex = days.findIndex(day => day.date === value);
+  const scrollIndex =
+    selectedIndex < FULLY_VISIBLE_DAY_COUNT ? 0 : selectedIndex - 2;
+  const listRef = useRef(null);
+  const pressedDate = useRef(value);
+
+  // A pressed day is already in view. One chosen elsewhere, as in a calendar, may not be.
+  useEffect(() => {
+    if (value !== pressedDate.current) {
+      pressedDate.current = value;
+      const offset = scrollIndex * DAY_STRIDE;
+      listRef.current.scrollToOffset({ offset, animated: false });
+    }
+  }, [scrollIndex, value]);
+
+  function selectDay(date) {
+    pressedDate.current = date;
+    onChange(date);
+  }
 
   function renderDay({ item: { date, note } }) {
     const isSelected = date === value;
@@ -27,7 +46,7 @@ export function DayStrip({ days, value, onChange }) {
         role="radio"
         aria-checked={isSelected}
         aria-label={joinDetails(formatDate(date, 'EEEE d MMMM'), note)}
-        onPress={() => onChange(date)}
+        onPress={() => selectDay(date)}
         style={[styles.day, isSelected && styles.selected]}
       >
         <Text variant="caption" color={isSelected ? 'accent' : 'muted'}>
@@ -45,6 +64,7 @@ export function DayStrip({ days, value, onChange }) {
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label="Day"
@@ -54,9 +74,7 @@ export function DayStrip({ days, value, onChange }) {
       renderItem={renderDay}
       getItemLayout={getItemLayout}
       initialNumToRender={15}
-      initialScrollIndex={
-        selectedIndex < FULLY_VISIBLE_DAY_COUNT ? 0 : selectedIndex - 2
-      }
+      initialScrollIndex={scrollIndex}
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -2,6 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../jest/renderWithProviders';
 import { BlockSheet } from './BlockSheet';
 
+// The sheet's animation would otherwise update outside act().
+jest.useFakeTimers();
+
 const freeSlot = { key: 'free', status: 'free' };
 const bookedSlot = {
   key: 'booked',

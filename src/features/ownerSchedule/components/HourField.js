@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { BottomSheet, ChipGroup, SelectField } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet, Chip, Row, SelectField } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatHour } from '../../../utils/time';
 
 export function HourField({ label, value, maxHour, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
-  const options = Array.from({ length: maxHour + 1 }, (_, hour) => ({
-    value: hour,
-    label: formatHour(hour),
-  }));
+  const hours = Array.from({ length: maxHour + 1 }, (_, hour) => hour);
 
   function chooseHour(hour) {
     onChange(hour);
@@ -27,13 +26,23 @@ export function HourField({ label, value, maxHour, onChange }) {
         isVisible={isOpen}
         onClose={() => setIsOpen(false)}
       >
-        <ChipGroup
-          label={label}
-          options={options}
-          value={value}
-          onChange={chooseHour}
-        />
+        <Row wrap gap={null} role="radiogroup" aria-label={label}>
+          {hours.map(hour => (
+            <View key={hour} style={styles.cell}>
+              <Chip
+                role="radio"
+                label={formatHour(hour)}
+                isSelected={hour === value}
+                onPress={() => chooseHour(hour)}
+              />
+            </View>
+          ))}
+        </Row>
       </BottomSheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexBasis: 80, padding: spacing.xs },
+});
