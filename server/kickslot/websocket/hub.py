@@ -6,6 +6,7 @@ import logging
 from collections import defaultdict
 from dataclasses import dataclass, field
 from typing import Any
+from uuid import UUID, uuid4
 
 from redis import RedisError
 from redis.asyncio import Redis
@@ -29,6 +30,7 @@ Event = dict[str, Any]
 @dataclass(eq=False)
 class Connection:
     caller: Caller
+    id: UUID = field(default_factory=uuid4)
     channels: set[str] = field(default_factory=set)
     queue: asyncio.Queue[Event] = field(default_factory=asyncio.Queue)
 

@@ -1,13 +1,15 @@
+from contextlib import suppress
+
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security.utils import get_authorization_scheme_param
 
 from kickslot.accounts.authentication import authenticate_token
-from kickslot.core.errors import UnauthorizedError
+from kickslot.core.errors import UnauthorizedError, UnavailableError
 from kickslot.core.runtime import AppRuntime, Runtime
 from kickslot.realtime.service import SESSION_REVOKED_EVENT, get_session_channel, get_user_channel
-from kickslot.websocket.frames import handle_frame
+from kickslot.websocket.frames import close_chats, handle_frame
 from kickslot.websocket.hub import RESYNC_EVENT, Connection, Hub
 from kickslot.websocket.schemas import MAX_FRAME_BYTES
 
@@ -17,13 +19,15 @@ CONNECTED_EVENT = {"type": "connected", "data": None}
 router = APIRouter()
 
 
-async def receive_frames(websocket: WebSocket, hub: Hub, connection: Connection) -> None:
+async def receive_frames(
+    websocket: WebSocket, runtime: Runtime, hub: Hub, connection: Connection
+) -> None:
     while (message := await websocket.receive())["type"] == "websocket.receive":
         content = message.get("bytes") or (message.get("text") or "").encode()
         if len(content) > MAX_FRAME_BYTES:
             await websocket.close(status.WS_1009_MESSAGE_TOO_BIG, "A frame is limited to 16 KB.")
             break
-        await handle_frame(hub, connection, content)
+        await handle_frame(runtime, hub, connection, content)
     raise WebSocketDisconnect
 
 
@@ -46,10 +50,14 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -
     connection.send_event(CONNECTED_EVENT)
     try:
         async with anyio.create_task_group() as task_group:
-            task_group.start_soon(receive_frames, websocket, hub, connection)
+            task_group.start_soon(receive_frames, websocket, runtime, hub, connection)
             task_group.start_soon(send_events, websocket, runtime, token, connection)
     finally:
+        channels = list(connection.channels)
         hub.remove_connection(connection)
+        # A presence that cannot be removed expires.
+        with anyio.CancelScope(shield=True), suppress(UnavailableError):
+            await close_chats(runtime, connection, channels)
 
 
 @router.websocket("/socket")

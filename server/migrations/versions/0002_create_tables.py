@@ -873,6 +873,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(team_id, match_id) = 1 AND id = coalesce(team_id, match_id)",
+            name=op.f("ck_conversations_subject"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_conversations_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_conversations_team_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("match_id", name=op.f("uq_conversations_match_id")),
+        sa.UniqueConstraint("team_id", name=op.f("uq_conversations_team_id")),
+    )
+    op.create_table(
         "match_players",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -968,3 +989,85 @@ def upgrade() -> None:
         sa.UniqueConstraint("provider_ref", name=op.f("uq_refunds_provider_ref")),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_chat_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_chat_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id",
+            "conversation_id",
+            "client_id",
+            name=op.f("uq_chat_messages_sender_id_conversation_id_client_id"),
+        ),
+    )
+    op.create_table(
+        "chat_presences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_chat_presences_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_presences_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_presences")),
+        sa.UniqueConstraint(
+            "connection_id",
+            "conversation_id",
+            name=op.f("uq_chat_presences_connection_id_conversation_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_presences_conversation_id"),
+        "chat_presences",
+        ["conversation_id"],
+        unique=False,
+    )
+    op.create_table(
+        "chat_read_markers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_chat_read_markers_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_chat_read_markers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_read_markers")),
+        sa.UniqueConstraint(
+            "conversation_id", "user_id", name=op.f("uq_chat_read_markers_conversation_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_read_markers_user_id"), "chat_read_markers", ["user_id"], unique=False
+    )
