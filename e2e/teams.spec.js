@@ -22,7 +22,7 @@ test('an invited player accepts, and then becomes captain', async ({
   await tapButton(captainPage, 'Close');
 
   const inviteePage = await openApp(invitee);
-  await tapButton(inviteePage, 'My teams, 1 new');
+  await tapButton(inviteePage, 'Teams and chats, 1 new');
   await tapButton(inviteePage, 'Accept North Wolves');
   await tapButton(captainPage, 'Manage Marta');
   await tapButton(captainPage, /Make captain/);

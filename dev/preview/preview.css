@@ -44,6 +44,10 @@ input,
 textarea {
   outline: none;
 }
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
 .web-view {
   flex: 1;
   border: 0;

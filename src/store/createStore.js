@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api';
+import { chatSlice } from '../features/chat/chatSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { isSessionEnd, selectToken, sessionSlice } from './sessionSlice';
@@ -17,6 +18,7 @@ const MIGRATIONS = {};
 
 const rootReducer = combineSlices(
   api,
+  chatSlice,
   connectivitySlice,
   offlineCacheSlice,
   sessionSlice,
@@ -42,7 +44,7 @@ export function createStore(services) {
     version: PERSISTED_VERSION,
     migrate: createMigrate(MIGRATIONS),
     storage: services.cacheStorage,
-    whitelist: [offlineCacheSlice.name, settingsSlice.name],
+    whitelist: [chatSlice.name, offlineCacheSlice.name, settingsSlice.name],
     // The default timeout would replace a slow read with the initial state.
     timeout: 0,
   };

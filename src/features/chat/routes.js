@@ -1,1 +1,5 @@
-export const chatRoutes = [];
+import { ChatScreen } from './screens/ChatScreen';
+
+export const chatRoutes = [
+  { name: 'Chat', component: ChatScreen, path: 'chats/:conversationId' },
+];

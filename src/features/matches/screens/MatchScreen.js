@@ -7,6 +7,7 @@ import {
   ScreenHeader,
 } from '../../../components';
 import { useSavedQuery } from '../../../hooks/useSavedQuery';
+import { MatchChatButton } from '../../chat/components/MatchChatButton';
 import { LineUpSection } from '../components/LineUpSection';
 import { MatchDetailsSection } from '../components/MatchDetailsSection';
 import { MatchHero } from '../components/MatchHero';
@@ -19,7 +20,9 @@ export function MatchScreen({ route }) {
   );
   return (
     <Screen>
-      <ScreenHeader title="Match" />
+      <ScreenHeader title="Match">
+        {query.currentData && <MatchChatButton match={query.currentData} />}
+      </ScreenHeader>
       <QueryState query={query}>
         {match => (
           <ScreenBody onRefresh={query.refetch}>

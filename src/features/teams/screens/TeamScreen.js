@@ -8,6 +8,7 @@ import {
   ScreenHeader,
   Tabs,
 } from '../../../components';
+import { ChatButton } from '../../chat/components/ChatButton';
 import { TeamMatchesSection } from '../../matches/components/TeamMatchesSection';
 import { LeaveTeamButton } from '../components/LeaveTeamButton';
 import { MembershipSection } from '../components/MembershipSection';
@@ -52,6 +53,9 @@ export function TeamScreen({ navigation, route }) {
             label="Edit team"
             onPress={() => navigation.navigate('TeamForm', { teamId })}
           />
+        )}
+        {query.currentData && isTeamMember(query.currentData) && (
+          <ChatButton conversationId={teamId} label="Team chat" />
         )}
       </ScreenHeader>
       <QueryState query={query}>

@@ -14,7 +14,11 @@ import {
   ScreenHeader,
   SectionHeader,
   Stack,
+  Tabs,
 } from '../../../components';
+import { spacing } from '../../../theme';
+import { ConversationList } from '../../chat/components/ConversationList';
+import { useUnreadMessageCount } from '../../chat/useUnreadMessageCount';
 import { JoinCodeSheet } from '../components/JoinCodeSheet';
 import { PendingCard } from '../components/PendingCard';
 import { TeamCard } from '../components/TeamCard';
@@ -31,9 +35,8 @@ function InboxSection({ items }) {
   );
 }
 
-export function TeamsScreen({ navigation }) {
+function TeamList({ navigation, inboxQuery }) {
   const teamsQuery = useListMyTeamsInfiniteQuery();
-  const inboxQuery = useGetTeamInboxQuery();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const inboxItems = inboxQuery.data?.items ?? [];
   const openTeamForm = () => navigation.navigate('TeamForm');
@@ -41,15 +44,7 @@ export function TeamsScreen({ navigation }) {
     Promise.all([teamsQuery.refetch(), inboxQuery.refetch()]);
 
   return (
-    <Screen>
-      <ScreenHeader title="Teams">
-        <IconButton
-          icon="plus"
-          label="New team"
-          variant="primary"
-          onPress={openTeamForm}
-        />
-      </ScreenHeader>
+    <>
       <PaginatedList
         query={{ ...teamsQuery, refetch }}
         renderItem={team => <TeamCard team={team} />}
@@ -92,8 +87,53 @@ export function TeamsScreen({ navigation }) {
         isVisible={isEnteringCode}
         onClose={() => setIsEnteringCode(false)}
       />
+    </>
+  );
+}
+
+const formatTabLabel = (name, newCount) =>
+  newCount > 0 ? `${name} · ${newCount > 99 ? '99+' : newCount} new` : name;
+
+export function TeamsScreen({ navigation, route }) {
+  const inboxQuery = useGetTeamInboxQuery();
+  const unreadCount = useUnreadMessageCount();
+  const [tab, setTab] = useState(
+    route.params?.tab === 'chats' ? 'chats' : 'teams',
+  );
+  const tabs = [
+    {
+      value: 'teams',
+      label: formatTabLabel('Teams', inboxQuery.data?.items.length),
+    },
+    { value: 'chats', label: formatTabLabel('Chats', unreadCount) },
+  ];
+  return (
+    <Screen>
+      <ScreenHeader title="Teams and chats">
+        <IconButton
+          icon="plus"
+          label="New team"
+          variant="primary"
+          onPress={() => navigation.navigate('TeamForm')}
+        />
+      </ScreenHeader>
+      <Tabs
+        variant="segmented"
+        options={tabs}
+        value={tab}
+        onChange={setTab}
+        style={styles.tabs}
+      />
+      {tab === 'chats' ? (
+        <ConversationList onShowTeams={() => setTab('teams')} />
+      ) : (
+        <TeamList navigation={navigation} inboxQuery={inboxQuery} />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  shortcut: { flexGrow: 1 },
+  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

@@ -1,0 +1,69 @@
+import { useRef, useState } from 'react';
+import { EmptyState, QueryState, ScreenBody, Stack } from '../../../components';
+import { useChat } from '../useChat';
+import { ChatSkeleton } from './ChatSkeleton';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
+
+function NoMessages({ conversation }) {
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon="message-text-outline"
+        title="No messages yet"
+        message={
+          conversation.team
+            ? 'Say hello and plan the next match. Only your team can read this chat.'
+            : 'Agree on kit colours and where to meet. Everyone in the line-up can read this chat.'
+        }
+      />
+    </ScreenBody>
+  );
+}
+
+export function ChatThread({ conversation }) {
+  const chat = useChat(conversation.id);
+  const listRef = useRef(null);
+  const [selectedMessage, setSelectedMessage] = useState(null);
+
+  function sendMessage(text) {
+    chat.sendMessage(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <Stack fill>
+        <QueryState query={chat.query} skeleton={<ChatSkeleton />}>
+          {() =>
+            chat.messages.length === 0 ? (
+              <NoMessages conversation={conversation} />
+            ) : (
+              <MessageList
+                listRef={listRef}
+                query={chat.query}
+                messages={chat.messages}
+                canRetry={chat.isConnected}
+                onRetry={chat.retryMessage}
+                onSelect={setSelectedMessage}
+              />
+            )
+          }
+        </QueryState>
+      </Stack>
+      <Composer
+        conversationId={conversation.id}
+        isConnected={chat.isConnected}
+        onSend={sendMessage}
+      />
+      {selectedMessage && (
+        <MessageMenu
+          message={selectedMessage}
+          onDiscard={chat.discardMessage}
+          onDismiss={() => setSelectedMessage(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { View } from 'react-native';
+import { Avatar, Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { MIN_TOUCH_SIZE, createStylesHook, spacing } from '../../../theme';
+import { useAccount } from '../../account/useAccount';
+import { formatMessageDay } from '../chatLabels';
+import { MessageBubble } from './MessageBubble';
+
+const AVATAR_SIZE = 32;
+
+function DaySeparator({ time }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" style={styles.separator}>
+      <View style={styles.line} />
+      <Text variant="caption" color="muted" role="heading">
+        {formatMessageDay(time)}
+      </Text>
+      <View style={styles.line} />
+    </Row>
+  );
+}
+
+function FailureNote({ message, canRetry, onRetry }) {
+  const styles = useStyles();
+  return (
+    <Stack align="flex-end">
+      {message.error && (
+        <Text
+          role="alert"
+          variant="detail"
+          color="error"
+          align="right"
+          style={styles.reason}
+        >
+          {message.error}
+        </Text>
+      )}
+      <Touchable
+        disabled={!canRetry}
+        onPress={() => onRetry(message)}
+        style={styles.retry}
+      >
+        <Icon
+          name={canRetry ? 'refresh' : 'wifi-off'}
+          size={16}
+          color="error"
+        />
+        <Text variant="tag" color="error">
+          {canRetry ? 'Not sent. Tap to retry' : 'Not sent'}
+        </Text>
+      </Touchable>
+    </Stack>
+  );
+}
+
+export function MessageRow({
+  message,
+  isFirstOfDay,
+  isFirstOfGroup,
+  canRetry,
+  onRetry,
+  onSelect,
+}) {
+  const styles = useStyles();
+  const isOwn = message.sender.id === useAccount().id;
+  return (
+    <View>
+      {isFirstOfDay && <DaySeparator time={message.createdAt} />}
+      <Row
+        align="flex-start"
+        justify={isOwn ? 'flex-end' : 'flex-start'}
+        style={[
+          isOwn ? styles.own : styles.incoming,
+          isFirstOfGroup ? styles.first : styles.next,
+        ]}
+      >
+        {!isOwn && (
+          <View style={styles.avatar}>
+            {isFirstOfGroup && (
+              <Avatar user={message.sender} size={AVATAR_SIZE} />
+            )}
+          </View>
+        )}
+        <MessageBubble
+          message={message}
+          isOwn={isOwn}
+          isFirstOfGroup={isFirstOfGroup}
+          onLongPress={() => onSelect(message)}
+        />
+      </Row>
+      {message.status === 'failed' && (
+        <FailureNote message={message} canRetry={canRetry} onRetry={onRetry} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  separator: { paddingTop: spacing.lg },
+  line: { flex: 1, height: 1, backgroundColor: colors.border },
+  own: { paddingLeft: AVATAR_SIZE + spacing.xxl },
+  incoming: { paddingRight: spacing.xxxl },
+  first: { paddingTop: spacing.md },
+  next: { paddingTop: spacing.xs },
+  avatar: { width: AVATAR_SIZE },
+  reason: { paddingTop: spacing.xs },
+  retry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+}));
