@@ -401,6 +401,63 @@ def upgrade() -> None:
         op.f("ix_teams_region_id_name_id"), "teams", ["region_id", "name", "id"], unique=False
     )
     op.create_table(
+        "tournaments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("league", "knockout", name="tournamentformat", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_double_round_robin", sa.Boolean(), nullable=False),
+        sa.Column(
+            "tie_break",
+            sa.Enum(
+                "goal_difference", "head_to_head", name="tiebreak", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("max_team_count", sa.BigInteger(), nullable=False),
+        sa.Column("cover_id", sa.Uuid(), nullable=True),
+        sa.Column("banner_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "running",
+                "finished",
+                name="tournamentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("round_count", sa.BigInteger(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["banner_id"], ["images.id"], name=op.f("fk_tournaments_banner_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["cover_id"], ["images.id"], name=op.f("fk_tournaments_cover_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"], ["users.id"], name=op.f("fk_tournaments_organiser_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["region_id"], ["regions.id"], name=op.f("fk_tournaments_region_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournaments")),
+    )
+    op.create_index(
+        op.f("ix_tournaments_organiser_id"), "tournaments", ["organiser_id"], unique=False
+    )
+    op.create_index(op.f("ix_tournaments_region_id"), "tournaments", ["region_id"], unique=False)
+    op.create_table(
         "user_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -489,6 +546,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_fields_complex_id"), "fields", ["complex_id"], unique=False)
     op.create_table(
+        "pending_celebrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"],
+            ["tournaments.id"],
+            name=op.f("fk_pending_celebrations_tournament_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_celebrations_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_celebrations")),
+        sa.UniqueConstraint(
+            "user_id", "tournament_id", name=op.f("uq_pending_celebrations_user_id_tournament_id")
+        ),
+    )
+    op.create_table(
         "pending_memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -512,6 +588,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pending_memberships_user_id"), "pending_memberships", ["user_id"], unique=False
+    )
+    op.create_table(
+        "point_deductions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.BigInteger(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.CheckConstraint("points > 0", name=op.f("ck_point_deductions_points")),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_point_deductions_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_point_deductions_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_point_deductions")),
+    )
+    op.create_index(
+        op.f("ix_point_deductions_tournament_id"),
+        "point_deductions",
+        ["tournament_id"],
+        unique=False,
     )
     op.create_table(
         "push_devices",
@@ -595,6 +694,40 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_team_memberships_user_id"), "team_memberships", ["user_id"], unique=False
+    )
+    op.create_table(
+        "tournament_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested",
+                "admitted",
+                "withdrawn",
+                name="entrystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("seed", sa.BigInteger(), nullable=True),
+        sa.Column("final_position", sa.BigInteger(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_tournament_entries_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_tournament_entries_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tournament_entries")),
+        sa.UniqueConstraint(
+            "tournament_id", "team_id", name=op.f("uq_tournament_entries_tournament_id_team_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_tournament_entries_team_id"), "tournament_entries", ["team_id"], unique=False
     )
     op.create_table(
         "blocks",
@@ -892,6 +1025,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
         sa.UniqueConstraint("match_id", name=op.f("uq_conversations_match_id")),
         sa.UniqueConstraint("team_id", name=op.f("uq_conversations_team_id")),
+    )
+    op.create_table(
+        "fixtures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("tournament_id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("round_number", sa.BigInteger(), nullable=False),
+        sa.Column("pairing_index", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "absence",
+            sa.Enum("home", "away", "both", name="absence", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_fixtures_match_id")),
+        sa.ForeignKeyConstraint(
+            ["tournament_id"], ["tournaments.id"], name=op.f("fk_fixtures_tournament_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fixtures")),
+        sa.UniqueConstraint("match_id", name=op.f("uq_fixtures_match_id")),
+        sa.UniqueConstraint(
+            "tournament_id",
+            "round_number",
+            "pairing_index",
+            name=op.f("uq_fixtures_tournament_id_round_number_pairing_index"),
+        ),
     )
     op.create_table(
         "match_players",

@@ -1,0 +1,19 @@
+from kickslot.core.runtime import Transaction
+from kickslot.matches.events import MatchChange
+from kickslot.matches.result_schemas import ResultRequest
+from kickslot.matches.results import store_confirmed_result
+from kickslot.tournaments.fixtures import call_off_match
+from kickslot.tournaments.models import Absence, Fixture
+
+WALKOVER_RESULTS = {
+    Absence.HOME: ResultRequest(home_score=0, away_score=3),
+    Absence.AWAY: ResultRequest(home_score=3, away_score=0),
+    Absence.BOTH: ResultRequest(home_score=0, away_score=0),
+}
+
+
+def store_walkover(transaction: Transaction, fixture: Fixture, absence: Absence) -> None:
+    """Confirm a result that credits no scorer, and free the slot if the match is still ahead."""
+    call_off_match(transaction, fixture.match, MatchChange.CANCELLED)
+    store_confirmed_result(transaction, fixture.match, WALKOVER_RESULTS[absence])
+    fixture.absence = absence
