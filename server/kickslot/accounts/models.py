@@ -15,6 +15,19 @@ class Role(StrEnum):
     ADMIN = "admin"
 
 
+class PlayingPosition(StrEnum):
+    GOALKEEPER = "goalkeeper"
+    DEFENDER = "defender"
+    MIDFIELDER = "midfielder"
+    FORWARD = "forward"
+
+
+class PreferredFoot(StrEnum):
+    LEFT = "left"
+    RIGHT = "right"
+    BOTH = "both"
+
+
 class User(Entity):
     """`username`, `nickname` and `region_id` are NULL until onboarding."""
 
@@ -27,6 +40,9 @@ class User(Entity):
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)
     region_id: Mapped[UUID | None] = mapped_column(ForeignKey("regions.id"), index=True)
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("images.id", ondelete="SET NULL"))
+    position: Mapped[PlayingPosition | None]
+    foot: Mapped[PreferredFoot | None]
+    bio: Mapped[str | None]
     onboarded_at: Mapped[datetime | None]
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]

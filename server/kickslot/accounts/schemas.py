@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, field_validator
 
-from kickslot.accounts.models import Role
+from kickslot.accounts.models import PlayingPosition, PreferredFoot, Role
 from kickslot.core.schemas import RequestModel, ResponseModel
 from kickslot.media.schemas import ImageResponse
 from kickslot.regions.schemas import RegionResponse
@@ -84,8 +84,14 @@ class OnboardingRequest(RequestModel):
 
 
 class AccountUpdateRequest(RequestModel):
+    """An omitted value is kept. Null clears `photo_id`, `position`, `foot` and `bio`."""
+
     nickname: Nickname | None = None
     region_id: UUID | None = None
+    photo_id: UUID | None = None
+    position: PlayingPosition | None = None
+    foot: PreferredFoot | None = None
+    bio: Annotated[str, Field(max_length=280)] | None = None
 
 
 class AccountResponse(ResponseModel):
@@ -95,6 +101,9 @@ class AccountResponse(ResponseModel):
     nickname: str | None
     role: Role
     photo: ImageResponse | None
+    position: PlayingPosition | None
+    foot: PreferredFoot | None
+    bio: str | None
     region: RegionResponse | None
     is_onboarded: bool
 

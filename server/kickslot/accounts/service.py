@@ -12,7 +12,7 @@ from kickslot.accounts.schemas import (
 from kickslot.accounts.sessions import start_session
 from kickslot.core.errors import InvalidFieldError
 from kickslot.core.runtime import Transaction
-from kickslot.media.service import build_optional_image_response
+from kickslot.media.service import build_optional_image_response, require_own_image
 from kickslot.regions.service import build_region_response, get_chosen_region
 
 
@@ -50,6 +50,10 @@ def apply_account_update(
         user.nickname = request.nickname
     if request.region_id:
         user.region = get_chosen_region(transaction, request.region_id)
+    if request.photo_id:
+        require_own_image(transaction, user.id, request.photo_id, "photoId")
+    for name in request.model_fields_set & {"photo_id", "position", "foot", "bio"}:
+        setattr(user, name, getattr(request, name) or None)
 
 
 def build_account_response(user: User) -> AccountResponse:
@@ -60,6 +64,9 @@ def build_account_response(user: User) -> AccountResponse:
         nickname=user.nickname,
         role=user.role,
         photo=build_optional_image_response(user.photo_id),
+        position=user.position,
+        foot=user.foot,
+        bio=user.bio,
         region=build_region_response(user.region) if user.region else None,
         is_onboarded=user.onboarded_at is not None,
     )
