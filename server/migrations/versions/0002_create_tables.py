@@ -207,6 +207,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_complexes_region_id"), "complexes", ["region_id"], unique=False)
     op.create_table(
+        "medals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "fair_play",
+                "mvp",
+                "streak",
+                "top_scorer",
+                name="medaltype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_medals_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medals")),
+        sa.UniqueConstraint(
+            "user_id", "type", "source_key", name=op.f("uq_medals_user_id_type_source_key")
+        ),
+    )
+    op.create_table(
         "muted_notification_kinds",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -276,6 +301,22 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "popularity_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("period_key", sa.Text(), nullable=False),
+        sa.Column("points", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_popularity_totals_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "period_key", name=op.f("pk_popularity_totals")),
+    )
+    op.create_index(
+        op.f("ix_popularity_totals_period_key_points_user_id"),
+        "popularity_totals",
+        ["period_key", "points", "user_id"],
         unique=False,
     )
     op.create_table(
@@ -1046,6 +1087,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("team_id", name=op.f("uq_conversations_team_id")),
     )
     op.create_table(
+        "finished_matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mvp_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_finished_matches_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_finished_matches")),
+        sa.UniqueConstraint("match_id", "end_at", name=op.f("uq_finished_matches_match_id_end_at")),
+    )
+    op.create_index(
+        op.f("ix_finished_matches_mvp_due_at"), "finished_matches", ["mvp_due_at"], unique=False
+    )
+    op.create_table(
         "fixtures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1135,6 +1195,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_player_stats_user_id"), "player_stats", ["user_id"], unique=False)
     op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("rater_id", sa.Uuid(), nullable=False),
+        sa.Column("facility_stars", sa.BigInteger(), nullable=True),
+        sa.CheckConstraint(
+            "facility_stars BETWEEN 1 AND 5", name=op.f("ck_ratings_facility_stars")
+        ),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_ratings_match_id")),
+        sa.ForeignKeyConstraint(["rater_id"], ["users.id"], name=op.f("fk_ratings_rater_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint("match_id", "rater_id", name=op.f("uq_ratings_match_id_rater_id")),
+    )
+    op.create_index(op.f("ix_ratings_rater_id"), "ratings", ["rater_id"], unique=False)
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1167,6 +1243,35 @@ def upgrade() -> None:
         sa.UniqueConstraint("provider_ref", name=op.f("uq_refunds_provider_ref")),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
+    op.create_table(
+        "result_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="matchside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("result_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("confirms_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_result_reports_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_result_reports_reporter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_result_reports")),
+        sa.UniqueConstraint("match_id", "side", name=op.f("uq_result_reports_match_id_side")),
+    )
+    op.create_index(
+        op.f("ix_result_reports_confirms_at"), "result_reports", ["confirms_at"], unique=False
+    )
     op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1248,4 +1353,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_chat_read_markers_user_id"), "chat_read_markers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "popularity_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("rating_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("thumbs_up", "rating", name="popularityreason", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("points", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rating_id"], ["ratings.id"], name=op.f("fk_popularity_entries_rating_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_popularity_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_popularity_entries")),
+        sa.UniqueConstraint(
+            "rating_id", "user_id", name=op.f("uq_popularity_entries_rating_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_popularity_entries_user_id_reason"),
+        "popularity_entries",
+        ["user_id", "reason"],
+        unique=False,
     )
