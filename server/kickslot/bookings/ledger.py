@@ -17,6 +17,7 @@ from kickslot.payments.tasks import REFUND_TOPIC, TRANSFER_TOPIC
 
 REFUND_EXPLANATIONS = {
     RefundReason.SLOT_UNAVAILABLE: "The slot was no longer available when your payment arrived. ",
+    RefundReason.ACCEPTANCE_ENDED: "The challenge match wasn't confirmed. ",
     RefundReason.OVERPAYMENT: "You paid more than was left to pay. ",
     RefundReason.AMOUNT_MISMATCH: "The amount charged didn't match the booking. ",
 }

@@ -13,13 +13,14 @@ from kickslot.bookings.models import (
 )
 from kickslot.bookings.occupancy import list_overlapping_bookings
 from kickslot.bookings.transitions import confirm_booking, release_booking
+from kickslot.challenges.lifecycle import apply_half_change
 from kickslot.checkout.receipts import send_receipt
 from kickslot.core.errors import ConflictError, InvalidRequestError
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
-from kickslot.payments.models import Payment, RefundReason
+from kickslot.payments.models import Payment, PaymentKind, RefundReason
 
 # An outbox topic for a payment that counts toward its booking. The payload is `payment_id`.
 PAYMENT_ACCEPTED_TOPIC = "payment_accepted"
@@ -56,7 +57,9 @@ def reclaim_slots(transaction: Transaction, booking: Booking) -> bool:
 
 
 def secure_booking(transaction: Transaction, booking: Booking, payment: Payment) -> bool:
-    """Confirm `booking` with `payment` if it is unconfirmed. Return whether it is confirmed."""
+    """Confirm `booking` with `payment` if it is unconfirmed. Return whether `payment` counts."""
+    if payment.kind == PaymentKind.HALF:
+        return apply_half_change(transaction, payment)
     if booking.status in SECURED_STATUSES:
         return True
     if payment.refunded_amount:

@@ -11,18 +11,21 @@ from kickslot.bookings.ledger import (
 from kickslot.bookings.locking import lock_booking
 from kickslot.bookings.models import Booking, BookingStatus, ReleaseReason
 from kickslot.bookings.transitions import release_booking
+from kickslot.challenges.lifecycle import apply_half_change
 from kickslot.checkout.approvals import apply_approval
 from kickslot.core.gateway import ProcessorPayment, ProcessorStatus
 from kickslot.core.runtime import Runtime, Transaction
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
-from kickslot.payments.models import Payment, PaymentStatus
+from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
 
 
 def apply_rejection(transaction: Transaction, booking: Booking, payment: Payment) -> None:
     if payment.status != PaymentStatus.PENDING:
         return
     payment.status = PaymentStatus.REJECTED
+    if payment.kind == PaymentKind.HALF:
+        apply_half_change(transaction, payment)
     release_checkout_hold(transaction, booking, ReleaseReason.PAYMENT_REJECTED)
     publish_booking_change(transaction, booking)
 
@@ -69,6 +72,8 @@ def apply_capture(
         apply_approval(transaction, booking, payment)
     if new_refunds:
         release_refunded_booking(transaction, booking)
+        if payment.kind == PaymentKind.HALF:
+            apply_half_change(transaction, payment)
 
 
 def apply_processor_state(transaction: Transaction, state: ProcessorPayment) -> None:

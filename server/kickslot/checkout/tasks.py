@@ -1,9 +1,13 @@
 import logging
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
 from kickslot.bookings.checkouts import FIRST_POLL_DELAY
+from kickslot.challenges.events import CHALLENGE_ACCEPTED_TOPIC
+from kickslot.challenges.halves import request_poster_payment, submit_half
+from kickslot.core.outbox import Payload, handle_topic
 from kickslot.checkout.reconciliation import reconcile_payment
 from kickslot.core.gateway import GatewayError
 from kickslot.core.jobs import run_periodically
@@ -42,3 +46,12 @@ def poll_unapproved_payments(runtime: Runtime) -> None:
             reconcile_payment(runtime, payment.provider_ref)
         except GatewayError as error:
             logger.warning("payment poll failed: payment_id=%s, error=%r", payment.id, error)
+
+
+@handle_topic(CHALLENGE_ACCEPTED_TOPIC)
+def collect_poster_half(runtime: Runtime, payload: Payload) -> None:
+    """Charge the poster's mandate, or else send them the checkout."""
+    challenge_id, payment_id = UUID(payload["challenge_id"]), UUID(payload["payment_id"])
+    if provider_ref := submit_half(runtime, challenge_id, payment_id):
+        reconcile_payment(runtime, provider_ref)
+        request_poster_payment(runtime, challenge_id, payment_id)

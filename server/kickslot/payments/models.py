@@ -29,6 +29,8 @@ class PaymentStatus(StrEnum):
 class RefundReason(StrEnum):
     BOOKING_RELEASED = "booking_released"
     SLOT_UNAVAILABLE = "slot_unavailable"
+    # A half whose acceptance of a challenge ended without a confirmation.
+    ACCEPTANCE_ENDED = "acceptance_ended"
     OVERPAYMENT = "overpayment"
     # The processor captured another amount or currency. The booking's ledger ignores both.
     AMOUNT_MISMATCH = "amount_mismatch"
@@ -55,6 +57,8 @@ class Payment(Entity):
     checkout_url: Mapped[str | None]
     receipt_url: Mapped[str | None]
     approved_at: Mapped[datetime | None]
+    # For a half: an approval from this instant on is refunded.
+    due_at: Mapped[datetime | None]
     next_poll_at: Mapped[datetime | None]
     # What the approval added to the platform's and the complex's shares.
     platform_amount: Mapped[int] = mapped_column(default=0)
