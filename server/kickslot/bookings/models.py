@@ -74,6 +74,8 @@ class Booking(Entity):
     reference: Mapped[str] = mapped_column(unique=True)
     field_id: Mapped[UUID] = mapped_column(ForeignKey("fields.id"))
     booker_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The accepting captain of a confirmed challenge, who also lists and cancels the booking.
+    co_booker_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
     source: Mapped[BookingSource]
     status: Mapped[BookingStatus]

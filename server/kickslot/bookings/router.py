@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy import or_
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.bookings import cancellation, holds, service
@@ -43,7 +44,8 @@ def list_bookings(
         bookings, next_cursor = fetch_page(
             transaction.session,
             service.select_bookings().where(
-                Booking.booker_id == user.id, service.build_group_condition(query.group, now)
+                or_(Booking.booker_id == user.id, Booking.co_booker_id == user.id),
+                service.build_group_condition(query.group, now),
             ),
             query,
             [Booking.start, Booking.id],
@@ -75,7 +77,7 @@ def get_cancellation_quote(
     with runtime.begin_read() as transaction:
         booking = service.get_visible_booking(transaction, user.id, booking_id)
         refund_amounts = cancellation.plan_refunds(booking, user.id, transaction.now)
-        return cancellation.quote_cancellation(booking, refund_amounts)
+        return cancellation.quote_cancellation(booking, user.id, refund_amounts)
 
 
 @router.post("/{booking_id}/cancel", tags=["bookings"])

@@ -48,6 +48,8 @@ class CancellationRequest(RequestModel):
 
 class CancellationQuote(ResponseModel):
     refund_amount: int
+    # For a challenge: what the other team gets back, which `refund_amount` excludes.
+    opponent_refund_amount: int
     kept_amount: int
     owed_by_venue_amount: int
     currency: str

@@ -80,10 +80,20 @@ def can_pay_online(booking: Booking) -> bool:
     )
 
 
+def get_payment_deadline(booking: Booking, user_id: UUID) -> datetime | None:
+    """Return the end of the hold, or the deadline of the user's latest half of a challenge."""
+    due_times = [
+        payment.due_at
+        for payment in booking.payments
+        if payment.due_at and payment.payer_id == user_id
+    ]
+    return booking.hold_expires_at and max(due_times, default=booking.hold_expires_at)
+
+
 def build_booking_response(booking: Booking, user_id: UUID, now: datetime) -> BookingResponse:
     status = get_current_status(booking, now)
     is_cancelled = status == BookingStatus.CANCELLED
-    hold_expires_at = None if is_cancelled else booking.hold_expires_at
+    hold_expires_at = None if is_cancelled else get_payment_deadline(booking, user_id)
     refund_deadline = get_refund_deadline(booking)
     return BookingResponse(
         id=booking.id,

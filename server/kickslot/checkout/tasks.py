@@ -7,10 +7,10 @@ from sqlalchemy import select
 from kickslot.bookings.checkouts import FIRST_POLL_DELAY
 from kickslot.challenges.events import CHALLENGE_ACCEPTED_TOPIC
 from kickslot.challenges.halves import request_poster_payment, submit_half
-from kickslot.core.outbox import Payload, handle_topic
 from kickslot.checkout.reconciliation import reconcile_payment
 from kickslot.core.gateway import GatewayError
 from kickslot.core.jobs import run_periodically
+from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.runtime import Runtime
 from kickslot.payments.models import Payment
 

@@ -6,13 +6,13 @@ from tests.support.challenges import Captain
 
 
 @pytest.fixture
-def poster(player):
-    return Captain(player, "North Wolves")
+def poster(player, runtime):
+    return Captain(runtime, player, "North Wolves")
 
 
 @pytest.fixture
-def opponent(other_player):
-    return Captain(other_player, "Río Rovers")
+def opponent(other_player, runtime):
+    return Captain(runtime, other_player, "Río Rovers")
 
 
 @pytest.fixture

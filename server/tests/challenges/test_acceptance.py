@@ -98,8 +98,8 @@ def test_repeated_acceptance_returns_same_half(challenge, opponent):
     assert opponent.accept_challenge(challenge) == opponent.accept_challenge(challenge)
 
 
-def test_captain_cannot_accept_with_either_own_team(challenge, poster):
-    captains = [poster, Captain(poster.client, "Second team")]
+def test_captain_cannot_accept_with_either_own_team(challenge, poster, runtime):
+    captains = [poster, Captain(runtime, poster.client, "Second team")]
 
     codes = [captain.request_acceptance(challenge).json()["code"] for captain in captains]
 
@@ -112,8 +112,8 @@ def test_only_captain_accepts(challenge, opponent, create_client):
     assert create_client().post(f"/challenges/{challenge['id']}/accept", body).status_code == 403
 
 
-def test_small_roster_is_refused_and_explained(challenge, other_player):
-    captain = Captain(other_player, "Six", member_count=6)
+def test_small_roster_is_refused_and_explained(challenge, other_player, runtime):
+    captain = Captain(runtime, other_player, "Six", member_count=6)
 
     response = captain.request_acceptance(challenge)
 

@@ -83,10 +83,10 @@ def test_kept_deposit_is_at_most_own_half(poster, opponent, processor, create_fi
 
 
 def test_earlier_opponent_cannot_cancel_booking(
-    challenge, poster, opponent, processor, create_client
+    challenge, poster, opponent, processor, create_client, runtime
 ):
     processor.reject(opponent.accept_challenge(challenge))
-    pay_both_halves(poster, Captain(create_client(), "Third"), challenge, processor)
+    pay_both_halves(poster, Captain(runtime, create_client(), "Third"), challenge, processor)
 
     assert cancel_booking(opponent, challenge).status_code == 409
 

@@ -141,7 +141,9 @@ def test_nearby_statement_count_is_constant(challenge, opponent, create_client, 
     with record_statements(runtime) as statements_for_one:
         opponent.list_nearby_ids()
     for index in range(1, 5):
-        Captain(create_client(), "Team", 0).post_challenge(field, SATURDAY_EVENING - index * HOUR)
+        Captain(runtime, create_client(), "Team", 0).post_challenge(
+            field, SATURDAY_EVENING - index * HOUR
+        )
 
     with record_statements(runtime) as statements_for_five:
         challenge_ids = opponent.list_nearby_ids()

@@ -12,10 +12,10 @@ pytestmark = pytest.mark.usefixtures("live_server")
 
 
 def test_20_teams_accepting_give_one_acceptance_and_two_charges(
-    challenge, poster, create_client, processor, list_charged_amounts
+    challenge, poster, create_client, processor, list_charged_amounts, runtime
 ):
     poster.authorize_mandate(challenge, processor)
-    captains = [Captain(create_client(), f"Team {index}") for index in range(20)]
+    captains = [Captain(runtime, create_client(), f"Team {index}") for index in range(20)]
 
     responses = run_concurrently([partial(item.request_acceptance, challenge) for item in captains])
 

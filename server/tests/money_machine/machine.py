@@ -21,7 +21,9 @@ from tests.support.client import read_json
 from tests.support.clock import START_TIME
 
 # 3, 26 and 57 hours after START_TIME.
-SLOT_STARTS = [datetime.fromisoformat(f"2027-01-{text}:00+01:00") for text in ("11T13", "12T12", "13T19")]
+SLOT_STARTS = [
+    datetime.fromisoformat(f"2027-01-{text}:00+01:00") for text in ("11T13", "12T12", "13T19")
+]
 CAPTAIN_COUNT = 3
 MAX_CHALLENGE_COUNT = 7
 STATE_BY_STATUS = {"held": "held", "pending_payment": "held", "cancelled": "released"}
@@ -37,7 +39,7 @@ class MoneyMachine(RuleBasedStateMachine):
         self.clock = runtime.adapters.clock
         self.clock.set_time(START_TIME)
         self.field = create_field({"deposit_pct": 50}, base_price=5005, format=5)
-        self.captains = [Captain(create_client(), "Team", 5) for _ in range(CAPTAIN_COUNT)]
+        self.captains = [Captain(runtime, create_client(), "Team", 5) for _ in range(CAPTAIN_COUNT)]
         self.slots = [model.Slot(start) for start in SLOT_STARTS]
         self.payments = []
         # Posters' halves that the worker has yet to collect.
@@ -95,19 +97,30 @@ class MoneyMachine(RuleBasedStateMachine):
     def post_first_challenge(self, slot_index, has_mandate):
         self.post_challenge(slot_index, 0, has_mandate)
 
-    @precondition(lambda self: len(self.list_bookings(kind=model.ChallengeBooking)) < MAX_CHALLENGE_COUNT)
+    @precondition(
+        lambda self: len(self.list_bookings(kind=model.ChallengeBooking)) < MAX_CHALLENGE_COUNT
+    )
     @rule(slot_index=slot_indexes, index=captain_indexes, has_mandate=st.booleans())
     def post_challenge(self, slot_index, index, has_mandate):
         slot, user = self.slots[slot_index], self.captains[index]
-        is_repeated = any(item.slot is slot and item.booker is user for item in self.list_held_challenges())
+        is_repeated = any(
+            item.slot is slot and item.booker is user for item in self.list_held_challenges()
+        )
         hold_end = min(self.now + model.DAY, slot.start - model.HALF_HOUR)
         response = user.request_posting(self.field, slot.start)
-        assert response.is_success == (is_repeated or (slot.is_free(self.now) and self.now < hold_end))
+        assert response.is_success == (
+            is_repeated or (slot.is_free(self.now) and self.now < hold_end)
+        )
         if response.is_success and not is_repeated:
             challenge = response.json()
             slot.bookings.append(
                 model.ChallengeBooking(
-                    challenge["bookingId"], slot, user, hold_end, challenge=challenge, has_mandate=has_mandate
+                    challenge["bookingId"],
+                    slot,
+                    user,
+                    hold_end,
+                    challenge=challenge,
+                    has_mandate=has_mandate,
                 )
             )
             if has_mandate:
@@ -150,7 +163,11 @@ class MoneyMachine(RuleBasedStateMachine):
             half.processor_status = "approved" if half.target.has_mandate else "pending"
 
     @precondition(list_sent_payments)
-    @rule(data=st.data(), status=st.sampled_from(["approved", "rejected"]), webhook_count=st.sampled_from([1, 0, 2]))
+    @rule(
+        data=st.data(),
+        status=st.sampled_from(["approved", "rejected"]),
+        webhook_count=st.sampled_from([1, 0, 2]),
+    )
     def decide_at_processor(self, data, status, webhook_count):
         payment = data.draw(st.sampled_from(self.list_sent_payments()))
         self.decide_payment(payment, status)
@@ -175,7 +192,9 @@ class MoneyMachine(RuleBasedStateMachine):
     @precondition(lambda self: any(booking.halves for booking in self.list_held_challenges()))
     @rule(data=st.data())
     def cancel_accepted_challenge(self, data):
-        booking = data.draw(st.sampled_from([item for item in self.list_held_challenges() if item.halves]))
+        booking = data.draw(
+            st.sampled_from([item for item in self.list_held_challenges() if item.halves])
+        )
         user = data.draw(st.sampled_from(list(booking.halves)))
         read_json(user.request_cancellation(booking.challenge))
         if user is booking.booker:
@@ -190,7 +209,9 @@ class MoneyMachine(RuleBasedStateMachine):
         has_ended = slot.start + timedelta(hours=1) <= self.now
         action = "unblock" if slot.is_blocked else "block"
         response = request_block(self.owner, self.field, slot.start, action)
-        assert response.is_success != (has_ended or bool(occupant and occupant.state == "confirmed"))
+        assert response.is_success != (
+            has_ended or bool(occupant and occupant.state == "confirmed")
+        )
         if response.is_success:
             slot.is_blocked = not slot.is_blocked
             if occupant:
@@ -238,7 +259,9 @@ class MoneyMachine(RuleBasedStateMachine):
             booking.id: booking.kept_amount for booking in self.list_bookings()
         }
         assert ledger == processor_ledger
-        assert set(ledger) == {item.provider_ref for item in self.payments if item.known_status == "approved"}
+        assert set(ledger) == {
+            item.provider_ref for item in self.payments if item.known_status == "approved"
+        }
 
     @invariant()
     def check_statuses(self):

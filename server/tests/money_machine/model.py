@@ -122,7 +122,9 @@ class ChallengeBooking(Booking):
     def apply_deadlines(self, now):
         if self.state == "held" and self.halves and self.payment_deadline <= now:
             halves = self.halves.items()
-            self.fail_halves([user for user, half in halves if half.known_status != "approved"], now)
+            self.fail_halves(
+                [user for user, half in halves if half.known_status != "approved"], now
+            )
         if not self.halves:
             super().apply_deadlines(now)
 

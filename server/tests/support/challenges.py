@@ -1,15 +1,16 @@
+from dev.team_factories import add_padded_team
 from kickslot.core.gateway import ProcessorStatus
 from tests.support.bookings import SATURDAY_EVENING, build_slot_range
 from tests.support.client import read_json
-from tests.support.teams import create_team
 
 
 class Captain:
     """Posts, accepts and pays as the captain of one team."""
 
-    def __init__(self, client, name, member_count=7):
+    def __init__(self, runtime, client, name, member_count=7):
         self.client = client
-        self.team = create_team(client, member_count=member_count, name=name)
+        with runtime.begin_transaction() as transaction:
+            self.team = add_padded_team(transaction, [client.user], member_count, name=name)
 
     def request_posting(self, field, start=SATURDAY_EVENING, **values):
         defaults = {"teamId": str(self.team.id), "level": "pro", "ageMin": 25, "ageMax": 35}
