@@ -811,6 +811,7 @@ def upgrade() -> None:
         sa.Column("reference", sa.Text(), nullable=False),
         sa.Column("field_id", sa.Uuid(), nullable=False),
         sa.Column("booker_id", sa.Uuid(), nullable=True),
+        sa.Column("co_booker_id", sa.Uuid(), nullable=True),
         sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column(
             "source",
@@ -885,6 +886,9 @@ def upgrade() -> None:
             name=op.f("ck_bookings_amounts"),
         ),
         sa.ForeignKeyConstraint(["booker_id"], ["users.id"], name=op.f("fk_bookings_booker_id")),
+        sa.ForeignKeyConstraint(
+            ["co_booker_id"], ["users.id"], name=op.f("fk_bookings_co_booker_id")
+        ),
         sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_bookings_field_id")),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
@@ -893,6 +897,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_bookings_booker_id_start_at"), "bookings", ["booker_id", "start_at"], unique=False
     )
+    op.create_index(op.f("ix_bookings_co_booker_id"), "bookings", ["co_booker_id"], unique=False)
     op.create_index(
         "ix_bookings_confirmed",
         "bookings",
@@ -910,6 +915,90 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
+    op.create_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("captain_id", sa.Uuid(), nullable=False),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "beginner",
+                "intermediate",
+                "pro",
+                name="challengelevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("age_min", sa.BigInteger(), nullable=False),
+        sa.Column("age_max", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("posted_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("announced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "closure_reason",
+            sa.Enum(
+                "expired",
+                "cancelled_by_captain",
+                "cancelled_by_venue",
+                "captain_unavailable",
+                "payment_failed",
+                name="closurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("mandate_id", sa.Uuid(), nullable=True),
+        sa.Column("mandate_ref", sa.Text(), nullable=True),
+        sa.Column(
+            "mandate_status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="processorstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "14 <= age_min AND age_min <= age_max AND age_max <= 70",
+            name=op.f("ck_challenges_ages"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_challenges_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["captain_id"], ["users.id"], name=op.f("fk_challenges_captain_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["region_id"], ["regions.id"], name=op.f("fk_challenges_region_id")
+        ),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_challenges_team_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_challenges_booking_id")),
+    )
+    op.create_index(
+        op.f("ix_challenges_captain_id_created_at"),
+        "challenges",
+        ["captain_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_challenges_region_id_expires_at"),
+        "challenges",
+        ["region_id", "expires_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_challenges_team_id"), "challenges", ["team_id"], unique=False)
     op.create_table(
         "matches",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1022,6 +1111,7 @@ def upgrade() -> None:
         sa.Column("checkout_url", sa.Text(), nullable=True),
         sa.Column("receipt_url", sa.Text(), nullable=True),
         sa.Column("approved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("platform_amount", sa.BigInteger(), nullable=False),
         sa.Column("complex_amount", sa.BigInteger(), nullable=False),
@@ -1064,6 +1154,79 @@ def upgrade() -> None:
         "reservation_bookings",
         ["reservation_id"],
         unique=False,
+    )
+    op.create_table(
+        "challenge_acceptances",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=False),
+        sa.Column("captain_id", sa.Uuid(), nullable=False),
+        sa.Column("poster_payment_id", sa.Uuid(), nullable=False),
+        sa.Column("opponent_payment_id", sa.Uuid(), nullable=False),
+        sa.Column("mandate_ref", sa.Text(), nullable=True),
+        sa.Column("payment_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("has_poster_failed", sa.Boolean(), nullable=False),
+        sa.Column("has_opponent_failed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["captain_id"], ["users.id"], name=op.f("fk_challenge_acceptances_captain_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_challenge_acceptances_challenge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["opponent_payment_id"],
+            ["payments.id"],
+            name=op.f("fk_challenge_acceptances_opponent_payment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["poster_payment_id"],
+            ["payments.id"],
+            name=op.f("fk_challenge_acceptances_poster_payment_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["team_id"], ["teams.id"], name=op.f("fk_challenge_acceptances_team_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenge_acceptances")),
+        sa.UniqueConstraint(
+            "opponent_payment_id", name=op.f("uq_challenge_acceptances_opponent_payment_id")
+        ),
+        sa.UniqueConstraint(
+            "poster_payment_id", name=op.f("uq_challenge_acceptances_poster_payment_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_challenge_acceptances_captain_id"),
+        "challenge_acceptances",
+        ["captain_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_challenge_acceptances_challenge_id"),
+        "challenge_acceptances",
+        ["challenge_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_challenge_acceptances_challenge_id_sequence_number"),
+        "challenge_acceptances",
+        ["challenge_id", "sequence_number"],
+        unique=True,
+    )
+    op.create_index(
+        op.f("ix_challenge_acceptances_expires_at"),
+        "challenge_acceptances",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NULL AND confirmed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_challenge_acceptances_team_id"), "challenge_acceptances", ["team_id"], unique=False
     )
     op.create_table(
         "conversations",
@@ -1220,6 +1383,7 @@ def upgrade() -> None:
             sa.Enum(
                 "booking_released",
                 "slot_unavailable",
+                "acceptance_ended",
                 "overpayment",
                 "amount_mismatch",
                 "made_at_processor",

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { Chip, ChipScroller } from '../../../components';
+import { FilterSheet } from '../../fields/components/FilterSheet';
+import { FILTER_TITLES, formatFilters } from '../../fields/searchFilters';
+import { LEVEL_OPTIONS } from '../challengeLabels';
+
+const SHEET_FILTER_NAMES = ['date', 'format'];
+
+/** `filters` are `{level?, format?, date?}`, and `onChange` receives the changed ones. */
+export function ChallengeFilters({ filters, onChange }) {
+  const [sheet, setSheet] = useState({ name: 'date', isVisible: false });
+  const filterTexts = formatFilters(filters);
+  return (
+    <>
+      <ChipScroller>
+        {SHEET_FILTER_NAMES.map(name => (
+          <Chip
+            key={name}
+            label={filterTexts[name] ?? FILTER_TITLES[name]}
+            trailingIcon="chevron-down"
+            isSelected={filters[name] !== undefined}
+            onPress={() => setSheet({ name, isVisible: true })}
+          />
+        ))}
+        {[{ label: 'All levels' }, ...LEVEL_OPTIONS].map(({ value, label }) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={filters.level === value}
+            onPress={() => onChange({ level: value })}
+          />
+        ))}
+      </ChipScroller>
+      <FilterSheet
+        names={[sheet.name]}
+        isVisible={sheet.isVisible}
+        filters={filters}
+        onChange={onChange}
+        onClose={() => setSheet({ ...sheet, isVisible: false })}
+      />
+    </>
+  );
+}

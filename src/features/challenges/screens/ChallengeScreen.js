@@ -1,0 +1,64 @@
+import {
+  Notice,
+  Pill,
+  QueryState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../../components';
+import { VenueCard } from '../../fields/components/VenueCard';
+import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
+import { getStatusNotice, getStatusPill } from '../challengeLabels';
+import { AcceptSheet } from '../components/AcceptSheet';
+import { ChallengeActionBar } from '../components/ChallengeActionBar';
+import { ChallengeBooking } from '../components/ChallengeBooking';
+import { ChallengeCancellation } from '../components/ChallengeCancellation';
+import { ChallengeHero } from '../components/ChallengeHero';
+import { HalvesCard } from '../components/HalvesCard';
+import { useLiveChallenge } from '../useLiveChallenge';
+
+/** The `isAccepting` parameter shows the sheet that accepts the challenge. */
+export function ChallengeScreen({ navigation, route }) {
+  const { challengeId, isAccepting } = route.params;
+  const { query, secondsLeft } = useLiveChallenge(challengeId);
+
+  function renderChallenge(challenge) {
+    const { bookingId } = challenge;
+    const hasOwnBooking = challenge.isConfirmed && challenge.ownSide !== null;
+    return (
+      <>
+        <ScreenBody onRefresh={query.refetch}>
+          <Notice {...getStatusNotice(challenge)} />
+          <ChallengeHero challenge={challenge} />
+          {hasOwnBooking && !challenge.closureReason && (
+            <BookingMatchCard
+              booking={{ id: bookingId, status: 'confirmed' }}
+            />
+          )}
+          <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
+          <VenueCard complex={challenge.field.complex} />
+          {hasOwnBooking && <ChallengeBooking bookingId={bookingId} />}
+          <ChallengeCancellation challenge={challenge} />
+        </ScreenBody>
+        <ChallengeActionBar
+          challenge={challenge}
+          onAccept={() => navigation.setParams({ isAccepting: true })}
+        />
+        <AcceptSheet
+          challenge={challenge}
+          isVisible={Boolean(isAccepting)}
+          onClose={() => navigation.setParams({ isAccepting: undefined })}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Challenge">
+        {query.currentData && <Pill {...getStatusPill(query.currentData)} />}
+      </ScreenHeader>
+      <QueryState query={query}>{renderChallenge}</QueryState>
+    </Screen>
+  );
+}
