@@ -1,8 +1,8 @@
-import { createUser } from './support/api';
+import { createPaidBooking, createUser, findSaturdaySlot } from './support/api';
 import { getComposer, interceptSocket, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, tapButton } from './support/screens';
-import { createTeam } from './support/teams';
+import { createTeam, getBookingMatch } from './support/teams';
 
 /** The inverted list has its newest message first in the page. */
 const expectMessages = (page, texts) =>
@@ -82,4 +82,40 @@ test('a lost message and a draft survive leaving the chat and a restart', async 
   ).toBeVisible();
   await expectMessageCount(page, 1);
   await expect(getComposer(page)).toHaveValue('Half a thought');
+});
+
+test('a match chat pages back through more missed messages than one page holds', async ({
+  openApp,
+  player,
+  region,
+  field,
+}) => {
+  const marta = await createUser(region, { nickname: 'Marta' });
+  const team = await createTeam(player, { members: [marta] });
+  const slot = await findSaturdaySlot(player, field);
+  const booking = await createPaidBooking(player, field, slot, {
+    teamId: team.id,
+  });
+  const match = await getBookingMatch(player, booking);
+  const texts = Array.from({ length: 70 }, (_, index) => `Update ${index}.`);
+  const page = await openApp(marta, `/matches/${match.id}`);
+  await tapButton(page, 'Match chat');
+  await sendMessage(page, 'Any news?');
+
+  await page.context().setOffline(true);
+  await expect(getComposer(page)).not.toBeEditable();
+  await player.post(`/dev/chats/${match.id}/messages`, texts);
+  await page.context().setOffline(false);
+
+  await expect(getVisibleText(page, 'Update 69.')).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(getVisibleText(page, 'Any news?')).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass();
+  await expectMessages(page, ['Any news?', ...texts]);
+  await tapButton(page, 'Go to the latest message');
+  await expect(getVisibleText(page, 'Update 69.')).toBeInViewport();
 });

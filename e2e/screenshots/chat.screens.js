@@ -20,6 +20,9 @@ test('chats of a player', async ({ openApp }) => {
   await captureChat(page, 'View profile', 'message-menu');
   await tapButton(page, 'Close');
 
+  await tapButton(page, 'View team');
+  await captureChat(page, 'Dani (you)', 'team-button');
+  await tapButton(page, /^Team chat/);
   await tapButton(page, 'Back');
   await tapButton(page, /North Wolves vs Río Rovers, Match/);
   await captureChat(page, /no bibs needed/, 'match');
@@ -36,7 +39,7 @@ test('chat states', async ({ openApp, player }) => {
   const { loseNextMessage } = await interceptSocket(page);
   await captureChat(page, 'No messages yet', 'empty');
 
-  await sendMessage(page, 'Welcome, everyone!');
+  await sendMessage(page, `Welcome, everyone! G${'o'.repeat(40)}al!`);
   loseNextMessage();
   await sendMessage(
     page,

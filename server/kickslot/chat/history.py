@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.service import build_user_summary
-from kickslot.chat.models import ChatMessage, Conversation
+from kickslot.chat.models import ChatMessage, ChatReadMarker, Conversation
 from kickslot.chat.schemas import ChatMessagePage, ChatMessageResponse
 from kickslot.core.pagination import PageQuery, fetch_page
 from kickslot.core.runtime import Transaction
@@ -15,6 +15,19 @@ def build_readable_condition(reader_id: UUID) -> ColumnElement[bool]:
     """Whether a `ChatMessage` is neither hidden nor from a user whom `reader_id` has blocked."""
     blocked_ids = select(UserBlock.blocked_id).where(UserBlock.blocker_id == reader_id)
     return and_(ChatMessage.hidden_at.is_(None), ChatMessage.sender_id.not_in(blocked_ids))
+
+
+def build_read_sequence(
+    reader_id: UUID, conversation_id: UUID | SQLColumnExpression[UUID]
+) -> ColumnElement[int]:
+    """The sequence up to which `reader_id` has read, or 0."""
+    marker_sequence = (
+        select(ChatReadMarker.sequence)
+        .filter_by(conversation_id=conversation_id, user_id=reader_id)
+        .correlate_except(ChatReadMarker)
+        .scalar_subquery()
+    )
+    return func.coalesce(marker_sequence, 0)
 
 
 def build_message_response(message: ChatMessage) -> ChatMessageResponse:
@@ -35,6 +48,9 @@ def fetch_message_page(
     """Return messages, newest first. The first page is complete up to its `last_sequence`."""
     conversation = transaction.session.get(Conversation, conversation_id)
     last_sequence = conversation.last_sequence if conversation else 0
+    read_sequence = transaction.session.scalars(
+        select(build_read_sequence(reader_id, conversation_id))
+    ).one()
     statement = (
         select(ChatMessage)
         .options(joinedload(ChatMessage.sender))
@@ -51,4 +67,5 @@ def fetch_message_page(
         items=[build_message_response(message) for message in messages],
         next_cursor=next_cursor,
         last_sequence=last_sequence,
+        read_sequence=read_sequence,
     )

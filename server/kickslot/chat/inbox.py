@@ -19,7 +19,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased, joinedload
 
 from kickslot.chat.conversations import Subject, build_conversation_response, lock_conversation
-from kickslot.chat.history import build_message_response, build_readable_condition
+from kickslot.chat.history import (
+    build_message_response,
+    build_read_sequence,
+    build_readable_condition,
+)
 from kickslot.chat.models import ChatMessage, ChatReadMarker, Conversation
 from kickslot.chat.notifications import mark_chat_notification_read
 from kickslot.chat.schemas import ConversationListItem
@@ -47,17 +51,11 @@ def select_subjects(user_id: UUID) -> Subquery:
 def select_unread_count(
     user_id: UUID, conversation_id: SQLColumnExpression[UUID]
 ) -> ScalarSelect[int]:
-    read_sequence = (
-        select(ChatReadMarker.sequence)
-        .where(ChatReadMarker.conversation_id == conversation_id, ChatReadMarker.user_id == user_id)
-        .correlate_except(ChatReadMarker)
-        .scalar_subquery()
-    )
     unread_messages = (
         select(ChatMessage.id)
         .where(
             ChatMessage.conversation_id == conversation_id,
-            ChatMessage.sequence > func.coalesce(read_sequence, 0),
+            ChatMessage.sequence > build_read_sequence(user_id, conversation_id),
             ChatMessage.sender_id != user_id,
             build_readable_condition(user_id),
         )

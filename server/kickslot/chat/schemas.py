@@ -34,6 +34,7 @@ class ChatMessageResponse(ResponseModel):
 class ChatMessagePage(Page[ChatMessageResponse]):
     # Also counts the messages that are left out for this reader.
     last_sequence: int
+    read_sequence: int
 
 
 class ConversationResponse(ResponseModel):

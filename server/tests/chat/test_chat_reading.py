@@ -45,6 +45,21 @@ def test_read_marker_moves_forward_up_to_the_last_message(
     assert get_unread_count(other_player) == expected_count
 
 
+def test_history_reports_the_readers_own_marker(runtime, player, other_player, team):
+    add_messages(runtime, player, team.id, "1", "2")
+
+    read_json(other_player.post(f"/chats/{team.id}/read", {"sequence": 1}))
+
+    pages = [read_json(user.get(f"/chats/{team.id}/messages")) for user in (player, other_player)]
+    assert [page["readSequence"] for page in pages] == [0, 1]
+
+
+def test_unread_count_stops_at_100(runtime, player, other_player, team):
+    add_messages(runtime, player, team.id, *["Hello"] * 101)
+
+    assert get_unread_count(other_player) == 100
+
+
 def test_conversations_are_paginated_by_latest_activity(
     runtime, player, other_player, processor, field, team, clock
 ):

@@ -17,6 +17,15 @@ export function mergeMessages(history, liveMessages) {
   return { messages, syncedSequence };
 }
 
+/** The oldest message of another user that was unread when `history` was fetched. */
+export const findFirstUnreadMessage = (history, userId) =>
+  listPageItems(history)
+    .filter(
+      ({ sender, sequence }) =>
+        sender.id !== userId && sequence > history.pages[0].readSequence,
+    )
+    .pop();
+
 /** The `clientId` identifies a stored message whose acknowledgement was lost. */
 export const isMessageSynced = (outboxMessage, { messages, syncedSequence }) =>
   outboxMessage.sequence <= syncedSequence ||
@@ -37,13 +46,16 @@ const isSameGroup = (message, previous) =>
   ) < MAX_GROUP_GAP_MINUTES;
 
 /** `messages` and the returned rows are newest first. */
-export const buildRows = messages =>
+export const buildRows = (messages, firstUnreadMessage) =>
   messages.map((message, index) => {
     const previous = messages[index + 1];
+    const isFirstUnread = message === firstUnreadMessage;
     return {
       key: `${message.sender.id}:${message.clientId}`,
       message,
       isFirstOfDay: !previous || isLaterDay(message, previous),
-      isFirstOfGroup: !previous || !isSameGroup(message, previous),
+      isFirstUnread,
+      isFirstOfGroup:
+        !previous || isFirstUnread || !isSameGroup(message, previous),
     };
   });

@@ -1,4 +1,9 @@
-import { buildRows, isMessageSynced, mergeMessages } from './timeline';
+import {
+  buildRows,
+  findFirstUnreadMessage,
+  isMessageSynced,
+  mergeMessages,
+} from './timeline';
 
 const createMessage = sequence => ({
   sequence,
@@ -63,4 +68,20 @@ test('a day starts at local midnight, and a group at a new sender, day or pause'
     true,
     true,
   ]);
+});
+
+test("the first unread message is the oldest of another user's after the marker", () => {
+  const items = [
+    [4, 'marta'],
+    [3, 'marta'],
+    [2, 'dani'],
+    [1, 'marta'],
+  ].map(([sequence, id]) => ({ sequence, sender: { id } }));
+
+  const message = findFirstUnreadMessage(
+    { pages: [{ items, readSequence: 1 }] },
+    'dani',
+  );
+
+  expect(message.sequence).toBe(3);
 });

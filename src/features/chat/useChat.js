@@ -9,7 +9,7 @@ import {
 import { useAccount } from '../account/useAccount';
 import { removeOutboxMessage, selectOutbox } from './chatSlice';
 import { deliverMessage, sendNewMessage } from './delivery';
-import { isMessageSynced } from './timeline';
+import { buildRows, findFirstUnreadMessage, isMessageSynced } from './timeline';
 import { useMessageHistory } from './useMessageHistory';
 
 function useReadMarker(conversationId, sequence, isReading) {
@@ -37,7 +37,7 @@ function useUnsyncedMessages(conversationId, timeline) {
   return messages.filter(message => !isMessageSynced(message, timeline));
 }
 
-/** `messages` are newest first. Those with a `status` come from the outbox. */
+/** `rows` are newest first. A message with a `status` comes from the outbox. */
 export function useChat(conversationId) {
   const dispatch = useDispatch();
   const account = useAccount();
@@ -60,7 +60,10 @@ export function useChat(conversationId) {
   return {
     query,
     isConnected,
-    messages: [...outboxMessages, ...timeline.messages],
+    rows: buildRows(
+      [...outboxMessages, ...timeline.messages],
+      findFirstUnreadMessage(query.currentData, account.id),
+    ),
     sendMessage: text => dispatch(sendNewMessage(socket, conversationId, text)),
     retryMessage: message => dispatch(deliverMessage(socket, message)),
     discardMessage: message => dispatch(removeOutboxMessage(message.clientId)),

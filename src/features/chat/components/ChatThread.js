@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { EmptyState, QueryState, ScreenBody, Stack } from '../../../components';
+import { createStylesHook } from '../../../theme';
 import { useChat } from '../useChat';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
@@ -23,6 +24,7 @@ function NoMessages({ conversation }) {
 }
 
 export function ChatThread({ conversation }) {
+  const styles = useStyles();
   const chat = useChat(conversation.id);
   const listRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
@@ -34,16 +36,16 @@ export function ChatThread({ conversation }) {
 
   return (
     <>
-      <Stack fill>
+      <Stack fill style={styles.history}>
         <QueryState query={chat.query} skeleton={<ChatSkeleton />}>
           {() =>
-            chat.messages.length === 0 ? (
+            chat.rows.length === 0 ? (
               <NoMessages conversation={conversation} />
             ) : (
               <MessageList
                 listRef={listRef}
                 query={chat.query}
-                messages={chat.messages}
+                rows={chat.rows}
                 canRetry={chat.isConnected}
                 onRetry={chat.retryMessage}
                 onSelect={setSelectedMessage}
@@ -67,3 +69,7 @@ export function ChatThread({ conversation }) {
     </>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  history: { borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -4,7 +4,6 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Button, IconButton } from '../../../components';
 import { useIsMotionReduced } from '../../../hooks/useIsMotionReduced';
 import { spacing } from '../../../theme';
-import { buildRows } from '../timeline';
 import { MessageRow } from './MessageRow';
 
 // Beyond this offset from the latest message, a new message does not move the list.
@@ -37,7 +36,7 @@ function EarlierMessagesStatus({ query }) {
 }
 
 /** An inverted list: the latest message is at offset 0. Other props go to each MessageRow. */
-export function MessageList({ listRef, query, messages, ...rowProps }) {
+export function MessageList({ listRef, query, rows, ...rowProps }) {
   const isMotionReduced = useIsMotionReduced();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasRefetchFailed = query.isError && !query.isFetchNextPageError;
@@ -53,25 +52,15 @@ export function MessageList({ listRef, query, messages, ...rowProps }) {
       <FlatList
         ref={listRef}
         inverted
-        data={buildRows(messages)}
-        renderItem={({ item: { message, isFirstOfDay, isFirstOfGroup } }) => (
-          <MessageRow
-            message={message}
-            isFirstOfDay={isFirstOfDay}
-            isFirstOfGroup={isFirstOfGroup}
-            {...rowProps}
-          />
-        )}
+        data={rows}
+        renderItem={({ item }) => <MessageRow row={item} {...rowProps} />}
         initialNumToRender={20}
         onEndReached={fetchEarlierMessages}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)
         }
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        keyboardDismissMode={Platform.select({
-          ios: 'on-drag',
-          default: 'none',
-        })}
+        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={<EarlierMessagesStatus query={query} />}
         contentContainerStyle={styles.content}

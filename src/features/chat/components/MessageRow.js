@@ -7,15 +7,20 @@ import { MessageBubble } from './MessageBubble';
 
 const AVATAR_SIZE = 32;
 
-function DaySeparator({ time }) {
+function Separator({ label, isHighlighted }) {
   const styles = useStyles();
+  const lineStyle = [styles.line, isHighlighted && styles.highlightedLine];
   return (
     <Row gap="md" style={styles.separator}>
-      <View style={styles.line} />
-      <Text variant="caption" color="muted" role="heading">
-        {formatMessageDay(time)}
+      <View style={lineStyle} />
+      <Text
+        variant="caption"
+        color={isHighlighted ? 'accent' : 'muted'}
+        role="heading"
+      >
+        {label}
       </Text>
-      <View style={styles.line} />
+      <View style={lineStyle} />
     </Row>
   );
 }
@@ -53,19 +58,16 @@ function FailureNote({ message, canRetry, onRetry }) {
   );
 }
 
-export function MessageRow({
-  message,
-  isFirstOfDay,
-  isFirstOfGroup,
-  canRetry,
-  onRetry,
-  onSelect,
-}) {
+export function MessageRow({ row, canRetry, onRetry, onSelect }) {
   const styles = useStyles();
+  const { message, isFirstOfDay, isFirstOfGroup, isFirstUnread } = row;
   const isOwn = message.sender.id === useAccount().id;
   return (
     <View>
-      {isFirstOfDay && <DaySeparator time={message.createdAt} />}
+      {isFirstOfDay && (
+        <Separator label={formatMessageDay(message.createdAt)} />
+      )}
+      {isFirstUnread && <Separator label="New messages" isHighlighted />}
       <Row
         align="flex-start"
         justify={isOwn ? 'flex-end' : 'flex-start'}
@@ -98,6 +100,7 @@ export function MessageRow({
 const useStyles = createStylesHook(colors => ({
   separator: { paddingTop: spacing.lg },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
+  highlightedLine: { backgroundColor: colors.primary },
   own: { paddingLeft: AVATAR_SIZE + spacing.xxl },
   incoming: { paddingRight: spacing.xxxl },
   first: { paddingTop: spacing.md },
