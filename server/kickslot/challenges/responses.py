@@ -19,6 +19,8 @@ from kickslot.core.gateway import ProcessorStatus
 from kickslot.core.money import split_amount
 from kickslot.core.runtime import Transaction
 from kickslot.payments.models import Payment
+from kickslot.reputation.schemas import MatchOutcome
+from kickslot.reputation.team_records import list_recent_forms
 from kickslot.teams.models import Team
 from kickslot.teams.service import build_team_summary
 from kickslot.venues.service import build_field_response
@@ -54,7 +56,9 @@ def build_halves(
     ]
 
 
-def build_challenge_summary(challenge: Challenge, user_id: UUID, now: datetime) -> ChallengeSummary:
+def build_challenge_summary(
+    challenge: Challenge, team_form: list[MatchOutcome], user_id: UUID, now: datetime
+) -> ChallengeSummary:
     booking = challenge.booking
     status = state.get_challenge_status(challenge, now)
     closure_reason = state.get_closure_reason(challenge, now)
@@ -71,6 +75,7 @@ def build_challenge_summary(challenge: Challenge, user_id: UUID, now: datetime) 
         is_finished=booking.end <= now,
         closure_reason=closure_reason,
         team=build_team_summary(challenge.team),
+        team_form=team_form,
         opponent_team=build_team_summary(acceptance.team) if acceptance else None,
         level=challenge.level,
         age_min=challenge.age_min,
@@ -89,6 +94,16 @@ def build_challenge_summary(challenge: Challenge, user_id: UUID, now: datetime) 
         own_side=state.get_own_side(challenge, user_id, now),
         can_pay=own_half is not None and own_half.approved_at is None,
     )
+
+
+def build_challenge_summaries(
+    transaction: Transaction, challenges: list[Challenge], user_id: UUID
+) -> list[ChallengeSummary]:
+    forms = list_recent_forms(transaction, {challenge.team_id for challenge in challenges})
+    return [
+        build_challenge_summary(challenge, forms[challenge.team_id], user_id, transaction.now)
+        for challenge in challenges
+    ]
 
 
 def list_acceptance_options(
@@ -116,7 +131,7 @@ def get_own_half_failure(challenge: Challenge, user_id: UUID, now: datetime) -> 
 def build_challenge_response(
     transaction: Transaction, challenge: Challenge, user_id: UUID
 ) -> ChallengeResponse:
-    summary = build_challenge_summary(challenge, user_id, transaction.now)
+    [summary] = build_challenge_summaries(transaction, [challenge], user_id)
     is_poster = user_id == challenge.captain_id
     can_accept = summary.status == ChallengeStatus.OPEN and not is_poster
     options = list_acceptance_options(transaction, challenge, user_id) if can_accept else []

@@ -8,7 +8,7 @@ from kickslot.challenges import lifecycle, mandates, posting, service
 from kickslot.challenges.acceptances import start_acceptance
 from kickslot.challenges.halves import submit_half
 from kickslot.challenges.models import Challenge
-from kickslot.challenges.responses import build_challenge_response, build_challenge_summary
+from kickslot.challenges.responses import build_challenge_response, build_challenge_summaries
 from kickslot.challenges.schemas import (
     AcceptanceRequest,
     ChallengeRequest,
@@ -46,14 +46,13 @@ def list_nearby_challenges(
 ) -> Page[ChallengeSummary]:
     """The open challenges of the caller's region, earliest kick-off first."""
     with runtime.begin_read() as transaction:
-        now = transaction.now
         challenges, next_cursor = fetch_page(
             transaction.session,
-            service.select_nearby_challenges(user.id, user.region_id, query, now),
+            service.select_nearby_challenges(user.id, user.region_id, query, transaction.now),
             query,
             [Challenge.posted_start, Challenge.id],
         )
-        items = [build_challenge_summary(challenge, user.id, now) for challenge in challenges]
+        items = build_challenge_summaries(transaction, challenges, user.id)
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -70,7 +69,7 @@ def list_my_challenges(
             [Challenge.created_at, Challenge.id],
             is_descending=True,
         )
-        items = [build_challenge_summary(item, user.id, transaction.now) for item in challenges]
+        items = build_challenge_summaries(transaction, challenges, user.id)
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -10,6 +10,7 @@ from kickslot.challenges.models import MAX_AGE, MIN_AGE, ChallengeLevel, Closure
 from kickslot.core.gateway import ProcessorStatus
 from kickslot.core.pagination import PageQuery
 from kickslot.core.schemas import LocalDate, RequestModel, ResponseModel
+from kickslot.reputation.schemas import MatchOutcome
 from kickslot.teams.schemas import TeamSummary
 from kickslot.venues.schemas import FieldFormat, FieldResponse
 
@@ -85,6 +86,8 @@ class ChallengeSummary(ResponseModel):
     is_finished: bool
     closure_reason: ClosureReason | None
     team: TeamSummary
+    # The posting team's last results, oldest first.
+    team_form: list[MatchOutcome]
     opponent_team: TeamSummary | None
     level: ChallengeLevel
     age_min: int

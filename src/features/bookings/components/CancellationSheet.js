@@ -9,6 +9,7 @@ import {
   CardSkeleton,
   ConfirmSheet,
   QueryState,
+  Text,
 } from '../../../components';
 import { showToast } from '../../../store/toastSlice';
 import { formatMoney } from '../../../utils/money';
@@ -37,6 +38,12 @@ function RefundQuote({ quote }) {
         amount={refundAmount}
         currency={currency}
       />
+      {quote.opponentRefundAmount > 0 && (
+        <Text variant="detail" color="muted">
+          The other team gets its{' '}
+          {formatMoney(quote.opponentRefundAmount, currency)} back.
+        </Text>
+      )}
       {owedByVenueAmount > 0 && (
         <AmountRow
           label="Owed to you by the venue"

@@ -7,6 +7,9 @@ function formatTerms(booking) {
   if (depositDue === 0 || refundDeadline === booking.start) {
     return 'Cancel any time before the start for a full refund.';
   }
+  if (booking.source === 'challenge' && !booking.isFullyRefundable) {
+    return "This slot starts within 24 hours. If you cancel, the deposit is kept from your team's half.";
+  }
   return booking.isFullyRefundable
     ? `Cancel before ${formatDate(refundDeadline)}, ${formatTime(refundDeadline)} for a full refund. After that the deposit is kept.`
     : `This slot starts within 24 hours. If you cancel, the ${formatMoney(depositDue, currency)} deposit is kept.`;

@@ -10,7 +10,7 @@ function getHeadline(booking, payment, isNew) {
   const amount = formatMoney(payment.amount, payment.currency);
   if (payment.status === 'refunded') {
     const cause =
-      booking.status === 'cancelled'
+      booking.status === 'cancelled' || payment.kind === 'half'
         ? "The slot isn't booked for you"
         : 'The booking was already paid';
     return {
@@ -30,7 +30,14 @@ function getHeadline(booking, payment, isNew) {
       message: 'Payment confirmed. The slot is yours.',
     };
   }
-  return { title: 'Payment confirmed', message: `You paid ${amount}.` };
+  const waitingNote =
+    booking.status === 'pending_payment'
+      ? ' The field is booked once the other team has paid its half.'
+      : '';
+  return {
+    title: 'Payment confirmed',
+    message: `You paid ${amount}.${waitingNote}`,
+  };
 }
 
 export function ReceiptHeadline({ booking, payment, isNew }) {
