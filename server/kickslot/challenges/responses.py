@@ -84,6 +84,7 @@ def build_challenge_summary(
         start=convert_to_local(booking.start, booking.time_zone),
         end=convert_to_local(booking.end, booking.time_zone),
         currency=booking.currency,
+        base_price=booking.base_price,
         price=booking.price,
         fee=booking.fee,
         total=booking.total,

@@ -96,6 +96,7 @@ class ChallengeSummary(ResponseModel):
     start: datetime
     end: datetime
     currency: str
+    base_price: int
     price: int
     fee: int
     total: int

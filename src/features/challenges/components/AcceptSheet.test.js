@@ -16,6 +16,9 @@ const fullTeamOption = {
   refusalMessage: null,
 };
 
+// The sheet's animation would otherwise update state after a test has ended.
+jest.useFakeTimers();
+
 function renderSheet(acceptanceOptions) {
   const challenge = {
     status: 'open',

@@ -46,7 +46,7 @@ export function NearbyChallengeList() {
   ) : (
     <NoChallenges
       title="No open challenges"
-      message="Pick a slot and invite the teams nearby. Each side pays half."
+      message="Post a slot, and split the price with the team that accepts."
     />
   );
   return (

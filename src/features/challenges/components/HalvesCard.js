@@ -1,4 +1,4 @@
-import { AmountRow, Card, Pill, Row, Stack, Text } from '../../../components';
+import { Card, Pill, Row, Stack, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { formatCountdown } from '../../../utils/time';
 import { HALF_STATUS_PILLS } from '../challengeLabels';
@@ -15,11 +15,10 @@ function HalfRow({ name, half, currency }) {
   );
 }
 
-/** Each team's half with its state, the time left, and the price that the halves add up to. */
+/** Each team's half with its state, and the time left. */
 export function HalvesCard({ challenge, secondsLeft }) {
   const { team, opponentTeam, currency } = challenge;
   const isOpen = challenge.status === 'open';
-  const hasHalves = !challenge.closureReason || challenge.isConfirmed;
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -34,34 +33,14 @@ export function HalvesCard({ challenge, secondsLeft }) {
           />
         )}
       </Row>
-      {hasHalves && (
-        <>
-          <HalfRow
-            name={team.name}
-            half={challenge.posterHalf}
-            currency={currency}
-          />
-          <HalfRow
-            name={opponentTeam?.name ?? 'The team that accepts'}
-            half={challenge.opponentHalf}
-            currency={currency}
-          />
-        </>
-      )}
-      <AmountRow
-        label="Field price"
-        amount={challenge.price}
+      <HalfRow
+        name={team.name}
+        half={challenge.posterHalf}
         currency={currency}
       />
-      <AmountRow
-        label="Management fee"
-        amount={challenge.fee}
-        currency={currency}
-      />
-      <AmountRow
-        isTotal
-        label="Total"
-        amount={challenge.total}
+      <HalfRow
+        name={opponentTeam?.name ?? 'The team that accepts'}
+        half={challenge.opponentHalf}
         currency={currency}
       />
     </Card>

@@ -1,4 +1,5 @@
 import {
+  Card,
   Notice,
   Pill,
   QueryState,
@@ -6,6 +7,7 @@ import {
   ScreenBody,
   ScreenHeader,
 } from '../../../components';
+import { PriceBreakdown } from '../../bookings/components/PriceBreakdown';
 import { VenueCard } from '../../fields/components/VenueCard';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
 import { getStatusNotice, getStatusPill } from '../challengeLabels';
@@ -35,7 +37,12 @@ export function ChallengeScreen({ navigation, route }) {
               booking={{ id: bookingId, status: 'confirmed' }}
             />
           )}
-          <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
+          {(challenge.isConfirmed || !challenge.closureReason) && (
+            <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
+          )}
+          <Card>
+            <PriceBreakdown booking={challenge} />
+          </Card>
           <VenueCard complex={challenge.field.complex} />
           {hasOwnBooking && <ChallengeBooking bookingId={bookingId} />}
           <ChallengeCancellation challenge={challenge} />
