@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import {
+  Avatar,
+  ChipGroup,
+  ListRow,
+  Notice,
+  Stack,
+  Stepper,
+  Tabs,
+  Text,
+} from '../../../components';
+import { joinDetails } from '../../../utils/text';
+import {
+  SIDES,
+  getScore,
+  getTeam,
+  listSidePlayers,
+  setPlayerStatistic,
+  sumStatistic,
+} from '../resultDraft';
+import { describeStatistics } from '../resultLabels';
+import { MAX_SCORE } from './ScoreEditor';
+
+const STATISTIC_OPTIONS = [
+  { value: 'goals', label: 'Goals' },
+  { value: 'assists', label: 'Assists' },
+  { value: 'yellow', label: 'Yellow' },
+  { value: 'red', label: 'Red' },
+  { value: 'minutes', label: 'Minutes' },
+];
+const MINUTE_STEP = 5;
+
+function describeGoalTotal(draft, side) {
+  const score = getScore(draft, side);
+  const goalCount = sumStatistic(draft, side, 'goals');
+  if (score === 0) {
+    return "Adding a player's goal raises the score.";
+  }
+  return goalCount < score
+    ? `${goalCount} of ${score} assigned. The rest count as own goals.`
+    : `${goalCount} of ${score} assigned.`;
+}
+
+/** Edits one statistic of one side at a time. With `lockedSide`, the score cannot rise. */
+export function PlayerStatsEditor({
+  match,
+  draft,
+  onChange,
+  durationMinutes,
+  initialSide,
+  lockedSide,
+}) {
+  const [side, setSide] = useState(initialSide);
+  const [statistic, setStatistic] = useState('goals');
+  const players = listSidePlayers(draft, side);
+  const maxTotal = lockedSide ? getScore(draft, side) : MAX_SCORE;
+  const getMax = player =>
+    ({ yellow: 2, red: 1, minutes: durationMinutes })[statistic] ??
+    maxTotal - sumStatistic(draft, side, statistic) + player[statistic];
+  const sideOptions = SIDES.map(value => ({
+    value,
+    label: getTeam(match, value).name,
+  }));
+
+  return (
+    <>
+      {!lockedSide && (
+        <Tabs options={sideOptions} value={side} onChange={setSide} />
+      )}
+      {players.length === 0 ? (
+        <Notice
+          tone="neutral"
+          message="This team has no players on Kickslot, so only its score counts."
+        />
+      ) : (
+        <>
+          <ChipGroup
+            label="Statistic"
+            options={STATISTIC_OPTIONS}
+            value={statistic}
+            onChange={setStatistic}
+          />
+          <Stack>
+            {statistic === 'goals' && !lockedSide && (
+              <Text variant="detail" color="muted">
+                {describeGoalTotal(draft, side)}
+              </Text>
+            )}
+            {players.map(player => (
+              <ListRow
+                key={player.userId}
+                leading={<Avatar user={player.user} size={36} />}
+                title={player.user.nickname}
+                subtitle={joinDetails(
+                  player.minutes ? `${player.minutes} min` : "Didn't play",
+                  describeStatistics(player),
+                )}
+                trailing={
+                  <Stepper
+                    label={`${player.user.nickname}'s ${statistic}`}
+                    value={player[statistic]}
+                    max={getMax(player)}
+                    step={statistic === 'minutes' ? MINUTE_STEP : 1}
+                    onChange={value =>
+                      onChange(
+                        setPlayerStatistic(draft, player, statistic, value),
+                      )
+                    }
+                  />
+                }
+              />
+            ))}
+          </Stack>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { Fragment } from 'react';
+import { useGetMatchResultQuery } from '../../../api';
+import {
+  Card,
+  CardSkeleton,
+  Notice,
+  Pill,
+  QueryState,
+  Row,
+  Text,
+} from '../../../components';
+import { useSavedQuery } from '../../../hooks/useSavedQuery';
+import { hasTwoTeams } from '../../matches/matchLabels';
+import { getTeam } from '../resultDraft';
+import { formatTimeLeft } from '../resultLabels';
+import { ResultActions } from './ResultActions';
+import { ResultSummary } from './ResultSummary';
+
+const STATUS_PILLS = {
+  none: { label: 'Not reported', tone: 'neutral' },
+  reported: { label: 'Reported', tone: 'warning', icon: 'timer-sand' },
+  disputed: { label: 'Disputed', tone: 'error', icon: 'flag' },
+  confirmed: { label: 'Confirmed', tone: 'success', icon: 'check' },
+};
+
+function describeNextStep(match, resultState) {
+  const { status, canReport, answerableReportId } = resultState;
+  if (status === 'none') {
+    return canReport
+      ? 'Enter the score and the scorers. The other captain then confirms them.'
+      : 'No captain has reported the result yet.';
+  }
+  if (status === 'disputed') {
+    const decider = match.tournamentId
+      ? 'The organiser or an admin'
+      : 'An admin';
+    return `The captains disagree. ${decider} will decide.`;
+  }
+  const objector = answerableReportId
+    ? 'you object'
+    : 'the other captain objects';
+  return `It counts unless ${objector}. ${formatTimeLeft(resultState.secondsUntilConfirmation)}.`;
+}
+
+function DisputedVersions({ match, reports }) {
+  return reports.map(({ id, side, result, reason }) => (
+    <Fragment key={id}>
+      <Text variant="caption" color="muted">
+        According to {getTeam(match, side).name}
+      </Text>
+      <ResultSummary match={match} result={result} />
+      <Notice tone="neutral" icon="format-quote-open" message={reason} />
+    </Fragment>
+  ));
+}
+
+function ResultCard({ match, resultState }) {
+  const { status, result, reports } = resultState;
+  return (
+    <Card>
+      <Row justify="space-between">
+        <Text variant="section" role="heading">
+          Result
+        </Text>
+        <Pill {...STATUS_PILLS[status]} />
+      </Row>
+      {status === 'disputed' ? (
+        <DisputedVersions match={match} reports={reports} />
+      ) : (
+        result && <ResultSummary match={match} result={result} />
+      )}
+      {status !== 'confirmed' && (
+        <Text color="muted">{describeNextStep(match, resultState)}</Text>
+      )}
+      <ResultActions match={match} resultState={resultState} />
+    </Card>
+  );
+}
+
+export function ResultSection({ match }) {
+  const isShown =
+    hasTwoTeams(match) &&
+    (match.status === 'finished' || match.resultStatus === 'confirmed');
+  const query = useSavedQuery(
+    `result:${match.id}`,
+    useGetMatchResultQuery({ matchId: match.id }, { skip: !isShown }),
+  );
+  return isShown ? (
+    <QueryState query={query} skeleton={<CardSkeleton count={1} />}>
+      {resultState => <ResultCard match={match} resultState={resultState} />}
+    </QueryState>
+  ) : null;
+}

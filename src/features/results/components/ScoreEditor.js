@@ -1,0 +1,66 @@
+import { Card, Row, Stack, Stepper, Text } from '../../../components';
+import { Crest } from '../../teams/components/Crest';
+import { SIDES, getMinScore, getScore, getTeam } from '../resultDraft';
+
+export const MAX_SCORE = 99;
+
+function SideScore({ team, children }) {
+  return (
+    <Row gap="md">
+      <Crest team={team} size={36} />
+      <Stack fill>
+        <Text variant="row">{team.name}</Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+export function ScoreEditor({ match, draft, onChange, isLocked }) {
+  return (
+    <Card>
+      <Text variant="caption" color="muted">
+        Final score
+      </Text>
+      {SIDES.map(side => (
+        <SideScore key={side} team={getTeam(match, side)}>
+          {isLocked ? (
+            <Text variant="title">{getScore(draft, side)}</Text>
+          ) : (
+            <Stepper
+              label={`${getTeam(match, side).name} score`}
+              value={getScore(draft, side)}
+              min={getMinScore(draft, side)}
+              max={MAX_SCORE}
+              onChange={score =>
+                onChange({ ...draft, [`${side}Score`]: score })
+              }
+            />
+          )}
+        </SideScore>
+      ))}
+    </Card>
+  );
+}
+
+export function ShootoutEditor({ match, draft, onChange }) {
+  return (
+    <Card>
+      <Text variant="caption" color="muted">
+        Penalty shoot-out
+      </Text>
+      {SIDES.map(side => (
+        <SideScore key={side} team={getTeam(match, side)}>
+          <Stepper
+            label={`${getTeam(match, side).name} penalties`}
+            value={draft[`${side}ShootoutScore`]}
+            max={MAX_SCORE}
+            onChange={score =>
+              onChange({ ...draft, [`${side}ShootoutScore`]: score })
+            }
+          />
+        </SideScore>
+      ))}
+    </Card>
+  );
+}
