@@ -8,6 +8,8 @@ import {
 } from '../../../components';
 import { useSavedQuery } from '../../../hooks/useSavedQuery';
 import { MatchChatButton } from '../../chat/components/MatchChatButton';
+import { RatingSection } from '../../reputation/components/RatingSection';
+import { ResultSection } from '../../results/components/ResultSection';
 import { LineUpSection } from '../components/LineUpSection';
 import { MatchDetailsSection } from '../components/MatchDetailsSection';
 import { MatchHero } from '../components/MatchHero';
@@ -27,6 +29,8 @@ export function MatchScreen({ route }) {
         {match => (
           <ScreenBody onRefresh={query.refetch}>
             <MatchHero match={match} />
+            <ResultSection match={match} />
+            <RatingSection match={match} />
             <MatchDetailsSection match={match} />
             <LineUpSection match={match} />
             <SavedAtNote query={query} />
