@@ -61,6 +61,7 @@ class AuthSession(Entity):
 
 class EmailCodePurpose(StrEnum):
     SIGN_IN = "sign_in"
+    ACCOUNT_DELETION = "account_deletion"
 
 
 class EmailCode(Entity):

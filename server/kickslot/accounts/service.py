@@ -15,6 +15,8 @@ from kickslot.core.runtime import Transaction
 from kickslot.media.service import build_optional_image_response, require_own_image
 from kickslot.regions.service import build_region_response, get_chosen_region
 
+DELETED_USER_NAME = "Former player"
+
 
 def get_or_create_user(transaction: Transaction, email: str) -> User:
     """`email` must be normalized and verified."""
@@ -73,7 +75,7 @@ def build_account_response(user: User) -> AccountResponse:
 
 
 def get_display_name(user: User) -> str:
-    return user.nickname or "Former player"
+    return user.nickname or DELETED_USER_NAME
 
 
 def build_user_summary(user: User) -> UserSummary:

@@ -58,6 +58,14 @@ class Coordinates(RequestModel):
     lng: Longitude
 
 
+class FileResponse(ResponseModel):
+    """A file for the app's share sheet."""
+
+    file_name: str
+    mime_type: str
+    base64: str
+
+
 class ValidationErrorItem(ResponseModel):
     field: str
     message: str

@@ -7,7 +7,8 @@ from datetime import date
 from io import StringIO
 
 from kickslot.core.money import convert_to_decimal
-from kickslot.dashboard.schemas import SettlementFile, SettlementLine
+from kickslot.core.schemas import FileResponse
+from kickslot.dashboard.schemas import SettlementLine
 
 COLUMN_TITLES = (
     "Booking",
@@ -34,7 +35,7 @@ def escape_text(text: str) -> str:
 
 def build_settlement_file(
     lines: Sequence[SettlementLine], month: date, currency: str
-) -> SettlementFile:
+) -> FileResponse:
     output = StringIO()
     writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(COLUMN_TITLES)
@@ -50,7 +51,7 @@ def build_settlement_file(
                 *(convert_to_decimal(amount, currency) for amount in amounts),
             ]
         )
-    return SettlementFile(
+    return FileResponse(
         file_name=f"kickslot-settlement-{month:%Y-%m}.csv",
         mime_type="text/csv",
         # Excel needs the byte order mark to detect UTF-8.

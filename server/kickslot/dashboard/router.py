@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from kickslot.accounts.authentication import CurrentOwner
 from kickslot.core.pagination import Page
 from kickslot.core.runtime import AppRuntime
+from kickslot.core.schemas import FileResponse
 from kickslot.dashboard import revenue, service, settlement
 from kickslot.dashboard.export import build_settlement_file
 from kickslot.dashboard.schemas import (
@@ -13,7 +14,6 @@ from kickslot.dashboard.schemas import (
     MonthQuery,
     MonthStatistics,
     RevenueResponse,
-    SettlementFile,
     SettlementLine,
     SettlementPageQuery,
     TodayResponse,
@@ -74,7 +74,7 @@ def list_settlement_lines(
 @router.get("/settlement/export")
 def export_settlement(
     query: RequestedMonth, complex_: OwnedComplex, runtime: AppRuntime
-) -> SettlementFile:
+) -> FileResponse:
     with runtime.begin_read() as transaction:
         lines = settlement.list_lines(transaction, complex_, query.month)
     return build_settlement_file(lines, query.month, complex_.currency)

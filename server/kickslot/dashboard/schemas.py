@@ -60,12 +60,6 @@ class SettlementLine(SettlementAmounts):
     paid_at: datetime
 
 
-class SettlementFile(ResponseModel):
-    file_name: str
-    mime_type: str
-    base64: str
-
-
 class OccupancyRow(ResponseModel):
     weekday: int
     # One value per hour of `OccupancyResponse.hours`. Null where no slot was on sale.

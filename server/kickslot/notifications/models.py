@@ -34,11 +34,13 @@ class Notification(Entity):
     body: Mapped[str]
     link: Mapped[str]
     collapse_key: Mapped[str | None]
+    # The user whom the text names. Deleting their account deletes the notification.
+    named_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     read_at: Mapped[datetime | None]
 
 
 class MutedNotificationKind(Base):
-    """A kind that reaches the user's inbox with no push and no in-app alert."""
+    """A kind that reaches the user's inbox without a push. Its emails are still sent."""
 
     __tablename__ = "muted_notification_kinds"
 

@@ -8,8 +8,11 @@ from sqlalchemy.dialects.postgresql import insert
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.core.pagination import Page, PageQuery, fetch_page
 from kickslot.core.runtime import AppRuntime
-from kickslot.notifications.models import Notification, PushDevice
+from kickslot.notifications.models import Notification, NotificationKind, PushDevice
+from kickslot.notifications.preferences import list_muted_kinds, set_push_enabled
 from kickslot.notifications.schemas import (
+    NotificationPreferenceRequest,
+    NotificationPreferences,
     NotificationResponse,
     PushDeviceRequest,
     UnreadCountResponse,
@@ -54,6 +57,23 @@ def mark_all_notifications_read(user: CurrentUser, runtime: AppRuntime) -> None:
 def mark_notification_read(notification_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
     with runtime.begin_transaction() as transaction:
         mark_read(transaction, user.id, Notification.id == notification_id)
+
+
+@router.get("/me/notification-preferences", tags=["notificationPreferences"])
+def get_notification_preferences(user: CurrentUser, runtime: AppRuntime) -> NotificationPreferences:
+    with runtime.begin_read() as transaction:
+        return NotificationPreferences(muted_kinds=list_muted_kinds(transaction, user.id))
+
+
+@router.put("/me/notification-preferences/{kind}", status_code=204)
+def set_notification_preference(
+    kind: NotificationKind,
+    request: NotificationPreferenceRequest,
+    user: CurrentUser,
+    runtime: AppRuntime,
+) -> None:
+    with runtime.begin_transaction() as transaction:
+        set_push_enabled(transaction, user.id, kind, is_enabled=request.is_enabled)
 
 
 @router.put("/me/push-device", status_code=204)

@@ -21,5 +21,13 @@ class UnreadCountResponse(ResponseModel):
     unread_count: int
 
 
+class NotificationPreferences(ResponseModel):
+    muted_kinds: list[NotificationKind]
+
+
+class NotificationPreferenceRequest(RequestModel):
+    is_enabled: bool
+
+
 class PushDeviceRequest(RequestModel):
     token: str = Field(min_length=1, max_length=512)

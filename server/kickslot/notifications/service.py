@@ -23,11 +23,13 @@ def notify_users(
     link: str,
     email_text: str | None = None,
     collapse_key: str | None = None,
+    named_user_id: UUID | None = None,
 ) -> None:
     """Store a notification for each user, then send it to the open app and by push.
 
     `link` is the path of the screen that a tap opens. Pass `email_text` when a deadline or money
     is at stake. A notification replaces the user's earlier one with the same `collapse_key`.
+    Pass `named_user_id` when the text names a user, so that their deletion removes it.
     """
     recipient_ids = {user_id for user_id in user_ids if user_id}
     if collapse_key:
@@ -46,6 +48,7 @@ def notify_users(
             body=body,
             link=link,
             collapse_key=collapse_key,
+            named_user_id=named_user_id,
         )
         transaction.session.add(notification)
         publish_event(

@@ -10,6 +10,7 @@ from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.push import PushMessage
 from kickslot.core.runtime import Runtime
 from kickslot.notifications.models import Notification, PushDevice
+from kickslot.notifications.preferences import list_muted_kinds
 from kickslot.notifications.service import EMAIL_TOPIC, PUSH_TOPIC
 
 RETENTION_PERIOD = timedelta(days=180)
@@ -23,6 +24,8 @@ def send_notification_push(runtime: Runtime, payload: Payload) -> None:
     with runtime.begin_read() as transaction:
         notification = transaction.session.get(Notification, UUID(payload["notification_id"]))
         if notification is None:
+            return
+        if notification.kind in list_muted_kinds(transaction, notification.user_id):
             return
         device_tokens = transaction.session.scalars(
             select(PushDevice.token)

@@ -51,6 +51,7 @@ def notify_owner(
         body=body,
         link=f"/owner/bookings/{booking.id}",
         email_text=f"{body}\nBooking {booking.reference}" if has_email else None,
+        named_user_id=booking.booker_id,
     )
 
 

@@ -41,4 +41,5 @@ def notify_about_membership(
         body=body,
         link=get_team_link(team),
         collapse_key=f"membership:{team.id}:{player_id}",
+        named_user_id=player_id,
     )

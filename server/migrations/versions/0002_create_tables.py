@@ -16,7 +16,9 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column(
             "purpose",
-            sa.Enum("sign_in", name="emailcodepurpose", native_enum=False, length=32),
+            sa.Enum(
+                "sign_in", "account_deletion", name="emailcodepurpose", native_enum=False, length=32
+            ),
             nullable=False,
         ),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -286,9 +288,16 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("link", sa.Text(), nullable=False),
         sa.Column("collapse_key", sa.Text(), nullable=True),
+        sa.Column("named_user_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["named_user_id"], ["users.id"], name=op.f("fk_notifications_named_user_id")
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_named_user_id"), "notifications", ["named_user_id"], unique=False
     )
     op.create_index(
         "ix_notifications_unread",

@@ -129,3 +129,43 @@ def test_notification_is_deleted_after_180_days(player, notify_client, clock, ru
     run_jobs()
 
     assert list_notification_titles(player) == []
+
+
+def set_preference(client, kind, is_enabled):
+    read_json(client.put(f"/me/notification-preferences/{kind}", {"isEnabled": is_enabled}))
+
+
+def test_muted_kind_reaches_the_inbox_and_email_without_a_push(
+    player, notify_client, run_jobs, inbox
+):
+    register_device(player)
+    set_preference(player, "payment", is_enabled=False)
+
+    notify_client(player, "Refund", email_text="Your refund")
+    run_jobs()
+
+    assert list_push_titles(inbox) == []
+    assert list_notification_titles(player) == ["Refund"]
+    assert [email["subject"] for email in inbox.list_messages("email")] == ["Refund"]
+
+
+def test_muting_affects_only_that_kind_and_user(
+    player, other_player, notify_client, run_jobs, inbox
+):
+    register_device(player)
+    set_preference(player, "chat", is_enabled=False)
+    set_preference(other_player, "payment", is_enabled=False)
+
+    notify_client(player)
+    run_jobs()
+
+    assert list_push_titles(inbox) == ["Paid"]
+
+
+def test_preferences_list_the_kinds_that_are_still_muted(player):
+    for kind in ["chat", "team", "chat"]:
+        set_preference(player, kind, is_enabled=False)
+
+    set_preference(player, "team", is_enabled=True)
+
+    assert read_json(player.get("/me/notification-preferences")) == {"mutedKinds": ["chat"]}

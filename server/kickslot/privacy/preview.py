@@ -1,0 +1,99 @@
+"""What a deletion erases, what it keeps, and what must be settled first."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, func, select
+
+from kickslot.accounts.models import Role, User
+from kickslot.bookings.descriptions import describe_booking, get_booking_link
+from kickslot.bookings.models import Booking, BookingStatus
+from kickslot.bookings.service import select_bookings
+from kickslot.core.errors import ConflictError
+from kickslot.core.runtime import Transaction
+from kickslot.privacy.schemas import DeletionBlocker, DeletionBlockerKind, DeletionPreview
+from kickslot.venues.models import Complex, Field
+
+MAX_LISTED_COUNT = 3
+
+ERASED_FOR_EVERYONE = ["Your email, username, nickname and photos"]
+ERASED_FOR_PLAYERS = [
+    "Your messages, points and medals",
+    "Your place in your teams. A teammate becomes captain of any that you lead",
+    "Unpaid holds and unconfirmed challenges",
+]
+ERASED_FOR_OWNERS = [
+    "Your complexes' listings and phone numbers",
+    "Your banner campaigns and draft tournaments",
+]
+KEPT_ITEMS = [
+    "Past bookings, payments and refunds, for the accounts",
+    "Past results and tables, which belong to the other players too",
+]
+
+
+def select_owned_field_ids(owner_id: UUID) -> Select[UUID]:
+    return select(Field.id).join(Complex).where(Complex.owner_id == owner_id)
+
+
+def build_booker_condition(user_id: UUID) -> ColumnElement[bool]:
+    return Booking.booker_id == user_id
+
+
+def describe_own_booking(booking: Booking) -> DeletionBlocker:
+    return DeletionBlocker(
+        kind=DeletionBlockerKind.BOOKING,
+        title=describe_booking(booking),
+        instruction="Cancel this booking, or wait until it's played.",
+        link=get_booking_link(booking),
+    )
+
+
+def describe_venue_booking(booking: Booking) -> DeletionBlocker:
+    return DeletionBlocker(
+        kind=DeletionBlockerKind.VENUE_BOOKING,
+        title=describe_booking(booking),
+        instruction="Cancel this customer's booking, or wait until it's played.",
+        link=f"/owner/bookings/{booking.id}",
+    )
+
+
+def count_rows(transaction: Transaction, statement: Select[Any]) -> int:
+    return transaction.session.scalars(select(func.count()).select_from(statement.subquery())).one()
+
+
+def build_deletion_preview(transaction: Transaction, user: User) -> DeletionPreview:
+    is_upcoming = and_(Booking.status == BookingStatus.CONFIRMED, Booking.end > transaction.now)
+    bookings = select_bookings().where(is_upcoming).order_by(Booking.start, Booking.id)
+    is_own = build_booker_condition(user.id)
+    is_at_own_venue = Booking.field_id.in_(select_owned_field_ids(user.id))
+    sources: list[tuple[Select[Any], Any]] = [
+        (bookings.where(is_own, ~is_at_own_venue), describe_own_booking),
+        (bookings.where(is_at_own_venue), describe_venue_booking),
+    ]
+    erased_for_role = ERASED_FOR_OWNERS if user.role == Role.OWNER else ERASED_FOR_PLAYERS
+    return DeletionPreview(
+        erased_items=ERASED_FOR_EVERYONE + erased_for_role,
+        kept_items=KEPT_ITEMS,
+        blockers=[
+            describe_blocker(entity)
+            for statement, describe_blocker in sources
+            for entity in transaction.session.scalars(statement.limit(MAX_LISTED_COUNT)).all()
+        ],
+        blocker_count=sum(count_rows(transaction, statement) for statement, _ in sources),
+    )
+
+
+class DeletionBlockedError(ConflictError):
+    def __init__(self, preview: DeletionPreview) -> None:
+        blocker = preview.blockers[0]
+        super().__init__(
+            "deletion_blocked", f"Settle this first: {blocker.title}. {blocker.instruction}"
+        )
+        self.preview = preview
+
+
+def require_no_blockers(transaction: Transaction, user: User) -> None:
+    preview = build_deletion_preview(transaction, user)
+    if preview.blockers:
+        raise DeletionBlockedError(preview)

@@ -1,0 +1,130 @@
+"""Removes a user's names from free text, which no foreign key ties to them.
+
+Only text by or for people who dealt with the user is changed, since a nickname can be any word.
+"""
+
+import re
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    delete,
+    exists,
+    func,
+    or_,
+    select,
+    union,
+    update,
+)
+from sqlalchemy.orm import InstrumentedAttribute
+
+from kickslot.accounts.models import User
+from kickslot.accounts.service import DELETED_USER_NAME
+from kickslot.bookings.models import Booking
+from kickslot.chat.models import ChatMessage
+from kickslot.core.models import OutboxMessage
+from kickslot.core.runtime import Transaction
+from kickslot.front_desk.models import InvitationStatus, Reservation
+from kickslot.matches.line_ups import LINE_UPS
+from kickslot.notifications.models import Notification
+from kickslot.notifications.service import EMAIL_TOPIC
+from kickslot.safety.models import Report
+from kickslot.teams.models import Team, TeamMembership
+from kickslot.venues.models import Block, Complex, Field
+
+# A shorter nickname would match ordinary words, and identifies nobody.
+MIN_NICKNAME_LENGTH = 3
+
+TextScope = tuple[InstrumentedAttribute[Any], ColumnElement[bool]]
+
+
+def list_contact_ids(transaction: Transaction, user_id: UUID) -> list[UUID]:
+    """Return the user, everyone they shared a team or match with, and their venues' owners."""
+    session = transaction.session
+    team_ids = select(TeamMembership.team_id).where(TeamMembership.user_id == user_id)
+    match_ids = session.scalars(select(LINE_UPS.c.match_id).where(LINE_UPS.c.user_id == user_id))
+    statement = union(
+        select(TeamMembership.user_id).where(TeamMembership.team_id.in_(team_ids)),
+        select(LINE_UPS.c.user_id).where(LINE_UPS.c.match_id.in_(match_ids.all())),
+        select(Complex.owner_id).join(Field).join(Booking).where(Booking.booker_id == user_id),
+        select(Complex.owner_id).join(Reservation).where(Reservation.invitee_id == user_id),
+    )
+    return [user_id, *session.scalars(statement)]
+
+
+def list_text_scopes(
+    transaction: Transaction, user_id: UUID, contact_ids: list[UUID]
+) -> list[TextScope]:
+    """Return each free-text column with the condition for the rows to redact."""
+    is_contact_venue = Complex.owner_id.in_(contact_ids)
+    # An upcoming entry that is not linked to the user is a namesake's, whom the venue expects.
+    is_past_entry = ~Reservation.bookings.any(Booking.end > transaction.now)
+    is_past_customer = Reservation.complex.has(is_contact_venue) & is_past_entry
+    return [
+        (Notification.title, Notification.user_id.in_(contact_ids)),
+        (Notification.body, Notification.user_id.in_(contact_ids)),
+        (ChatMessage.text, ChatMessage.sender_id.in_(contact_ids)),
+        (Report.note, or_(Report.reported_user_id == user_id, Report.reporter_id.in_(contact_ids))),
+        (Reservation.customer_name, or_(Reservation.invitee_id == user_id, is_past_customer)),
+        (Block.reason, Block.field_id.in_(select(Field.id).join(Complex).where(is_contact_venue))),
+        (Team.name, Team.captain_id == user_id),
+        (Team.contact, Team.captain_id.in_(contact_ids)),
+        (Complex.name, Complex.owner_id == user_id),
+    ]
+
+
+def is_nickname_distinctive(transaction: Transaction, user: User) -> bool:
+    if len(user.nickname or "") < MIN_NICKNAME_LENGTH:
+        return False
+    has_namesake = exists().where(
+        func.lower(User.nickname) == func.lower(user.nickname), User.id != user.id
+    )
+    return not transaction.session.scalar(select(has_namesake))
+
+
+def build_name_pattern(transaction: Transaction, user: User) -> str:
+    """Return a PostgreSQL regular expression for the user's names as whole words."""
+    names = [user.email, user.username]
+    if is_nickname_distinctive(transaction, user):
+        names.append(user.nickname)
+    alternatives = "|".join(re.escape(name) for name in names if name)
+    return rf"(?i)(?<!\w)@?(?:{alternatives})(?!\w)"
+
+
+def replace_names(text: SQLColumnExpression[Any], pattern: str) -> ColumnElement[str]:
+    return func.regexp_replace(text.collate("und-x-icu"), pattern, DELETED_USER_NAME, "g")
+
+
+def redact_pending_emails(
+    transaction: Transaction, user_id: UUID, contact_ids: list[UUID], pattern: str
+) -> None:
+    payload = OutboxMessage.payload
+    is_email, recipient_id = OutboxMessage.topic == EMAIL_TOPIC, payload["user_id"].astext
+    transaction.session.execute(delete(OutboxMessage).where(is_email, recipient_id == str(user_id)))
+    redacted_values = func.jsonb_build_object(
+        *("subject", replace_names(payload["subject"].astext, pattern)),
+        *("text", replace_names(payload["text"].astext, pattern)),
+    )
+    transaction.session.execute(
+        update(OutboxMessage)
+        .where(is_email, recipient_id.in_(map(str, contact_ids)))
+        .values(payload=payload.concat(redacted_values))
+    )
+
+
+def redact_names(transaction: Transaction, user: User) -> None:
+    pattern = build_name_pattern(transaction, user)
+    contact_ids = list_contact_ids(transaction, user.id)
+    transaction.session.execute(
+        update(Reservation)
+        .filter_by(invitee_id=user.id, invitation_status=InvitationStatus.ACCEPTED)
+        .values(customer_name=DELETED_USER_NAME, customer_phone="")
+    )
+    for column, scope in list_text_scopes(transaction, user.id, contact_ids):
+        redacted_text = replace_names(column, pattern)
+        transaction.session.execute(
+            update(column.class_).where(scope, column != redacted_text).values({column: redacted_text})
+        )
+    redact_pending_emails(transaction, user.id, contact_ids, pattern)
