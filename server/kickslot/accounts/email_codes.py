@@ -15,8 +15,9 @@ from kickslot.core.settings import Settings
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 MAX_CODES_PER_HOUR = 5
-CODE_INSTRUCTIONS = {EmailCodePurpose.SIGN_IN: "Enter this code in Kickslot to sign in",
- EmailCodePurpose.ACCOUNT_DELETION: "Enter this code to delete your Kickslot account for good",
+CODE_INSTRUCTIONS = {
+    EmailCodePurpose.SIGN_IN: "Enter this code in Kickslot to sign in",
+    EmailCodePurpose.ACCOUNT_DELETION: "Enter this code to delete your Kickslot account for good",
 }
 
 

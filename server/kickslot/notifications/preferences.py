@@ -21,5 +21,7 @@ def set_push_enabled(
         )
     else:
         transaction.session.execute(
-            insert(MutedNotificationKind).values(user_id=user_id, kind=kind).on_conflict_do_nothing()
+            insert(MutedNotificationKind)
+            .values(user_id=user_id, kind=kind)
+            .on_conflict_do_nothing()
         )

@@ -5,13 +5,16 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from kickslot.accounts.email_codes import redeem_email_code
-from kickslot.accounts.models import AuthSession, EmailCode, EmailCodePurpose, User
+from kickslot.accounts.models import AuthSession, EmailCode, EmailCodePurpose, Role, User
 from kickslot.accounts.sessions import revoke_sessions
+from kickslot.challenges.lifecycle import cancel_user_challenges
 from kickslot.core.runtime import Runtime, Transaction
 from kickslot.privacy import withdrawal
 from kickslot.privacy.preview import require_no_blockers
 from kickslot.privacy.redaction import redact_names
 from kickslot.privacy.user_data import USER_DATA, Treatment
+
+KEPT_USER_COLUMNS = ("onboarded_at", "suspended_at")
 
 
 def apply_treatments(transaction: Transaction, user_id: UUID) -> None:
@@ -24,11 +27,14 @@ def apply_treatments(transaction: Transaction, user_id: UUID) -> None:
 
 
 def anonymise_user(transaction: Transaction, user: User) -> None:
+    """Nullable columns are cleared by default, which covers profile columns added later."""
+    for column in User.__table__.c:
+        if column.nullable and column.name not in KEPT_USER_COLUMNS:
+            setattr(user, column.name, None)
     # The .invalid domain is reserved, so this address can never sign in or receive mail.
     user.email = f"{user.id}@deleted.invalid"
-    user.username = None
-    user.nickname = None
-    user.region_id = None
+    if user.role == Role.ADMIN:
+        user.role = Role.PLAYER
     user.deleted_at = transaction.now
 
 
@@ -36,6 +42,8 @@ def erase_account(transaction: Transaction, user: User) -> None:
     # Under these locks no payment can confirm a booking between the check and the commit.
     withdrawal.lock_affected_fields(transaction, user.id)
     require_no_blockers(transaction, user)
+    cancel_user_challenges(transaction, user.id)
+    withdrawal.delete_draft_tournaments(transaction, user)
     withdrawal.cancel_own_holds(transaction, user.id)
     withdrawal.close_owned_fields(transaction, user.id)
     # Redaction finds its rows through the captaincies and line-ups, so it precedes their end.

@@ -1,9 +1,10 @@
 """What a deletion erases, what it keeps, and what must be settled first."""
 
+from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import Select, and_, func, or_, select
 
 from kickslot.accounts.models import Role, User
 from kickslot.bookings.descriptions import describe_booking, get_booking_link
@@ -12,6 +13,8 @@ from kickslot.bookings.service import select_bookings
 from kickslot.core.errors import ConflictError
 from kickslot.core.runtime import Transaction
 from kickslot.privacy.schemas import DeletionBlocker, DeletionBlockerKind, DeletionPreview
+from kickslot.tournaments.access import get_tournament_link
+from kickslot.tournaments.models import IS_TOURNAMENT_LISTED, Tournament, TournamentStatus
 from kickslot.venues.models import Complex, Field
 
 MAX_LISTED_COUNT = 3
@@ -36,8 +39,9 @@ def select_owned_field_ids(owner_id: UUID) -> Select[UUID]:
     return select(Field.id).join(Complex).where(Complex.owner_id == owner_id)
 
 
-def build_booker_condition(user_id: UUID) -> ColumnElement[bool]:
-    return Booking.booker_id == user_id
+def select_organised_tournaments(user_id: UUID, status: TournamentStatus) -> Select[Tournament]:
+    statement = select(Tournament).filter_by(organiser_id=user_id, status=status)
+    return statement.where(IS_TOURNAMENT_LISTED).order_by(Tournament.created_at, Tournament.id)
 
 
 def describe_own_booking(booking: Booking) -> DeletionBlocker:
@@ -58,6 +62,15 @@ def describe_venue_booking(booking: Booking) -> DeletionBlocker:
     )
 
 
+def describe_tournament(tournament: Tournament) -> DeletionBlocker:
+    return DeletionBlocker(
+        kind=DeletionBlockerKind.TOURNAMENT,
+        title=tournament.name,
+        instruction="Finish this tournament, which you organise.",
+        link=get_tournament_link(tournament),
+    )
+
+
 def count_rows(transaction: Transaction, statement: Select[Any]) -> int:
     return transaction.session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
@@ -65,11 +78,12 @@ def count_rows(transaction: Transaction, statement: Select[Any]) -> int:
 def build_deletion_preview(transaction: Transaction, user: User) -> DeletionPreview:
     is_upcoming = and_(Booking.status == BookingStatus.CONFIRMED, Booking.end > transaction.now)
     bookings = select_bookings().where(is_upcoming).order_by(Booking.start, Booking.id)
-    is_own = build_booker_condition(user.id)
+    is_own = or_(Booking.booker_id == user.id, Booking.co_booker_id == user.id)
     is_at_own_venue = Booking.field_id.in_(select_owned_field_ids(user.id))
-    sources: list[tuple[Select[Any], Any]] = [
+    sources: list[tuple[Select[Any], Callable[[Any], DeletionBlocker]]] = [
         (bookings.where(is_own, ~is_at_own_venue), describe_own_booking),
         (bookings.where(is_at_own_venue), describe_venue_booking),
+        (select_organised_tournaments(user.id, TournamentStatus.RUNNING), describe_tournament),
     ]
     erased_for_role = ERASED_FOR_OWNERS if user.role == Role.OWNER else ERASED_FOR_PLAYERS
     return DeletionPreview(

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
+    Select,
     SQLColumnExpression,
     delete,
     exists,
@@ -23,6 +24,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from kickslot.accounts.models import User
 from kickslot.accounts.service import DELETED_USER_NAME
 from kickslot.bookings.models import Booking
+from kickslot.challenges.models import Challenge
 from kickslot.chat.models import ChatMessage
 from kickslot.core.models import OutboxMessage
 from kickslot.core.runtime import Transaction
@@ -30,8 +32,10 @@ from kickslot.front_desk.models import InvitationStatus, Reservation
 from kickslot.matches.line_ups import LINE_UPS
 from kickslot.notifications.models import Notification
 from kickslot.notifications.service import EMAIL_TOPIC
+from kickslot.results.models import ResultReport
 from kickslot.safety.models import Report
 from kickslot.teams.models import Team, TeamMembership
+from kickslot.tournaments.models import PointDeduction, Tournament
 from kickslot.venues.models import Block, Complex, Field
 
 # A shorter nickname would match ordinary words, and identifies nobody.
@@ -40,10 +44,15 @@ MIN_NICKNAME_LENGTH = 3
 TextScope = tuple[InstrumentedAttribute[Any], ColumnElement[bool]]
 
 
+def select_all_team_ids(user_id: UUID) -> Select[UUID]:
+    """Select the teams that `user_id` is or was in."""
+    return select(TeamMembership.team_id).where(TeamMembership.user_id == user_id)
+
+
 def list_contact_ids(transaction: Transaction, user_id: UUID) -> list[UUID]:
     """Return the user, everyone they shared a team or match with, and their venues' owners."""
     session = transaction.session
-    team_ids = select(TeamMembership.team_id).where(TeamMembership.user_id == user_id)
+    team_ids = select_all_team_ids(user_id)
     match_ids = session.scalars(select(LINE_UPS.c.match_id).where(LINE_UPS.c.user_id == user_id))
     statement = union(
         select(TeamMembership.user_id).where(TeamMembership.team_id.in_(team_ids)),
@@ -71,6 +80,11 @@ def list_text_scopes(
         (Block.reason, Block.field_id.in_(select(Field.id).join(Complex).where(is_contact_venue))),
         (Team.name, Team.captain_id == user_id),
         (Team.contact, Team.captain_id.in_(contact_ids)),
+        (Challenge.note, Challenge.captain_id.in_(contact_ids)),
+        (ResultReport.reason, ResultReport.reporter_id.in_(contact_ids)),
+        (PointDeduction.reason, PointDeduction.team_id.in_(select_all_team_ids(user_id))),
+        (Tournament.name, Tournament.organiser_id == user_id),
+        (User.bio, User.id.in_(contact_ids)),
         (Complex.name, Complex.owner_id == user_id),
     ]
 
@@ -125,6 +139,8 @@ def redact_names(transaction: Transaction, user: User) -> None:
     for column, scope in list_text_scopes(transaction, user.id, contact_ids):
         redacted_text = replace_names(column, pattern)
         transaction.session.execute(
-            update(column.class_).where(scope, column != redacted_text).values({column: redacted_text})
+            update(column.class_)
+            .where(scope, column != redacted_text)
+            .values({column: redacted_text})
         )
     redact_pending_emails(transaction, user.id, contact_ids, pattern)

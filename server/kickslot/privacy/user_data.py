@@ -13,6 +13,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from kickslot.accounts.models import AuthSession, SocialIdentity, SocialSignInCode
 from kickslot.bookings.models import Booking
 from kickslot.campaigns.models import BannerEvent, Campaign
+from kickslot.challenges.models import Acceptance, Challenge
 from kickslot.chat.models import ChatMessage, ChatPresence, ChatReadMarker
 from kickslot.front_desk.models import Reservation
 from kickslot.matches.models import MatchPlayer
@@ -20,8 +21,11 @@ from kickslot.matches.result_models import PlayerStat
 from kickslot.media.models import Image
 from kickslot.notifications.models import MutedNotificationKind, Notification
 from kickslot.payments.models import Payment
+from kickslot.reputation.models import Medal, PopularityEntry, PopularityTotal, Rating
+from kickslot.results.models import ResultReport
 from kickslot.safety.models import Report, UserBlock
 from kickslot.teams.models import PendingMembership, Team, TeamMembership
+from kickslot.tournaments.models import PendingCelebration, Tournament
 from kickslot.venues.models import Complex
 
 
@@ -55,9 +59,12 @@ USER_DATA = (
     UserData(MutedNotificationKind.user_id, DELETE, "mutedNotificationKinds"),
     UserData(UserBlock.blocker_id, DELETE, "blockedPlayers"),
     UserData(UserBlock.blocked_id, DELETE, None),
-    UserData(Report.reporter_id, KEEP, "reports", omitted=("reported_user_id",), overwritten={"note": ""}),
+    UserData(
+        Report.reporter_id, KEEP, "reports", omitted=("reported_user_id",), overwritten={"note": ""}
+    ),
     UserData(Report.reported_user_id, KEEP, None),
     UserData(Booking.booker_id, KEEP, "bookings"),
+    UserData(Booking.co_booker_id, KEEP, "challengeBookings"),
     UserData(Payment.payer_id, KEEP, "payments", overwritten={"checkout_url": None}),
     UserData(Reservation.invitee_id, KEEP, "frontDeskInvitations", omitted=("customer_phone",)),
     UserData(Team.captain_id, KEEP, "captainedTeams", omitted=("contact",)),
@@ -68,6 +75,15 @@ USER_DATA = (
     UserData(ChatPresence.user_id, DELETE, None),
     UserData(MatchPlayer.user_id, KEEP, "lineUpEntries"),
     UserData(PlayerStat.user_id, KEEP, "matchStatistics"),
+    UserData(ResultReport.reporter_id, KEEP, "resultReports"),
+    UserData(Challenge.captain_id, KEEP, "challenges", overwritten={"note": ""}),
+    UserData(Acceptance.captain_id, KEEP, "acceptedChallenges", omitted=("mandate_ref",)),
+    UserData(Rating.rater_id, KEEP, "ratings"),
+    UserData(PopularityEntry.user_id, DELETE, "popularityPoints", omitted=("rating_id",)),
+    UserData(PopularityTotal.user_id, DELETE, "popularityTotals"),
+    UserData(Medal.user_id, DELETE, "medals"),
+    UserData(Tournament.organiser_id, KEEP, "tournaments", overwritten={"description": ""}),
+    UserData(PendingCelebration.user_id, DELETE, None),
     UserData(Complex.owner_id, KEEP, "complexes", overwritten={"phone": "", "published_at": None}),
     UserData(Campaign.owner_id, DELETE, "campaigns"),
     UserData(BannerEvent.user_id, DELETE, "bannerEvents"),

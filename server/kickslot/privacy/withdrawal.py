@@ -12,10 +12,12 @@ from kickslot.bookings.transitions import release_booking
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import Match, MatchPlayer
 from kickslot.payments.models import Payment
-from kickslot.privacy.preview import select_owned_field_ids
+from kickslot.privacy.preview import select_organised_tournaments, select_owned_field_ids
 from kickslot.teams.models import IS_MEMBERSHIP_CURRENT, Team, TeamMembership
 from kickslot.teams.roster import end_membership, transfer_captaincy
 from kickslot.teams.service import lock_team, select_team_ids
+from kickslot.tournaments.models import TournamentStatus
+from kickslot.tournaments.service import delete_draft
 from kickslot.venues.models import Field
 
 
@@ -56,6 +58,12 @@ def close_owned_fields(transaction: Transaction, owner_id: UUID) -> None:
     transaction.session.execute(
         update(Field).where(Field.id.in_(field_ids)).values(is_active=False, photo_ids=[])
     )
+
+
+def delete_draft_tournaments(transaction: Transaction, user: User) -> None:
+    statement = select_organised_tournaments(user.id, TournamentStatus.DRAFT)
+    for draft in transaction.session.scalars(statement).all():
+        delete_draft(transaction, user, draft.id)
 
 
 def find_successor_id(transaction: Transaction, team: Team) -> UUID | None:

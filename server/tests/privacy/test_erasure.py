@@ -8,6 +8,7 @@ from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from tests.support.bookings import SATURDAY_EVENING, create_paid_booking
 from tests.support.campaigns import add_image, create_campaign, list_headlines
+from tests.support.challenges import Captain
 from tests.support.chat import add_messages, list_texts
 from tests.support.client import list_notification_titles, read_json
 from tests.support.privacy import delete_account, find_tables_containing
@@ -33,7 +34,7 @@ def leaver(create_client):
 @pytest.fixture
 def rich_history(runtime, clock, run_jobs, processor, leaver, other_player, owner, field):
     team = create_team(leaver, other_player, name="Ñoño (Z) FC")
-    read_json(leaver.post(f"/teams/{create_team(other_player).id}/join-requests"))
+    read_json(leaver.post(f"/teams/{create_team(other_player).id}/requests"))
     match = create_match(leaver, processor, field, team)
     add_messages(runtime, other_player, team.id, "Thanks ñoño (z), @zeta_99!")
     add_messages(runtime, leaver, match["id"], "Write to secret.mail@kickslot.test")
@@ -50,6 +51,9 @@ def rich_history(runtime, clock, run_jobs, processor, leaver, other_player, owne
     report = {"targetKind": "player", "reason": "other", "note": "About Ñoño (Z)"}
     read_json(other_player.post("/reports", report | {"targetId": leaver.id}))
     read_json(leaver.post("/reports", report | {"targetId": other_player.id}))
+    read_json(leaver.patch("/me", {"bio": "I am Ñoño (Z)"}))
+    challenger = Captain(runtime, leaver, "Second team")
+    challenger.post_challenge(field, SATURDAY_EVENING - 2 * ONE_HOUR, note="Ask for zeta_99")
     clock.advance_time(ONE_WEEK)
     run_jobs()
     with runtime.begin_transaction() as transaction:
@@ -65,7 +69,7 @@ def rich_history(runtime, clock, run_jobs, processor, leaver, other_player, owne
 def test_names_are_in_no_table_after_deletion(runtime, inbox, leaver):
     assert find_tables_containing(runtime, *NAMES) >= {
         *("users", "notifications", "outbox_messages", "social_identities", "reservations"),
-        *("chat_messages", "reports", "teams", "blocks"),
+        *("chat_messages", "reports", "teams", "blocks", "challenges"),
     }
 
     delete_account(leaver, inbox)
@@ -121,7 +125,7 @@ def test_payments_stay_without_the_identity(clock, inbox, processor, leaver, own
 def test_notification_with_an_earlier_nickname_is_erased(runtime, inbox, leaver, other_player):
     team = create_team(other_player, leaver)
     add_messages(runtime, leaver, team.id, "Hello")
-    read_json(leaver.post(f"/teams/{create_team(other_player).id}/join-requests"))
+    read_json(leaver.post(f"/teams/{create_team(other_player).id}/requests"))
     read_json(leaver.patch("/me", {"nickname": "Renamed"}))
 
     delete_account(leaver, inbox)

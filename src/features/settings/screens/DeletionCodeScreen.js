@@ -1,0 +1,44 @@
+import { useDispatch } from 'react-redux';
+import {
+  useDeleteAccountMutation,
+  useRequestDeletionCodeMutation,
+} from '../../../api';
+import { Button, Screen, ScreenHeader } from '../../../components';
+import { useApiForm } from '../../../hooks/useApiForm';
+import { endSession } from '../../../store/sessionSlice';
+import { showToast } from '../../../store/toastSlice';
+import { useAccount } from '../../account/useAccount';
+import { EmailCodeForm } from '../../auth/components/EmailCodeForm';
+
+export function DeletionCodeScreen() {
+  const dispatch = useDispatch();
+  const { email } = useAccount();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const [requestDeletionCode] = useRequestDeletionCodeMutation();
+  const form = useApiForm({
+    defaultValues: { code: '' },
+    onSubmit: async accountDeletionRequest => {
+      await deleteAccount({ accountDeletionRequest }).unwrap();
+      await dispatch(endSession());
+      dispatch(showToast('Your account is deleted.'));
+    },
+  });
+  return (
+    <Screen>
+      <ScreenHeader title="Delete my account" />
+      <EmailCodeForm
+        form={form}
+        email={email}
+        onRequestCode={() => requestDeletionCode().unwrap()}
+      >
+        <Button
+          label="Delete my account for good"
+          variant="danger"
+          isLoading={form.isSubmitting}
+          requiresNetwork
+          onPress={form.submitForm}
+        />
+      </EmailCodeForm>
+    </Screen>
+  );
+}
