@@ -26,6 +26,7 @@ const grantLocation = ({ lat, lng }) => ({
 
 async function signOut(page) {
   await tapTab(page, 'Profile');
+  await tapButton(page, 'Settings');
   await tapButton(page, /Sign out/);
   await tapButton(page, 'Sign out');
   await expect(getSignInButton(page)).toBeVisible();
@@ -130,7 +131,7 @@ test('the region follows the device at launch, and can be changed by hand', asyn
   const deviceRegion = await createRegion({ lat: 37.39, lng: -5.99 });
   const page = await openApp(
     player,
-    '/profile',
+    '/settings',
     grantLocation(deviceRegion.centre),
   );
 

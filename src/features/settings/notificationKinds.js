@@ -1,17 +1,33 @@
 const PLAYER_KINDS = [
   { kind: 'booking', title: 'Bookings', subtitle: 'Moves and cancellations' },
-  { kind: 'payment', title: 'Payments', subtitle: 'Receipts, requests and refunds' },
+  {
+    kind: 'payment',
+    title: 'Payments',
+    subtitle: 'Receipts, requests and refunds',
+  },
   { kind: 'match', title: 'Matches', subtitle: 'New matches and changes' },
   { kind: 'reminder', title: 'Reminders', subtitle: 'Before kick-off' },
   { kind: 'result', title: 'Results', subtitle: 'Reported scores and medals' },
   { kind: 'chat', title: 'Chat', subtitle: 'Team and match messages' },
   { kind: 'team', title: 'Teams', subtitle: 'Invitations and roster changes' },
-  { kind: 'challenge', title: 'Challenges', subtitle: 'Posted nearby, and your own' },
-  { kind: 'tournament', title: 'Leagues', subtitle: 'Entries, fixtures and winners' },
+  {
+    kind: 'challenge',
+    title: 'Challenges',
+    subtitle: 'Posted nearby, and your own',
+  },
+  {
+    kind: 'tournament',
+    title: 'Leagues',
+    subtitle: 'Entries, fixtures and winners',
+  },
 ];
 const ORGANISER_KINDS = [
   { kind: 'tournament', title: 'Leagues', subtitle: 'Teams that ask to enter' },
-  { kind: 'result', title: 'Results', subtitle: 'Reported and disputed scores' },
+  {
+    kind: 'result',
+    title: 'Results',
+    subtitle: 'Reported and disputed scores',
+  },
 ];
 const VENUE_KIND = {
   kind: 'venue',

@@ -13,7 +13,6 @@ export function SignOutRow() {
         title="Sign out"
         subtitle={email}
         icon="logout"
-        tone="error"
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet

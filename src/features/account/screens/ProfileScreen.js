@@ -5,15 +5,11 @@ import {
   SavedAtNote,
   Screen,
   ScreenBody,
-  SectionHeader,
   Stack,
   TabHeader,
 } from '../../../components';
-import { LegalLinks } from '../../auth/components/LegalLinks';
 import { NicknameSheet } from '../components/NicknameSheet';
 import { ProfileCard } from '../components/ProfileCard';
-import { RegionSheet } from '../components/RegionSheet';
-import { SignOutRow } from '../components/SignOutRow';
 import { useAccount, useAccountQuery } from '../useAccount';
 
 const PLAYER_LINKS = [
@@ -53,6 +49,11 @@ export function ProfileScreen({ navigation }) {
           label="Edit nickname"
           onPress={() => setOpenSheet('nickname')}
         />
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </TabHeader>
       <ScreenBody onRefresh={accountQuery.refetch}>
         <ProfileCard account={account} />
@@ -65,24 +66,12 @@ export function ProfileScreen({ navigation }) {
             />
           ))}
         </Stack>
-        <SectionHeader title="Account" />
-        <Stack>
-          <ListRow
-            title="Region"
-            subtitle={account.region.name}
-            icon="map-marker"
-            onPress={() => setOpenSheet('region')}
-          />
-          <SignOutRow />
-        </Stack>
-        <LegalLinks />
         <SavedAtNote query={accountQuery} />
       </ScreenBody>
       <NicknameSheet
         isVisible={openSheet === 'nickname'}
         onClose={closeSheet}
       />
-      <RegionSheet isVisible={openSheet === 'region'} onClose={closeSheet} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function CodeInput({ value, onChange, onComplete, isInvalid }) {
     const digits = extractDigits(text);
     onChange(digits);
     if (digits.length === CODE_LENGTH && digits !== value) {
-      onComplete();
+      onComplete?.();
     }
   }
 

@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { FormField, Notice, ScreenBody, Stack, Text } from '../../../components';
+import {
+  FormField,
+  Notice,
+  ScreenBody,
+  Stack,
+  Text,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { CodeInput } from './CodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -9,7 +15,13 @@ import { StepIntro } from './StepIntro';
  * The `code` input of `form`, above its submit button in `children`. `onComplete` is called at the
  * last digit, and `onRequestCode` sends another code.
  */
-export function EmailCodeForm({ form, email, onComplete, onRequestCode, children }) {
+export function EmailCodeForm({
+  form,
+  email,
+  onComplete,
+  onRequestCode,
+  children,
+}) {
   return (
     <ScreenBody style={styles.body}>
       <StepIntro icon="email-fast-outline" title="Check your email">

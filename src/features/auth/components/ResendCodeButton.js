@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useRequestEmailCodeMutation } from '../../../api';
 import { Button } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCountdown } from '../../../hooks/useCountdown';
@@ -8,13 +7,12 @@ import { showToast } from '../../../store/toastSlice';
 
 const RESEND_DELAY_SECONDS = 30;
 
-export function ResendCodeButton({ email, onResent }) {
+export function ResendCodeButton({ onRequestCode, onResent }) {
   const dispatch = useDispatch();
-  const [requestEmailCode] = useRequestEmailCodeMutation();
   const [sentAt, setSentAt] = useState(Date.now);
   const secondsLeft = useCountdown(RESEND_DELAY_SECONDS, sentAt);
   const [resendCode, isPending] = useAsyncAction(async () => {
-    await requestEmailCode({ emailCodeRequest: { email } }).unwrap();
+    await onRequestCode();
     setSentAt(Date.now());
     onResent();
     dispatch(showToast('We sent you a new code.'));

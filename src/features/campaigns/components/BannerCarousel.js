@@ -8,6 +8,7 @@ import {
 import { Row, Touchable } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { useAccount } from '../../account/useAccount';
+import { ReportButton } from '../../safety/components/ReportButton';
 import { useImpression } from '../useImpression';
 import { Banner } from './Banner';
 
@@ -70,6 +71,14 @@ function BannerPager({ banners }) {
           </Touchable>
         ))}
       </ScrollView>
+      <View style={styles.reportButton}>
+        <ReportButton
+          key={activeId}
+          targetKind="banner"
+          targetId={activeId}
+          variant="overlay"
+        />
+      </View>
       {banners.length > 1 && (
         <PageDots count={banners.length} activeIndex={activeIndex} />
       )}
@@ -89,6 +98,7 @@ export function BannerCarousel() {
 const useStyles = createStylesHook(colors => ({
   pager: { marginHorizontal: -spacing.lg },
   page: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  reportButton: { position: 'absolute', top: spacing.sm, right: spacing.xxl },
   dots: {
     position: 'absolute',
     right: spacing.xxxl,

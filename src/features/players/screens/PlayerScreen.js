@@ -5,6 +5,7 @@ import {
   ScreenBody,
   ScreenHeader,
 } from '../../../components';
+import { PlayerSafetySection } from '../../safety/components/PlayerSafetySection';
 import { PlayerHero } from '../components/PlayerHero';
 import { PlayerInviteSection } from '../components/PlayerInviteSection';
 import { PlayerTeamsSection } from '../components/PlayerTeamsSection';
@@ -20,6 +21,7 @@ export function PlayerScreen({ route }) {
             <PlayerHero player={player} />
             <PlayerTeamsSection player={player} />
             <PlayerInviteSection player={player} />
+            <PlayerSafetySection player={player} />
           </ScreenBody>
         )}
       </QueryState>

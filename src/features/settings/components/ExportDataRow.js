@@ -16,7 +16,9 @@ export function ExportDataRow() {
       title="Export my data"
       subtitle="Save a copy of everything we hold"
       aria-busy={isExporting}
-      trailing={isExporting ? <ActivityIndicator aria-hidden size={18} /> : null}
+      trailing={
+        isExporting ? <ActivityIndicator aria-hidden size={18} /> : null
+      }
       onPress={shareExport}
     />
   );

@@ -14,7 +14,10 @@ export function RegionRow() {
         subtitle={region.name}
         onPress={() => setIsChoosing(true)}
       />
-      <RegionSheet isVisible={isChoosing} onClose={() => setIsChoosing(false)} />
+      <RegionSheet
+        isVisible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+      />
     </>
   );
 }

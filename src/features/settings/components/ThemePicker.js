@@ -30,7 +30,11 @@ export function ThemePicker() {
             onPress={() => dispatch(setThemePreference(value))}
             style={styles.option}
           >
-            <Icon name={icon} size={26} color={isSelected ? 'accent' : 'muted'} />
+            <Icon
+              name={icon}
+              size={26}
+              color={isSelected ? 'accent' : 'muted'}
+            />
             <Row gap="xs">
               {isSelected && <Icon name="check" size={14} color="accent" />}
               <Text variant="label">{label}</Text>

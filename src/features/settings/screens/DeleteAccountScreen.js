@@ -41,7 +41,10 @@ export function DeleteAccountScreen({ navigation }) {
                 }
               />
               {blockerCount > 0 && (
-                <DeletionBlockers blockers={blockers} blockerCount={blockerCount} />
+                <DeletionBlockers
+                  blockers={blockers}
+                  blockerCount={blockerCount}
+                />
               )}
               <DeletionEffects
                 title="What goes"

@@ -5,6 +5,7 @@ import {
 } from '../../../api';
 import { Button, Screen, ScreenHeader } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useSocket } from '../../../services/socket/socketHooks';
 import { endSession } from '../../../store/sessionSlice';
 import { showToast } from '../../../store/toastSlice';
 import { useAccount } from '../../account/useAccount';
@@ -12,13 +13,20 @@ import { EmailCodeForm } from '../../auth/components/EmailCodeForm';
 
 export function DeletionCodeScreen() {
   const dispatch = useDispatch();
+  const socket = useSocket();
   const { email } = useAccount();
   const [deleteAccount] = useDeleteAccountMutation();
   const [requestDeletionCode] = useRequestDeletionCodeMutation();
   const form = useApiForm({
     defaultValues: { code: '' },
     onSubmit: async accountDeletionRequest => {
-      await deleteAccount({ accountDeletionRequest }).unwrap();
+      // The socket's revocation would end the session, and abort this request, before its reply.
+      socket.disconnect();
+      const { error } = await deleteAccount({ accountDeletionRequest });
+      if (error) {
+        socket.connect();
+        throw error;
+      }
       await dispatch(endSession());
       dispatch(showToast('Your account is deleted.'));
     },

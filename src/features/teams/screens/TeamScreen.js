@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { TeamMatchesSection } from '../../matches/components/TeamMatchesSection';
+import { ReportButton } from '../../safety/components/ReportButton';
 import { LeaveTeamButton } from '../components/LeaveTeamButton';
 import { MembershipSection } from '../components/MembershipSection';
 import { RosterSection } from '../components/RosterSection';
@@ -53,6 +54,9 @@ export function TeamScreen({ navigation, route }) {
             label="Edit team"
             onPress={() => navigation.navigate('TeamForm', { teamId })}
           />
+        )}
+        {query.currentData && query.currentData.relation !== 'captain' && (
+          <ReportButton targetKind="team" targetId={teamId} />
         )}
         {query.currentData && isTeamMember(query.currentData) && (
           <ChatButton conversationId={teamId} label="Team chat" />
