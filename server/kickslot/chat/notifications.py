@@ -32,6 +32,7 @@ def notify_about_message(
         body=f"{get_display_name(message.sender)}: {build_preview(message.text)}",
         link=f"/chats/{subject.id}",
         collapse_key=get_collapse_key(subject.id),
+        named_user_id=message.sender_id,
     )
 
 

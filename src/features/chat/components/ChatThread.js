@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { EmptyState, QueryState, ScreenBody, Stack } from '../../../components';
 import { createStylesHook } from '../../../theme';
+import { MessageSafetySheets } from '../../safety/components/MessageSafetySheets';
 import { useChat } from '../useChat';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
@@ -28,6 +29,7 @@ export function ChatThread({ conversation }) {
   const chat = useChat(conversation.id);
   const listRef = useRef(null);
   const [selectedMessage, setSelectedMessage] = useState(null);
+  const [safetyAction, setSafetyAction] = useState(null);
 
   function sendMessage(text) {
     chat.sendMessage(text);
@@ -63,7 +65,16 @@ export function ChatThread({ conversation }) {
         <MessageMenu
           message={selectedMessage}
           onDiscard={chat.discardMessage}
+          onSafetyAction={openSheet =>
+            setSafetyAction({ message: selectedMessage, openSheet })
+          }
           onDismiss={() => setSelectedMessage(null)}
+        />
+      )}
+      {safetyAction && (
+        <MessageSafetySheets
+          {...safetyAction}
+          onClose={() => setSafetyAction({ ...safetyAction, openSheet: null })}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { formatMessageDay, formatMessageTime } from '../chatLabels';
  * The sheet that a long press on `message` opens. An action's `onSelect` is called once the sheet
  * is hidden, so it may open another sheet.
  */
-export function MessageMenu({ message, onDiscard, onDismiss }) {
+export function MessageMenu({ message, onDiscard, onSafetyAction, onDismiss }) {
   const navigation = useNavigation();
   const [isVisible, setIsVisible] = useState(true);
   const [selectedAction, setSelectedAction] = useState(null);
@@ -20,6 +20,17 @@ export function MessageMenu({ message, onDiscard, onDismiss }) {
       icon: 'account-outline',
       title: 'View profile',
       onSelect: () => navigation.navigate('Player', { userId: sender.id }),
+    },
+    !isOwn && {
+      icon: 'flag-outline',
+      title: 'Report message',
+      onSelect: () => onSafetyAction('report'),
+    },
+    !isOwn && {
+      icon: 'cancel',
+      tone: 'error',
+      title: 'Block player',
+      onSelect: () => onSafetyAction('block'),
     },
     status === 'failed' && {
       icon: 'trash-can-outline',
