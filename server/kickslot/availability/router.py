@@ -5,28 +5,38 @@ from fastapi import APIRouter, Query, Response
 from pydantic_core import to_json
 
 from kickslot.accounts.authentication import CurrentUser
+from kickslot.availability.favourites import add_favourite, remove_favourite
 from kickslot.availability.grid import build_grid
-from kickslot.availability.schemas import FieldSearchQuery, FieldSearchResult, GridResponse
+from kickslot.availability.rebooking import build_offer
+from kickslot.availability.schemas import (
+    FieldSearchQuery,
+    FieldSearchResult,
+    FieldUserState,
+    GridResponse,
+    RebookingOffer,
+)
 from kickslot.availability.search import search_listed_fields
+from kickslot.availability.user_state import build_user_state
+from kickslot.bookings.service import get_visible_booking
 from kickslot.core.errors import require_found
 from kickslot.core.pagination import Page
 from kickslot.core.runtime import AppRuntime
 from kickslot.venues.schemas import FieldResponse
 from kickslot.venues.service import build_field_response, find_listed_field
 
-router = APIRouter(prefix="/fields")
+router = APIRouter()
 
 
-@router.get("", tags=["fields", "account", "bookings"])
+@router.get("/fields", tags=["fields", "account", "bookings", "favourites"])
 def search_fields(
     query: Annotated[FieldSearchQuery, Query()], user: CurrentUser, runtime: AppRuntime
 ) -> Page[FieldSearchResult]:
     """With a date or an hour, only fields that have a free slot then are returned."""
     with runtime.begin_read() as transaction:
-        return search_listed_fields(transaction, query, user.region_id)
+        return search_listed_fields(transaction, query, user)
 
 
-@router.get("/{field_id}", tags=["fields"])
+@router.get("/fields/{field_id}", tags=["fields"])
 def get_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldResponse:
     with runtime.begin_read() as transaction:
         return build_field_response(
@@ -34,7 +44,33 @@ def get_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldRe
         )
 
 
-@router.get("/{field_id}/slots", tags=["fields", "bookings"], response_model=GridResponse)
+@router.get("/fields/{field_id}/slots", tags=["fields", "bookings"], response_model=GridResponse)
 def get_slot_grid(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> Response:
     with runtime.begin_read() as transaction:
         return Response(to_json(build_grid(transaction, field_id)), media_type="application/json")
+
+
+@router.get("/fields/{field_id}/user-state", tags=["bookings", "favourites", "slot_alerts"])
+def get_field_user_state(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldUserState:
+    """The caller's favourite mark, slot alerts, holds and bookings on this field."""
+    with runtime.begin_read() as transaction:
+        return build_user_state(transaction, user.id, field_id)
+
+
+@router.put("/fields/{field_id}/favourite", tags=["favourites"], status_code=204)
+def add_favourite_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
+    with runtime.begin_transaction() as transaction:
+        add_favourite(transaction, user.id, field_id)
+
+
+@router.delete("/fields/{field_id}/favourite", tags=["favourites"], status_code=204)
+def remove_favourite_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
+    with runtime.begin_transaction() as transaction:
+        remove_favourite(transaction, user.id, field_id)
+
+
+@router.get("/bookings/{booking_id}/rebooking-offer", tags=["bookings"])
+def get_rebooking_offer(booking_id: UUID, user: CurrentUser, runtime: AppRuntime) -> RebookingOffer:
+    """The booking's next weekday and local time on the same field, or the nearest free periods."""
+    with runtime.begin_read() as transaction:
+        return build_offer(transaction, get_visible_booking(transaction, user.id, booking_id))

@@ -1,12 +1,14 @@
-from datetime import date
+from datetime import date, datetime
 from typing import Annotated, Self
+from uuid import UUID
 
 from pydantic import Field, model_validator
 from typing_extensions import TypedDict
 
 from kickslot.bookings.events import SlotStatus
 from kickslot.core.pagination import PageQuery
-from kickslot.core.schemas import Latitude, LocalDate, Longitude
+from kickslot.core.schemas import Latitude, LocalDate, Longitude, ResponseModel
+from kickslot.slot_alerts.schemas import SlotAlertResponse
 from kickslot.venues.models import Surface
 from kickslot.venues.schemas import FieldFormat, FieldResponse
 
@@ -23,6 +25,9 @@ class FieldSearchQuery(PageQuery):
     date: LocalDate | None = None
     start_hour: int | None = Field(default=None, ge=0, le=23)
     end_hour: int | None = Field(default=None, ge=0, le=24, description="Exclusive.")
+    favourites_only: bool = Field(
+        default=False, description="In any region, unless `radius` is set."
+    )
 
     @model_validator(mode="after")
     def validate_location(self) -> Self:
@@ -52,3 +57,33 @@ class GridResponse(TypedDict):
 class FieldSearchResult(FieldResponse):
     distance_km: float
     next_free_slots: list[SlotResponse]
+
+
+class OwnBookingPeriod(ResponseModel):
+    id: UUID
+    start: datetime
+    end: datetime
+    # Requesting the same period with `POST /bookings` resumes such a hold.
+    is_checkout_hold: bool
+
+
+class FieldUserState(ResponseModel):
+    is_favourite: bool
+    alerts: list[SlotAlertResponse]
+    bookings: list[OwnBookingPeriod]
+
+
+class RebookingOption(ResponseModel):
+    field_id: UUID
+    field_name: str
+    start: datetime
+    end: datetime
+    total: int
+    currency: str
+
+
+class RebookingOffer(ResponseModel):
+    target_start: datetime
+    is_target_free: bool
+    # The target alone if it is free. Otherwise the free periods nearest to it, nearest first.
+    options: list[RebookingOption]

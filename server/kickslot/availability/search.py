@@ -7,6 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import Select, literal, tuple_
 
+from kickslot.accounts.authentication import OnboardedCaller
+from kickslot.availability.favourites import build_favourite_condition
 from kickslot.availability.grid import GRID_SPAN, build_slot_response
 from kickslot.availability.occupied_slots import (
     OCCUPIED_PERIODS_COLUMN,
@@ -35,14 +37,21 @@ CandidateStatement = Select[Field, float, Sequence[OccupiedPeriod]]
 
 
 def select_candidates(
-    query: FieldSearchQuery, region: Region, after: SortKey | None
+    query: FieldSearchQuery, user_id: UUID, region: Region, after: SortKey | None
 ) -> CandidateStatement:
-    """Without coordinates, search the complexes of `region` and measure from its centre."""
+    """Without coordinates, search the complexes of `region` and measure from its centre.
+
+    Favourites are limited by an explicit radius only.
+    """
     statement = select_listed_fields()
     if query.lat is not None and query.lng is not None:
         lat, lng, radius_km = query.lat, query.lng, query.radius or region.radius_km
     else:
         lat, lng, radius_km = region.lat, region.lng, query.radius or 0
+    if query.favourites_only:
+        statement = statement.where(build_favourite_condition(user_id))
+        radius_km = query.radius or 0
+    elif query.lat is None:
         statement = statement.where(Complex.region_id == region.id)
     distance_km = build_distance_km(Complex.lat, Complex.lng, lat, lng)
     if radius_km:
@@ -85,7 +94,7 @@ def iterate_free_slots(
 
 
 def iterate_results(
-    transaction: Transaction, query: FieldSearchQuery, region: Region
+    transaction: Transaction, query: FieldSearchQuery, user_id: UUID, region: Region
 ) -> Iterator[tuple[SortKey, FieldSearchResult]]:
     now = transaction.now
     range_start, range_end = get_search_range(query, now)
@@ -94,7 +103,7 @@ def iterate_results(
     batch_size = (query.limit + 1) * (CANDIDATES_PER_RESULT if has_time_filter else 1)
     sort_key: SortKey | None = decode_cursor(query.cursor, [float, UUID]) if query.cursor else None
     while True:
-        statement = select_candidates(query, region, sort_key).limit(batch_size)
+        statement = select_candidates(query, user_id, region, sort_key).limit(batch_size)
         rows = transaction.session.execute(statement, parameters).all()
         for field, distance_km, periods in rows:
             sort_key = (distance_km, field.id)
@@ -113,10 +122,10 @@ def iterate_results(
 
 
 def search_listed_fields(
-    transaction: Transaction, query: FieldSearchQuery, region_id: UUID
+    transaction: Transaction, query: FieldSearchQuery, user: OnboardedCaller
 ) -> Page[FieldSearchResult]:
-    region = transaction.session.get_one(Region, region_id)
-    results = list(islice(iterate_results(transaction, query, region), query.limit + 1))
+    region = transaction.session.get_one(Region, user.region_id)
+    results = list(islice(iterate_results(transaction, query, user.id, region), query.limit + 1))
     has_next_page = len(results) > query.limit
     return Page(
         items=[result for _, result in results[: query.limit]],
