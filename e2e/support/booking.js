@@ -11,7 +11,8 @@ export const openSlotDay = (page, slot) =>
     .click();
 
 /** `name` is a time with its price or status, such as "19:00, Booked". */
-export const getSlotTile = (page, name) => page.getByRole('checkbox', { name });
+export const getSlotTile = (page, name) =>
+  page.getByRole('checkbox', { name }).or(page.getByRole('button', { name }));
 
 export async function payDeposit(page, decision = 'Approve') {
   await tapButton(page, 'Pay deposit');

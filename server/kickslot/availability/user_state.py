@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import joinedload
 
 from kickslot.availability.favourites import is_favourite
@@ -20,7 +20,8 @@ def list_own_booking_periods(
     bookings = transaction.session.scalars(
         select(Booking)
         .options(joinedload(Booking.field))
-        .where(Booking.booker_id == user_id, Booking.field_id == field_id)
+        .where(Booking.field_id == field_id)
+        .where(or_(Booking.booker_id == user_id, Booking.co_booker_id == user_id))
         .where(Booking.end > transaction.now, build_active_condition(transaction.now))
         .order_by(Booking.start)
     )

@@ -54,7 +54,7 @@ def get_or_create_alert(
     bookings = list_overlapping_bookings(transaction, field_id, start, end)
     if not bookings:
         raise ConflictError("slot_free", "Good news: this slot is free, so you can book it now.")
-    if any(booking.booker_id == user_id for booking in bookings):
+    if any(user_id in (booking.booker_id, booking.co_booker_id) for booking in bookings):
         raise ConflictError("own_booking", "This slot is already yours.")
     if len(alerts) >= MAX_ALERTS_PER_USER:
         raise InvalidRequestError(

@@ -126,6 +126,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "calendar_subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_calendar_subscriptions_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_subscriptions")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_calendar_subscriptions_user_id")),
+    )
+    op.create_table(
         "campaigns",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -925,6 +936,40 @@ def upgrade() -> None:
         postgresql_where=sa.text("hold_expires_at IS NOT NULL"),
     )
     op.create_table(
+        "favourite_fields",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("field_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["field_id"], ["fields.id"], name=op.f("fk_favourite_fields_field_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourite_fields_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_favourite_fields")),
+        sa.UniqueConstraint(
+            "user_id", "field_id", name=op.f("uq_favourite_fields_user_id_field_id")
+        ),
+    )
+    op.create_table(
+        "slot_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("field_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_slot_alerts_field_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_slot_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_alerts")),
+        sa.UniqueConstraint(
+            "user_id", "field_id", "start_at", name=op.f("uq_slot_alerts_user_id_field_id_start_at")
+        ),
+    )
+    op.create_index(op.f("ix_slot_alerts_field_id"), "slot_alerts", ["field_id"], unique=False)
+    op.create_index(op.f("ix_slot_alerts_start_at"), "slot_alerts", ["start_at"], unique=False)
+    op.create_table(
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1163,6 +1208,22 @@ def upgrade() -> None:
         "reservation_bookings",
         ["reservation_id"],
         unique=False,
+    )
+    op.create_table(
+        "calendar_revisions",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("revised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_calendar_revisions_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_calendar_revisions")),
     )
     op.create_table(
         "challenge_acceptances",

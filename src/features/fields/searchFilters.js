@@ -9,6 +9,7 @@ export const EMPTY_FILTERS = {
   surface: undefined,
   format: undefined,
   radius: undefined,
+  favouritesOnly: undefined,
 };
 
 export const FILTER_TITLES = {

@@ -1,1 +1,9 @@
-export const rebookingRoutes = [];
+import { CalendarSubscriptionScreen } from './screens/CalendarSubscriptionScreen';
+
+export const rebookingRoutes = [
+  {
+    name: 'CalendarSubscription',
+    component: CalendarSubscriptionScreen,
+    path: 'calendar',
+  },
+];

@@ -15,6 +15,7 @@ import { formatMoney } from '../../../utils/money';
 import { formatPeriod } from '../../../utils/time';
 import { usePaymentRefresh } from '../../checkout/usePayment';
 import { formatFieldName } from '../../fields/fieldLabels';
+import { BookAgainButton } from '../../rebooking/components/BookAgainButton';
 import {
   findPendingPayment,
   getKeyAmount,
@@ -70,6 +71,12 @@ export function BookingCard({ booking }) {
           />
         )}
       </Row>
+      <BookAgainButton
+        isCompact
+        booking={booking}
+        variant={paymentAction ? 'secondary' : 'primary'}
+        style={styles.bookAgain}
+      />
     </Card>
   );
 }
@@ -83,4 +90,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
+  bookAgain: { marginHorizontal: 14, marginBottom: spacing.md },
 });

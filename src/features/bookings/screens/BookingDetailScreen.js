@@ -20,6 +20,7 @@ import { usePaymentRefresh } from '../../checkout/usePayment';
 import { VenueCard } from '../../fields/components/VenueCard';
 import { formatFieldName } from '../../fields/fieldLabels';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
+import { BookAgainButton } from '../../rebooking/components/BookAgainButton';
 import {
   findPendingPayment,
   getKeyAmount,
@@ -120,6 +121,10 @@ export function BookingDetailScreen({ route }) {
               message={`The venue owes you the ${formatMoney(booking.owedByVenueAmount, booking.currency)} paid there.`}
             />
           )}
+          <BookAgainButton
+            booking={booking}
+            variant={getPaymentAction(booking) ? 'secondary' : 'primary'}
+          />
           <BookingMatchCard booking={booking} />
           <PriceCard booking={booking} />
           <PaymentHistory booking={booking} />

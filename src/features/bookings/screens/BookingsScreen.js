@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   EmptyState,
+  IconButton,
   PaginatedList,
   Screen,
   ScreenHeader,
@@ -36,7 +37,7 @@ const EMPTY_STATES = {
   ),
 };
 
-export function BookingsScreen() {
+export function BookingsScreen({ navigation }) {
   const [group, setGroup] = useState('upcoming');
   // Every group loads at once, so that each is saved for offline use.
   const queriesByGroup = {
@@ -46,7 +47,13 @@ export function BookingsScreen() {
   };
   return (
     <Screen>
-      <ScreenHeader title="My bookings" />
+      <ScreenHeader title="My bookings">
+        <IconButton
+          icon="calendar-sync"
+          label="Calendar subscription"
+          onPress={() => navigation.navigate('CalendarSubscription')}
+        />
+      </ScreenHeader>
       <Tabs
         options={GROUP_OPTIONS}
         value={group}

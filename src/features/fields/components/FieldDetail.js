@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useGetFieldQuery } from '../../../api';
+import { useGetFieldQuery, useGetFieldUserStateQuery } from '../../../api';
 import {
   ActionBar,
   Button,
@@ -16,6 +16,9 @@ import { isAccessError } from '../../../hooks/useSavedQuery';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
+import { FavouriteButton } from '../../rebooking/components/FavouriteButton';
+import { SlotAlertSheet } from '../../rebooking/components/SlotAlertSheet';
+import { useTakenSlots } from '../../rebooking/useTakenSlots';
 import { formatFieldName } from '../fieldLabels';
 import { MAX_SLOT_COUNT } from '../slots';
 import { useLiveSlotGrid } from '../useLiveSlotGrid';
@@ -74,6 +77,9 @@ function SelectionBar({ slots, currency, onContinue }) {
 export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
   const fieldQuery = useGetFieldQuery({ fieldId });
   const gridQuery = useLiveSlotGrid(fieldId);
+  const userStateQuery = useGetFieldUserStateQuery({ fieldId });
+  const userState = userStateQuery.currentData;
+  const { openSlot, alertSheet } = useTakenSlots(fieldId, userState);
   const selection = useSlotSelection(gridQuery.currentData?.days ?? [], date);
   const { day, selectedSlots, selectDate } = selection;
   const field = fieldQuery.currentData;
@@ -100,9 +106,21 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
     <Screen isEdgeToEdge>
       <PhotoScreenBody
         title={formatFieldName(field)}
-        actions={<ShareButton field={field} />}
+        actions={
+          <>
+            <FavouriteButton
+              fieldId={fieldId}
+              isFavourite={userState?.isFavourite}
+            />
+            <ShareButton field={field} />
+          </>
+        }
         onRefresh={() =>
-          Promise.all([fieldQuery.refetch(), gridQuery.refetch()])
+          Promise.all([
+            fieldQuery.refetch(),
+            gridQuery.refetch(),
+            userStateQuery.refetch(),
+          ])
         }
       >
         <PhotoGallery field={field} />
@@ -113,13 +131,15 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
               days={days}
               currency={field.currency}
               selection={selection}
+              userState={userState}
+              onTakenSlotPress={openSlot}
             />
           )}
         </QueryState>
         <Stack gap="md" style={styles.details}>
           <Text variant="detail" color="muted">
             {field.depositPct}% deposit · a management fee of {field.feePct}% is
-            added.
+            added. Tap a booked time to be told if it frees up.
           </Text>
           <VenueCard complex={field.complex} />
         </Stack>
@@ -129,6 +149,7 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
         currency={field.currency}
         onContinue={submitSelection}
       />
+      <SlotAlertSheet field={field} {...alertSheet} />
     </Screen>
   );
 }

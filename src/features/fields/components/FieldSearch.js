@@ -26,9 +26,17 @@ import { FilterSheet } from './FilterSheet';
 // The API's largest page.
 const MAP_FIELD_LIMIT = 100;
 
-function FilterChips({ labels, onPress }) {
+function FilterChips({ labels, favouritesOnly, onPress, onToggleFavourites }) {
   return (
     <ChipScroller>
+      <Chip
+        role="checkbox"
+        label="Favourites"
+        aria-label="Favourites"
+        icon={favouritesOnly ? 'heart' : 'heart-outline'}
+        isSelected={favouritesOnly}
+        onPress={onToggleFavourites}
+      />
       {FILTER_NAMES.map(name => (
         <Chip
           key={name}
@@ -43,8 +51,20 @@ function FilterChips({ labels, onPress }) {
   );
 }
 
-function NoFields({ regionName, onClearFilters }) {
-  return onClearFilters ? (
+function NoFields({ regionName, filters, onClearFilters }) {
+  const { favouritesOnly, ...otherFilters } = filters;
+  if (favouritesOnly && !hasActiveFilter(otherFilters)) {
+    return (
+      <EmptyState
+        icon="heart-outline"
+        title="No favourites yet"
+        message="Open a field and tap its heart to keep it here."
+        actionLabel="Show all fields"
+        onAction={onClearFilters}
+      />
+    );
+  }
+  return hasActiveFilter(filters) ? (
     <EmptyState
       icon="magnify"
       title="No fields match"
@@ -83,6 +103,11 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
   });
   const labels = formatFilters(filters);
   const openSheet = names => setSheet({ names, isVisible: true });
+  const toggleFavourites = () =>
+    setFilters({
+      ...filters,
+      favouritesOnly: filters.favouritesOnly ? undefined : true,
+    });
 
   const renderCard = field => (
     <FieldCard
@@ -104,9 +129,8 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
   const empty = (
     <NoFields
       regionName={region.name}
-      onClearFilters={
-        hasActiveFilter(filters) ? () => setFilters(EMPTY_FILTERS) : undefined
-      }
+      filters={filters}
+      onClearFilters={() => setFilters(EMPTY_FILTERS)}
     />
   );
   const actions = (
@@ -132,7 +156,12 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
         areaLabel: joinDetails(region.name, labels.radius),
         actions,
       })}
-      <FilterChips labels={labels} onPress={name => openSheet([name])} />
+      <FilterChips
+        labels={labels}
+        favouritesOnly={filters.favouritesOnly}
+        onPress={name => openSheet([name])}
+        onToggleFavourites={toggleFavourites}
+      />
       {isMapShown ? (
         <FieldMap
           query={query}

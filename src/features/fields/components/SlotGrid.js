@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import { useIsSocketConnected } from '../../../services/socket/socketHooks';
 import { spacing } from '../../../theme';
+import { getSlotRelation } from '../../rebooking/useTakenSlots';
 import { formatSlotTime, groupSlots, isSlotFree } from '../slots';
 import { SlotTile } from './SlotTile';
 
@@ -37,8 +38,14 @@ function LiveIndicator() {
   );
 }
 
-/** `selection` is the result of `useSlotSelection(days)`. */
-export function SlotGrid({ days, currency, selection }) {
+/** `selection` is the result of `useSlotSelection(days)`. `userState` marks the user's own slots. */
+export function SlotGrid({
+  days,
+  currency,
+  selection,
+  userState,
+  onTakenSlotPress,
+}) {
   const { day, selectedSlots, selectDate, selectSlot } = selection;
   return (
     <>
@@ -63,10 +70,11 @@ export function SlotGrid({ days, currency, selection }) {
               <SlotTile
                 key={slot.start}
                 slot={slot}
+                relation={getSlotRelation(slot, userState)}
                 time={formatSlotTime(slot, day.slots)}
                 currency={currency}
                 isSelected={selectedSlots.includes(slot)}
-                onPress={selectSlot}
+                onPress={isSlotFree(slot) ? selectSlot : onTakenSlotPress}
               />
             ))}
           </Row>

@@ -9,24 +9,39 @@ const UNAVAILABLE_STATES = {
   booked: { label: 'Booked', icon: 'lock' },
   blocked: { label: 'Blocked', icon: 'cancel' },
 };
+const RELATION_STATES = {
+  ownHold: { label: 'Your hold', icon: 'timer-sand' },
+  ownBooking: { label: 'Yours', icon: 'account-check' },
+  alert: { label: 'Alert on', icon: 'bell-ring' },
+};
 
-function SlotTileContent({ slot, time, currency, isSelected, onPress }) {
+/** `relation` is the result of `getSlotRelation`. A held or booked slot is a button. */
+function SlotTileContent({
+  slot,
+  relation,
+  time,
+  currency,
+  isSelected,
+  onPress,
+}) {
   const styles = useStyles();
-  const unavailableState = UNAVAILABLE_STATES[slot.status];
+  const unavailableState =
+    RELATION_STATES[relation] ?? UNAVAILABLE_STATES[slot.status];
   const detail = unavailableState?.label ?? formatMoney(slot.price, currency);
   const icon = isSelected ? 'check-circle' : unavailableState?.icon;
-  const detailColor = isSelected ? 'accent' : 'muted';
+  const detailColor = isSelected || relation ? 'accent' : 'muted';
   return (
     <View style={styles.cell}>
       <Touchable
-        role="checkbox"
-        aria-checked={isSelected}
+        role={unavailableState ? 'button' : 'checkbox'}
+        aria-checked={unavailableState ? undefined : isSelected}
         aria-label={`${time}, ${detail}`}
-        disabled={Boolean(unavailableState)}
+        disabled={slot.status === 'blocked'}
         onPress={() => onPress(slot)}
         style={[
           styles.tile,
           unavailableState && styles.unavailable,
+          relation && styles.related,
           isSelected && styles.selected,
         ]}
       >
@@ -63,5 +78,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.inset,
   },
   unavailable: { borderStyle: 'dashed', backgroundColor: colors.transparent },
+  related: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.accentTint },
 }));

@@ -7,6 +7,7 @@ import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { FORMAT_LABELS, SURFACE_LABELS } from '../../fields/fieldLabels';
+import { MatchCalendarRow } from '../../rebooking/components/MatchCalendarRow';
 
 function DirectionsButton({ location }) {
   const { links } = useServices();
@@ -38,6 +39,7 @@ export function MatchDetailsSection({ match }) {
           field && <DirectionsButton location={field.complex.location} />
         }
       />
+      <MatchCalendarRow match={match} />
       {match.canViewBooking && (
         <ListRow
           icon="receipt-text-outline"

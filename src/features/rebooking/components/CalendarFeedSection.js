@@ -1,0 +1,45 @@
+import { StyleSheet } from 'react-native';
+import { Button, Card, ListRow, Notice, Text } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useServices } from '../../../services/ServicesContext';
+import { spacing } from '../../../theme';
+import { CalendarAppRows } from './CalendarAppRows';
+
+export function CalendarFeedSection({ links, onRevoke }) {
+  const { sharing } = useServices();
+  const [shareLink] = useAsyncAction(() => sharing.shareText(links.feedUrl));
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        Subscribe in
+      </Text>
+      <Card isFlush style={styles.card}>
+        <CalendarAppRows
+          icalendarUrl={links.webcalUrl}
+          googleUrl={links.googleUrl}
+        />
+        <ListRow
+          icon="link-variant"
+          title="Copy or send the link"
+          subtitle="To subscribe from a computer"
+          onPress={shareLink}
+        />
+      </Card>
+      <Notice
+        tone="neutral"
+        icon="lock-outline"
+        message="Anyone with the link can see when and where you play. Calendars can take a few hours to show a change."
+      />
+      <Button
+        requiresNetwork
+        variant="danger"
+        label="Turn off the link"
+        onPress={onRevoke}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
+});

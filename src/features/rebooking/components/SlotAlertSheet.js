@@ -1,0 +1,51 @@
+import {
+  useCreateSlotAlertMutation,
+  useDeleteSlotAlertMutation,
+} from '../../../api';
+import { Card, ConfirmSheet, ListRow } from '../../../components';
+import { formatPeriod } from '../../../utils/time';
+import { formatFieldName } from '../../fields/fieldLabels';
+
+const TITLES_BY_STATUS = {
+  held: 'This time is on hold',
+  booked: 'This time is booked',
+};
+
+/** Creates an alert for `slot`, or deletes its existing `alert`. */
+export function SlotAlertSheet({ field, slot, alert, isVisible, onClose }) {
+  const [createAlert] = useCreateSlotAlertMutation();
+  const [deleteAlert] = useDeleteSlotAlertMutation();
+  if (!slot) {
+    return null;
+  }
+  const slotAlertRequest = { fieldId: field.id, start: slot.start };
+  const actionProps = alert
+    ? {
+        title: 'Your alert is on',
+        confirmLabel: 'Turn off the alert',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+        onConfirm: () => deleteAlert({ alertId: alert.id }).unwrap(),
+      }
+    : {
+        title: TITLES_BY_STATUS[slot.status],
+        confirmLabel: 'Tell me if it frees up',
+        onConfirm: () => createAlert({ slotAlertRequest }).unwrap(),
+      };
+  return (
+    <ConfirmSheet
+      {...actionProps}
+      message="If it frees up before it starts, you get one notification that opens checkout. It goes to whoever books first."
+      isVisible={isVisible}
+      onClose={onClose}
+    >
+      <Card>
+        <ListRow
+          icon={alert ? 'bell-ring' : 'bell-outline'}
+          title={formatPeriod(slot)}
+          subtitle={formatFieldName(field)}
+        />
+      </Card>
+    </ConfirmSheet>
+  );
+}
