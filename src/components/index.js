@@ -12,7 +12,7 @@ export { DayStrip } from './DayStrip';
 export { EmptyState } from './EmptyState';
 export { DateField, DateSheet } from './form/DateField';
 export { DiscardGuard } from './form/DiscardGuard';
-export { FormField, FormTextField } from './form/FormField';
+export { FormDateField, FormField, FormTextField } from './form/FormField';
 export { ImageUploadBox } from './form/ImageUploadBox';
 export { InputFrame } from './form/InputFrame';
 export { SelectField } from './form/SelectField';

@@ -18,6 +18,7 @@ class CampaignStatus(StrEnum):
 
 class CampaignTargetKind(StrEnum):
     FIELD = "field"
+    TOURNAMENT = "tournament"
 
 
 class BannerEventKind(StrEnum):

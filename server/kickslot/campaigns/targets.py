@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, literal, select, union_all
 from kickslot.campaigns.models import Campaign, CampaignTargetKind
 from kickslot.campaigns.schemas import CampaignTargetResponse
 from kickslot.core.runtime import Transaction
+from kickslot.tournaments.models import IS_TOURNAMENT_LISTED, Tournament
 from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
 
 TARGETS = union_all(
@@ -19,6 +20,14 @@ TARGETS = union_all(
         func.concat("/fields/", Field.id).label("link"),
         IS_FIELD_LISTED.label("is_listed"),
     ).join(Complex),
+    select(
+        literal(CampaignTargetKind.TOURNAMENT.value),
+        Tournament.id,
+        Tournament.organiser_id,
+        Tournament.name,
+        func.concat("/tournaments/", Tournament.id),
+        IS_TOURNAMENT_LISTED,
+    ),
 ).subquery("targets")
 
 IS_CAMPAIGN_TARGET = and_(

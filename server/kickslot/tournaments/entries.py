@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy import exists, select
+
+from kickslot.accounts.models import Role
 from kickslot.core.errors import ConflictError, InvalidFieldError, require_found
 from kickslot.core.runtime import Transaction
 from kickslot.teams.models import Team, TeamColor
@@ -124,8 +127,11 @@ def change_seed(
 def delete_entry(transaction: Transaction, tournament: Tournament, entry: TournamentEntry) -> None:
     tournament.entries.remove(entry)
     assign_seeds(list_admitted_entries(tournament))
-    # A ghost team exists for its one tournament.
-    if entry.team.is_ghost:
+    # A ghost team that an owner added exists only for its entries. Admins keep theirs.
+    is_entered = transaction.session.scalar(
+        select(exists().where(TournamentEntry.team_id == entry.team_id))
+    )
+    if entry.team.is_ghost and not is_entered and tournament.organiser.role != Role.ADMIN:
         entry.team.disbanded_at = transaction.now
         entry.team.contact = None
 

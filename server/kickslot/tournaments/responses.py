@@ -125,7 +125,7 @@ def build_tournament_response(
     return TournamentResponse(
         **dict(summary),
         description=tournament.description,
-        organiser_name=tournament.organiser.nickname or "",
+        organiser_name=tournament.organiser.nickname or "Kickslot",
         is_double_round_robin=tournament.is_double_round_robin,
         tie_break=tournament.tie_break,
         today=get_local_date(transaction.now, tournament.region.time_zone),

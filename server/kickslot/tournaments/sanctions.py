@@ -1,9 +1,8 @@
-"""Point deductions and withdrawals. Every function is idempotent."""
+"""Point deductions and withdrawals. A repeated call changes nothing."""
 
 from uuid import UUID
 
-from sqlalchemy import delete, or_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, or_, select
 
 from kickslot.core.errors import ConflictError, InvalidFieldError, require_found
 from kickslot.core.runtime import Transaction
@@ -35,14 +34,15 @@ def add_deduction(
     entry = find_entry(tournament, request.team_id)
     if entry is None or entry.status != EntryStatus.ADMITTED:
         raise InvalidFieldError("teamId", "Choose a team of this league.")
-    statement = insert(PointDeduction).values(
-        created_at=transaction.now, tournament_id=tournament.id, **request.model_dump()
-    )
-    if transaction.session.scalar(statement.on_conflict_do_nothing().returning(PointDeduction.id)):
-        body = f"{entry.team.name}, −{request.points} in {tournament.name}: {request.reason}"
-        member_ids = list_member_ids(transaction, entry.team_id)
-        notify_about_tournament(transaction, tournament, member_ids, "Points deducted", body)
-        publish_tournament_change(transaction, tournament)
+    values = {"tournament_id": tournament.id, **request.model_dump()}
+    if transaction.session.scalar(select(PointDeduction.id).filter_by(**values)):
+        message = "This deduction is already in the table. For another, change the reason."
+        raise InvalidFieldError("reason", message)
+    transaction.session.add(PointDeduction(created_at=transaction.now, **values))
+    body = f"{entry.team.name}, -{request.points} in {tournament.name}: {request.reason}"
+    member_ids = list_member_ids(transaction, entry.team_id)
+    notify_about_tournament(transaction, tournament, member_ids, "Points deducted", body)
+    publish_tournament_change(transaction, tournament)
 
 
 def delete_deduction(

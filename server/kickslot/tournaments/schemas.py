@@ -61,8 +61,6 @@ class SeedRequest(RequestModel):
 
 
 class PointDeductionRequest(RequestModel):
-    # Chosen by the app, so that a retry deducts once.
-    id: UUID
     team_id: UUID
     points: int = Field(ge=1, le=99)
     reason: str = Field(min_length=3, max_length=120)

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { DateField } from './DateField';
 import { InputFrame } from './InputFrame';
 import { TextField } from './TextField';
 
@@ -20,6 +21,14 @@ function useFormInput(form, name) {
 export function FormTextField({ form, name, ...props }) {
   const { onChange, ...input } = useFormInput(form, name);
   return <TextField {...input} onChangeText={onChange} {...props} />;
+}
+
+/** A date input of a `useApiForm` form. */
+export function FormDateField({ form, name, ...props }) {
+  const { value, onChange, error } = useFormInput(form, name);
+  return (
+    <DateField value={value} onChange={onChange} error={error} {...props} />
+  );
 }
 
 /** Any other input of a `useApiForm` form: `children` is `({value, onChange}) => element`. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import {
   useCreateCampaignMutation,
   useUpdateCampaignMutation,
@@ -8,8 +8,8 @@ import {
 import {
   Button,
   ChipGroup,
-  DateField,
   DiscardGuard,
+  FormDateField,
   FormField,
   FormFooter,
   FormTextField,
@@ -25,21 +25,6 @@ import { useAccount } from '../../account/useAccount';
 import { Banner } from './Banner';
 
 const DEFAULT_DAY_COUNT = 14;
-
-function FormDateField({ form, name, ...props }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  return (
-    <DateField
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={date => {
-        form.clearErrors(name);
-        field.onChange(date);
-      }}
-      {...props}
-    />
-  );
-}
 
 /** Edits `campaign`, or creates one without it. */
 export function CampaignForm({ campaign, targets, regions, today }) {

@@ -20,7 +20,7 @@ export function CampaignFormScreen({ navigation, route }) {
             <EmptyState
               icon="soccer-field"
               title="Nothing to promote yet"
-              message="A banner leads players to one of your fields. Add a field first."
+              message="A banner leads players to one of your fields or tournaments. Add a field first."
               actionLabel="Go to Fields"
               onAction={() =>
                 navigation.popTo('Tabs', { screen: 'OwnerFields' })

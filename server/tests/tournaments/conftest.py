@@ -1,0 +1,31 @@
+import pytest
+
+from tests.support.teams import create_team
+from tests.support.tournaments import TournamentDriver
+
+
+@pytest.fixture
+def team(player):
+    return create_team(player, name="North Wolves")
+
+
+@pytest.fixture
+def other_team(other_player):
+    return create_team(other_player, name="Río Rovers")
+
+
+@pytest.fixture
+def draft(owner):
+    return TournamentDriver(owner, maxTeamCount=2)
+
+
+@pytest.fixture
+def league(owner, player, team):
+    """A running league of North Wolves and three ghost teams."""
+    return TournamentDriver(owner, (player, team), ghost_names="BCD").start()
+
+
+@pytest.fixture
+def duel(owner, player, team, other_player, other_team):
+    """A running league with one fixture: North Wolves vs Río Rovers."""
+    return TournamentDriver(owner, (player, team), (other_player, other_team), name="Duel").start()
