@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useListTournamentLeadersQuery } from '../../../api';
+import {
+  CardSkeleton,
+  ChipGroup,
+  EmptyState,
+  QueryState,
+  Stack,
+} from '../../../components';
+import { useSavedQuery } from '../../../hooks/useSavedQuery';
+import { LeaderCard } from './LeaderCard';
+
+const STATISTIC_OPTIONS = [
+  { value: 'goals', label: 'Goals' },
+  { value: 'assists', label: 'Assists' },
+  { value: 'cards', label: 'Cards' },
+];
+
+export function Leaders({ tournament }) {
+  const [statistic, setStatistic] = useState('goals');
+  const query = useSavedQuery(
+    `tournament:${tournament.id}:${statistic}`,
+    useListTournamentLeadersQuery({ tournamentId: tournament.id, statistic }),
+  );
+  return (
+    <Stack gap="md">
+      <ChipGroup
+        label="Ranking"
+        options={STATISTIC_OPTIONS}
+        value={statistic}
+        onChange={setStatistic}
+      />
+      <QueryState query={query} skeleton={<CardSkeleton />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="soccer"
+              title={`No ${statistic} yet`}
+              message="Players appear here once a confirmed result names them."
+            />
+          ) : (
+            <Stack gap="sm">
+              {items.map(leader => (
+                <LeaderCard
+                  key={leader.user.id}
+                  leader={leader}
+                  statistic={statistic}
+                />
+              ))}
+            </Stack>
+          )
+        }
+      </QueryState>
+    </Stack>
+  );
+}

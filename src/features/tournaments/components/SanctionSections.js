@@ -1,0 +1,112 @@
+import {
+  useRestorePointsMutation,
+  useWithdrawTournamentEntryMutation,
+} from '../../../api';
+import { Button, ConfirmSheet, ListRow, Row, Stack } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { describeDeduction, listEntries } from '../tournamentLabels';
+import { useSheetSelection } from '../useSheetSelection';
+import { DeductionSheet } from './DeductionSheet';
+import { EntryRow } from './EntryRow';
+import { RowCard } from './RowCard';
+
+const WITHDRAWAL_MESSAGES = {
+  league:
+    "Their results leave the table, and their remaining matches are cancelled. You can't undo this.",
+  knockout: "Their next opponent wins by walkover. You can't undo this.",
+};
+
+function DeductionRow({ tournament, deduction }) {
+  const [restorePoints] = useRestorePointsMutation();
+  const [undoDeduction, isPending] = useAsyncAction(() =>
+    restorePoints({
+      tournamentId: tournament.id,
+      deductionId: deduction.id,
+    }).unwrap(),
+  );
+  return (
+    <ListRow
+      title={describeDeduction(deduction)}
+      subtitle={deduction.reason}
+      trailing={
+        <Button
+          isCompact
+          requiresNetwork
+          variant="secondary"
+          label="Undo"
+          aria-label={`Undo: ${describeDeduction(deduction)}`}
+          isLoading={isPending}
+          onPress={undoDeduction}
+        />
+      }
+    />
+  );
+}
+
+function TeamAction({ label, team, selection }) {
+  return (
+    <Button
+      isCompact
+      requiresNetwork
+      variant="text"
+      label={label}
+      aria-label={`${label}: ${team.name}`}
+      onPress={() => selection.open(team)}
+    />
+  );
+}
+
+/** Point deductions and withdrawals in a running tournament. */
+export function SanctionSections({ tournament }) {
+  const [withdrawTournamentEntry] = useWithdrawTournamentEntryMutation();
+  const deduction = useSheetSelection();
+  const withdrawal = useSheetSelection();
+  return (
+    <>
+      <RowCard title="Deductions">
+        {tournament.deductions.map(item => (
+          <DeductionRow
+            key={item.id}
+            tournament={tournament}
+            deduction={item}
+          />
+        ))}
+      </RowCard>
+      <RowCard title="Teams">
+        {listEntries(tournament, 'admitted').map(({ team }) => (
+          <Stack key={team.id}>
+            <EntryRow team={team} />
+            <Row wrap gap={null} justify="flex-end">
+              {tournament.format === 'league' && (
+                <TeamAction
+                  label="Deduct points"
+                  team={team}
+                  selection={deduction}
+                />
+              )}
+              <TeamAction label="Withdraw" team={team} selection={withdrawal} />
+            </Row>
+          </Stack>
+        ))}
+        {listEntries(tournament, 'withdrawn').map(({ team }) => (
+          <EntryRow key={team.id} team={team} note="Withdrawn" />
+        ))}
+      </RowCard>
+      <DeductionSheet tournament={tournament} selection={deduction} />
+      <ConfirmSheet
+        isDestructive
+        isVisible={withdrawal.isVisible}
+        title={`Withdraw ${withdrawal.item?.name}?`}
+        message={WITHDRAWAL_MESSAGES[tournament.format]}
+        confirmLabel="Withdraw team"
+        onConfirm={() =>
+          withdrawTournamentEntry({
+            tournamentId: tournament.id,
+            teamId: withdrawal.item.id,
+          }).unwrap()
+        }
+        onClose={withdrawal.close}
+      />
+    </>
+  );
+}

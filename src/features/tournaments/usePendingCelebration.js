@@ -1,0 +1,18 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useGetPendingCelebrationQuery } from '../../api';
+
+/** Opens an unseen celebration once the calling screen has focus, so it interrupts no task. */
+export function usePendingCelebration() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const tournamentId = useGetPendingCelebrationQuery().data?.tournamentId;
+  const openedIdRef = useRef(null);
+
+  useEffect(() => {
+    if (isFocused && tournamentId && tournamentId !== openedIdRef.current) {
+      openedIdRef.current = tournamentId;
+      navigation.navigate('Celebration', { tournamentId });
+    }
+  }, [isFocused, navigation, tournamentId]);
+}
