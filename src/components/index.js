@@ -26,7 +26,7 @@ export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
 export { PaginatedList } from './PaginatedList';
 export { Photo, Scrim } from './Photo';
-export { PhotoScreenBody } from './PhotoScreenBody';
+export { PhotoScreenBody, usePhotoScroll } from './PhotoScreenBody';
 export { Pill } from './Pill';
 export { ProcessorPage } from './ProcessorPage';
 export { QueryState, SavedAtNote } from './QueryState';

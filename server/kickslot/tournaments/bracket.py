@@ -70,5 +70,7 @@ def advance_bracket(transaction: Transaction, tournament: Tournament) -> None:
         feeders = [matches[previous_round, 2 * index + side] for side in (0, 1) if previous_round]
         if feeders:
             set_teams(transaction, fixture.match, *map(get_winner, feeders))
-        if all(map(is_decided, feeders)) and not is_decided(fixture.match):
+        if not all(map(is_decided, feeders)):
+            fixture.match.cancelled_at = None
+        elif not is_decided(fixture.match):
             settle_unplayable_tie(transaction, fixture, active_team_ids)

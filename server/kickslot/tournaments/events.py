@@ -33,9 +33,10 @@ def notify_about_tournament(
     title: str,
     body: str,
 ) -> None:
+    """The notification opens the tournament, or its celebration once it has finished."""
     recipient_ids = set(user_ids)
     publish_change(transaction, recipient_ids, "tournaments")
-    link = get_tournament_link(tournament)
+    link = get_tournament_link(tournament) + ("/celebration" if tournament.finished_at else "")
     notify_users(
         transaction, recipient_ids, NotificationKind.TOURNAMENT, title=title, body=body, link=link
     )

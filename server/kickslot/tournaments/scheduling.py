@@ -27,7 +27,9 @@ from kickslot.tournaments.fixtures import (
     require_playable,
 )
 from kickslot.tournaments.models import Fixture, TournamentStatus
+from kickslot.tournaments.result_rules import apply_result
 from kickslot.tournaments.schemas import FixtureScheduleRequest, RoundScheduleRequest
+from kickslot.tournaments.walkovers import revoke_walkover
 from kickslot.venues.models import Field
 from kickslot.venues.service import get_owned_field
 from kickslot.venues.slots import Slot, list_day_slots
@@ -173,27 +175,30 @@ def require_no_result(match: Match) -> None:
 def set_schedule(
     transaction: Transaction, actor: Actor, match_id: UUID, request: FixtureScheduleRequest
 ) -> None:
-    """Set a time and a venue without a booking. A past time records a match that was played."""
+    """Set a time and a venue without a booking. A past time records a match that was played.
+
+    This also revokes the walkover of an unscheduled fixture.
+    """
     tournament, fixture = lock_organised_fixture(transaction, actor, match_id)
     match = fixture.match
+    lock_team_schedules(transaction, [match])
+    if fixture.absence and match.start is None:
+        revoke_walkover(tournament, fixture)
+        apply_result(transaction, match)
     require_no_result(match)
     time_zone = tournament.region.time_zone
     start = convert_to_instant(request, time_zone)
     end = start + timedelta(minutes=request.duration_minutes)
     is_scheduled = get_match_status(match, transaction.now) != MatchStatus.UNSCHEDULED
-    if is_scheduled and (match.start, match.end, match.venue_name) == (
-        start,
-        end,
-        request.venue_name,
-    ):
+    schedule = (start, end, request.venue_name)
+    if is_scheduled and schedule == (match.start, match.end, match.venue_name):
         return
-    lock_team_schedules(transaction, [match])
     if clash := find_clash(transaction, match, start, end):
         # A friendly match is private to its teams, so only a fixture is described.
         detail = f": {describe_match(clash)}" if clash.tournament_id else ""
         raise InvalidFieldError("time", f"One of these teams already plays then{detail}.")
     clear_schedule(transaction, match)
-    match.start, match.end, match.venue_name = start, end, request.venue_name
+    match.start, match.end, match.venue_name = schedule
     match.time_zone = time_zone
     if end > transaction.now:
         change = MatchChange.MOVED if is_scheduled else MatchChange.CREATED

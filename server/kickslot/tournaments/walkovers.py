@@ -1,9 +1,12 @@
+from kickslot.core.errors import ConflictError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import MatchChange
+from kickslot.matches.models import ResultStatus
 from kickslot.matches.result_schemas import ResultRequest
 from kickslot.matches.results import store_confirmed_result
+from kickslot.tournaments.access import list_admitted_entries
 from kickslot.tournaments.fixtures import call_off_match
-from kickslot.tournaments.models import Absence, Fixture
+from kickslot.tournaments.models import Absence, Fixture, Tournament
 
 WALKOVER_RESULTS = {
     Absence.HOME: ResultRequest(home_score=0, away_score=3),
@@ -17,3 +20,12 @@ def store_walkover(transaction: Transaction, fixture: Fixture, absence: Absence)
     call_off_match(transaction, fixture.match, MatchChange.CANCELLED)
     store_confirmed_result(transaction, fixture.match, WALKOVER_RESULTS[absence])
     fixture.absence = absence
+
+
+def revoke_walkover(tournament: Tournament, fixture: Fixture) -> None:
+    match = fixture.match
+    active_team_ids = {entry.team_id for entry in list_admitted_entries(tournament)}
+    if not {match.home_team_id, match.away_team_id} <= active_team_ids:
+        raise ConflictError("team_withdrawn", "One of these teams has withdrawn.")
+    match.result_status = ResultStatus.NONE
+    match.home_score = match.away_score = fixture.absence = None

@@ -145,7 +145,7 @@ def upgrade() -> None:
         sa.Column("headline", sa.Text(), nullable=False),
         sa.Column(
             "target_kind",
-            sa.Enum("field", name="campaigntargetkind", native_enum=False, length=32),
+            sa.Enum("field", "tournament", name="campaigntargetkind", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),

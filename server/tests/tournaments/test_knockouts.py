@@ -96,3 +96,13 @@ def test_winner_of_the_final_is_champion(cup):
 
     [champion] = read_json(cup.organiser.get(f"{cup.path}/celebration"))["champions"]
     assert (champion["team"]["name"], champion["winCount"]) == ("Team B", 2)
+
+
+def test_scheduling_a_walkover_revokes_it_and_its_bye(cup):
+    first_match, second_match, _ = cup.list_matches()
+    read_json(cup.award_walkover(first_match, "both"))
+    read_json(cup.play_match(second_match, 0, 1))
+
+    read_json(cup.schedule_match(first_match))
+
+    assert [match["title"] for match in cup.list_matches()] == ["Team A vs Team D", "Team C"]

@@ -10,6 +10,7 @@ import { NextMatchSection } from '../../matches/components/NextMatchSection';
 import { NotificationsButton } from '../../notifications/components/NotificationsButton';
 import { PendingRatingCard } from '../../reputation/components/PendingRatingCard';
 import { TeamsButton } from '../../teams/components/TeamsButton';
+import { usePendingCelebration } from '../../tournaments/usePendingCelebration';
 import { ShortcutGrid } from '../components/ShortcutGrid';
 
 function getGreeting(hour) {
@@ -22,6 +23,7 @@ function getGreeting(hour) {
 export function HomeScreen() {
   const dispatch = useDispatch();
   const { nickname, region } = useAccount();
+  usePendingCelebration();
 
   function refreshSections() {
     dispatch(api.util.invalidateTags(allTagTypes));

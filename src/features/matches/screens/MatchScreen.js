@@ -10,6 +10,7 @@ import { useSavedQuery } from '../../../hooks/useSavedQuery';
 import { MatchChatButton } from '../../chat/components/MatchChatButton';
 import { RatingSection } from '../../reputation/components/RatingSection';
 import { ResultSection } from '../../results/components/ResultSection';
+import { FixtureSection } from '../../tournaments/components/FixtureSection';
 import { LineUpSection } from '../components/LineUpSection';
 import { MatchDetailsSection } from '../components/MatchDetailsSection';
 import { MatchHero } from '../components/MatchHero';
@@ -31,6 +32,7 @@ export function MatchScreen({ route }) {
             <MatchHero match={match} />
             <ResultSection match={match} />
             <RatingSection match={match} />
+            <FixtureSection match={match} />
             <MatchDetailsSection match={match} />
             <LineUpSection match={match} />
             <SavedAtNote query={query} />

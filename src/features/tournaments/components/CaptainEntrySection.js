@@ -3,12 +3,7 @@ import {
   useListMyTeamsInfiniteQuery,
   useRequestTournamentEntryMutation,
 } from '../../../api';
-import {
-  Button,
-  CardSkeleton,
-  Notice,
-  QueryState,
-} from '../../../components';
+import { Button, CardSkeleton, Notice, QueryState } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount } from '../../account/useAccount';
 import { useSheetSelection } from '../useSheetSelection';

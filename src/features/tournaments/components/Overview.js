@@ -1,12 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  Card,
-  Icon,
-  IconTile,
-  Row,
-  Stack,
-  Text,
-} from '../../../components';
+import { Card, Icon, IconTile, Row, Stack, Text } from '../../../components';
 import { joinTeamNames } from '../tournamentLabels';
 import { AboutSection } from './AboutSection';
 import { Bracket } from './Bracket';

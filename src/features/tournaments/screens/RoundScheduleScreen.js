@@ -77,7 +77,10 @@ export function RoundScheduleScreen({ navigation, route }) {
   const options = listFieldOptions(query.currentData?.items ?? []);
   return (
     <Screen>
-      <ScreenHeader title={`Schedule ${roundName}`} subtitle={tournament.name} />
+      <ScreenHeader
+        title={`Schedule ${roundName}`}
+        subtitle={tournament.name}
+      />
       <QueryState query={query}>
         {() =>
           options.length === 0 ? (

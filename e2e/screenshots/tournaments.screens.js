@@ -1,0 +1,94 @@
+import { createRegion, createUser } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import { getVisibleText, tapButton, tapTab } from '../support/screens';
+import { captureScreen, signInDemoUser } from './capture';
+
+async function captureOnceVisible(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function openTournament(openApp, username, name) {
+  const page = await openApp(await signInDemoUser(username), '/leagues');
+  await tapButton(page, new RegExp(name));
+  return page;
+}
+
+test('league', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('dani'), '/leagues');
+  await captureOnceVisible(page, 'Madrid City League', 'leagues');
+  await tapButton(page, /Madrid City League/);
+  await captureOnceVisible(page, 'Ties:', 'league-table');
+  await tapTab(page, 'Fixtures');
+  await captureOnceVisible(page, 'Round 10', 'league-fixtures');
+  await tapTab(page, 'Results');
+  await captureOnceVisible(page, 'Round 8', 'league-results');
+  await tapTab(page, 'Scorers');
+  await captureOnceVisible(page, '8 matches', 'league-scorers');
+  await page.getByRole('radio', { name: 'Cards' }).click();
+  await captureOnceVisible(page, 'yellow', 'league-cards');
+});
+
+test('knockout', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'dani', 'Chamartín Cup');
+  await captureOnceVisible(page, 'Quarter-finals', 'knockout-bracket');
+});
+
+test('celebration', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'dani', 'Floodlight Series');
+  await captureOnceVisible(page, 'See the celebration', 'league-finished');
+  await tapButton(page, /See the celebration/);
+  await captureOnceVisible(page, 'Runners-up', 'celebration');
+});
+
+test('entry', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'dani', 'Five-a-side Open');
+  await captureOnceVisible(page, 'Ask to enter', 'tournament-entry');
+});
+
+test('organising a draft', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'carmen', 'Five-a-side Open');
+  await captureOnceVisible(page, 'Asking to enter', 'tournament-draft');
+  await tapButton(page, /Add a team by name/);
+  await captureOnceVisible(page, 'Team name', 'tournament-ghost-team');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Manage tournament');
+  await tapButton(page, /Details, cover and banner/);
+  await captureOnceVisible(page, 'Places for teams', 'tournament-form');
+  await getVisibleText(page, 'Add a banner').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'tournament-form-pictures');
+});
+
+test('organising a league', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'carmen', 'Madrid City League');
+  await tapButton(page, 'Manage tournament');
+  await captureOnceVisible(page, 'Details, cover', 'tournament-management');
+  await tapButton(page, 'Deduct points: Río Rovers');
+  await captureOnceVisible(page, 'Reason', 'tournament-deduction');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Back');
+  await tapTab(page, 'Fixtures');
+  await tapButton(page, 'Schedule: Round 10');
+  await captureOnceVisible(page, 'Earliest kick-off', 'round-schedule');
+});
+
+test('organising a fixture', async ({ openApp }) => {
+  const page = await openTournament(openApp, 'carmen', 'Madrid City League');
+  await tapTab(page, 'Fixtures');
+  await getVisibleText(page, 'North Wolves').first().click();
+  await captureOnceVisible(page, 'Postpone', 'fixture-actions');
+  await tapButton(page, 'Walkover');
+  await captureOnceVisible(page, 'Who was absent?', 'fixture-walkover');
+  await tapButton(page, 'Not now');
+  await tapButton(page, 'Change time or venue');
+  await captureOnceVisible(page, 'Minutes of play', 'fixture-schedule');
+});
+
+test('no tournament', async ({ openApp }) => {
+  const region = await createRegion({ city: 'Toledo' });
+  const page = await openApp(
+    await createUser(region, { role: 'owner' }),
+    '/leagues',
+  );
+  await captureOnceVisible(page, 'No leagues here yet', 'leagues-empty');
+});
