@@ -1,13 +1,18 @@
 import { callApi, createUniqueName } from './api';
 import { tapButton } from './screens';
 
+/** Waits for the code input, and returns the latest code that was sent to `email`. */
+export async function readEmailCode(page, email) {
+  await page.getByLabel('6-digit code').waitFor();
+  const [{ subject }] = await callApi('GET', `/dev/emails?recipient=${email}`);
+  return subject.match(/\d{6}/)[0];
+}
+
 /** Requests a code on the sign-in screen, and returns the one that was emailed. */
 export async function requestEmailCode(page, email) {
   await page.getByLabel('Email').fill(email);
   await tapButton(page, 'Send me a code');
-  await page.getByLabel('6-digit code').waitFor();
-  const [{ subject }] = await callApi('GET', `/dev/emails?recipient=${email}`);
-  return subject.match(/\d{6}/)[0];
+  return readEmailCode(page, email);
 }
 
 export async function signInThroughScreens(page, email) {
