@@ -147,7 +147,7 @@ test('the region follows the device at launch, and can be changed by hand', asyn
 test('an edited nickname shows on the profile', async ({ openApp, owner }) => {
   const page = await openApp(owner, '/profile');
 
-  await tapButton(page, 'Edit nickname');
+  await tapButton(page, 'Edit profile');
   await page.getByRole('textbox', { name: 'Nickname' }).fill(' Carmen Núñez ');
   await tapButton(page, 'Save');
 
@@ -164,7 +164,7 @@ test("a 401 returns to sign-in, and the next user does not get the last one's sc
   // The real socket would report the revocation before any request does.
   await page.routeWebSocket(/socket/, () => {});
   await page.reload();
-  await tapButton(page, 'Edit nickname');
+  await tapButton(page, 'Edit profile');
 
   await player.post('/auth/sign-out');
   await tapButton(page, 'Save');

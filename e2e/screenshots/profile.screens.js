@@ -4,11 +4,18 @@ import { captureScreen, signInDemoUser } from './capture';
 
 test("a player's profile", async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'), '/profile');
-  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByText('Medals')).toBeVisible();
   await captureScreen(page, 'profile-player');
 
-  await tapButton(page, 'Edit nickname');
-  await captureScreen(page, 'profile-nickname');
+  await page.getByText('Madrid City League').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-history');
+
+  await tapButton(page, /^Streak/);
+  await captureScreen(page, 'profile-medals');
+  await tapButton(page, 'Close');
+
+  await tapButton(page, 'Edit profile');
+  await captureScreen(page, 'profile-edit');
 });
 
 test("an owner's profile", async ({ openApp }) => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { api } from '../../../api';
 import {
   IconButton,
   ListRow,
@@ -8,10 +9,12 @@ import {
   Stack,
   TabHeader,
 } from '../../../components';
-import { NicknameSheet } from '../components/NicknameSheet';
-import { ProfileCard } from '../components/ProfileCard';
+import { joinDetails } from '../../../utils/text';
+import { OwnPlayerProfile } from '../../reputation/components/OwnPlayerProfile';
+import { ProfileCard } from '../../reputation/components/ProfileCard';
 import { useAccount, useAccountQuery } from '../useAccount';
 
+const ROLE_LABELS = { owner: 'Owner', admin: 'Admin' };
 const PLAYER_LINKS = [
   {
     routeName: 'Bookings',
@@ -36,18 +39,30 @@ const OWNER_LINKS = [
 ];
 
 export function ProfileScreen({ navigation }) {
+  const dispatch = useDispatch();
   const account = useAccount();
   const accountQuery = useAccountQuery({ refetchOnMountOrArgChange: false });
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
-  const links = account.role === 'player' ? PLAYER_LINKS : OWNER_LINKS;
+
+  function refreshProfile() {
+    dispatch(api.util.invalidateTags(['account']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
+  const renderLink = ({ routeName, ...row }) => (
+    <ListRow
+      key={routeName}
+      {...row}
+      onPress={() => navigation.navigate(routeName)}
+    />
+  );
+
   return (
     <Screen>
       <TabHeader eyebrow={`@${account.username}`} title="Profile">
         <IconButton
           icon="pencil-outline"
-          label="Edit nickname"
-          onPress={() => setOpenSheet('nickname')}
+          label="Edit profile"
+          onPress={() => navigation.navigate('EditProfile')}
         />
         <IconButton
           icon="cog-outline"
@@ -55,23 +70,23 @@ export function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate('Settings')}
         />
       </TabHeader>
-      <ScreenBody onRefresh={accountQuery.refetch}>
-        <ProfileCard account={account} />
-        <Stack>
-          {links.map(({ routeName, ...row }) => (
-            <ListRow
-              key={routeName}
-              {...row}
-              onPress={() => navigation.navigate(routeName)}
+      <ScreenBody onRefresh={refreshProfile}>
+        {account.role === 'player' ? (
+          <OwnPlayerProfile>{PLAYER_LINKS.map(renderLink)}</OwnPlayerProfile>
+        ) : (
+          <>
+            <ProfileCard
+              user={account}
+              subtitle={joinDetails(
+                ROLE_LABELS[account.role],
+                account.region.city,
+              )}
             />
-          ))}
-        </Stack>
+            <Stack>{OWNER_LINKS.map(renderLink)}</Stack>
+          </>
+        )}
         <SavedAtNote query={accountQuery} />
       </ScreenBody>
-      <NicknameSheet
-        isVisible={openSheet === 'nickname'}
-        onClose={closeSheet}
-      />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { ChatButton } from '../../chat/components/ChatButton';
 import { TeamMatchesSection } from '../../matches/components/TeamMatchesSection';
+import { TeamRecordSection } from '../../results/components/TeamRecordSection';
 import { ReportButton } from '../../safety/components/ReportButton';
 import { LeaveTeamButton } from '../components/LeaveTeamButton';
 import { MembershipSection } from '../components/MembershipSection';
@@ -66,6 +67,7 @@ export function TeamScreen({ navigation, route }) {
         {team => (
           <ScreenBody onRefresh={query.refetch}>
             <TeamHero team={team} />
+            <TeamRecordSection team={team} />
             <MembershipSection team={team} />
             <TeamTabs team={team} />
           </ScreenBody>
