@@ -54,7 +54,9 @@ def test_only_a_changed_report_restarts_the_deadline(
 
 
 def test_only_a_confirmed_result_counts(rivals, match):
-    report_result(rivals.home_captain, match, players=[{"userId": rivals.home_player.id, "goals": 2}])
+    report_result(
+        rivals.home_captain, match, players=[{"userId": rivals.home_player.id, "goals": 2}]
+    )
     reported_goals = get_profile(rivals.home_player)["stats"]["goals"]
 
     agree_with_result(rivals.away_captain, match)

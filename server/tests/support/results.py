@@ -25,7 +25,9 @@ class Rivals:
     @classmethod
     def create(cls, create_client):
         clients = [create_client(nickname=name) for name in ("Dani", "Kike", "Marta", "Sara")]
-        return cls(*clients, create_team(*clients[:2]), create_team(*clients[2:], name="Río Rovers"))
+        return cls(
+            *clients, create_team(*clients[:2]), create_team(*clients[2:], name="Río Rovers")
+        )
 
     def book_match(self, processor, field):
         """The match ends at MATCH_END."""
