@@ -4,8 +4,8 @@ from tests.support.results import Rivals
 
 
 @pytest.fixture
-def rivals(create_client):
-    return Rivals.create(create_client)
+def rivals(create_client, runtime, region):
+    return Rivals.create(create_client, runtime, region)
 
 
 @pytest.fixture

@@ -2,11 +2,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from dev.factories import add_entity
+from dev.team_factories import add_team
 from kickslot.matches.models import Match
 from kickslot.teams.models import Team
 from tests.support.bookings import SATURDAY_EVENING
 from tests.support.client import ApiClient, read_json
-from tests.support.teams import create_match, create_team
+from tests.support.teams import create_match
 
 MATCH_END = SATURDAY_EVENING + timedelta(hours=1)
 
@@ -23,11 +24,13 @@ class Rivals:
     away_team: Team
 
     @classmethod
-    def create(cls, create_client):
+    def create(cls, create_client, runtime, region):
         clients = [create_client(nickname=name) for name in ("Dani", "Kike", "Marta", "Sara")]
-        return cls(
-            *clients, create_team(*clients[:2]), create_team(*clients[2:], name="Río Rovers")
-        )
+        users = [client.user for client in clients]
+        with runtime.begin_transaction() as transaction:
+            home_team = add_team(transaction, region, users[:2])
+            away_team = add_team(transaction, region, users[2:], name="Río Rovers")
+        return cls(*clients, home_team, away_team)
 
     def book_match(self, processor, field):
         """The match ends at MATCH_END."""

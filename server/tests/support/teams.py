@@ -34,7 +34,7 @@ def create_match(booker, processor, field, home_team=None, away_team=None, start
     """Pay the deposit of a booking for `home_team`, and return its match as JSON."""
     booking = read_json(request_team_hold(booker, field, home_team, start))
     processor.approve(start_payment(booker, booking))
-    with booker.test_client.app.state.runtime.begin_transaction() as transaction:
+    with processor.runtime.begin_transaction() as transaction:
         session = transaction.session
         away_team = away_team and session.get(Team, away_team.id)
         match = get_or_create_match(transaction, session.get(Booking, booking["id"]), away_team)
