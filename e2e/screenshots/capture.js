@@ -1,4 +1,6 @@
 import { signInUser } from '../support/api';
+import { expect } from '../support/fixtures';
+import { getVisibleText } from '../support/screens';
 
 const DEFAULT_SIZE = { width: 390, height: 844 };
 const SIZES = [
@@ -24,4 +26,9 @@ export async function captureScreen(page, name) {
     }
   }
   await page.setViewportSize(DEFAULT_SIZE);
+}
+
+export async function captureWithText(page, text, name) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -6,12 +6,7 @@ import {
 import { getSlotTile, openSlotDay } from '../support/booking';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureWithText, signInDemoUser } from './capture';
 
 test('slot alerts and own slots', async ({
   openApp,

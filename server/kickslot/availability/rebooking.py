@@ -19,7 +19,7 @@ from kickslot.venues.service import select_listed_fields
 from kickslot.venues.slots import SLOT_DURATION, Slot, iterate_grid_days
 
 ONE_WEEK = timedelta(weeks=1)
-MAX_ALTERNATIVE_COUNT = 4
+MAX_ALTERNATIVE_COUNT = 3
 
 
 class FreePeriod(NamedTuple):

@@ -11,7 +11,9 @@ from typing import Any
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kickslot.accounts.models import AuthSession, SocialIdentity, SocialSignInCode
+from kickslot.availability.models import FavouriteField
 from kickslot.bookings.models import Booking
+from kickslot.calendars.models import CalendarSubscription
 from kickslot.campaigns.models import BannerEvent, Campaign
 from kickslot.challenges.models import Acceptance, Challenge
 from kickslot.chat.models import ChatMessage, ChatPresence, ChatReadMarker
@@ -24,6 +26,7 @@ from kickslot.payments.models import Payment
 from kickslot.reputation.models import Medal, PopularityEntry, PopularityTotal, Rating
 from kickslot.results.models import ResultReport
 from kickslot.safety.models import Report, UserBlock
+from kickslot.slot_alerts.models import SlotAlert
 from kickslot.teams.models import PendingMembership, Team, TeamMembership
 from kickslot.tournaments.models import PendingCelebration, Tournament
 from kickslot.venues.models import Complex
@@ -65,6 +68,9 @@ USER_DATA = (
     UserData(Report.reported_user_id, KEEP, None),
     UserData(Booking.booker_id, KEEP, "bookings"),
     UserData(Booking.co_booker_id, KEEP, "challengeBookings"),
+    UserData(SlotAlert.user_id, DELETE, "slotAlerts"),
+    UserData(FavouriteField.user_id, DELETE, "favouriteFields"),
+    UserData(CalendarSubscription.user_id, DELETE, "calendarSubscriptions", omitted=("id",)),
     UserData(Payment.payer_id, KEEP, "payments", overwritten={"checkout_url": None}),
     UserData(Reservation.invitee_id, KEEP, "frontDeskInvitations", omitted=("customer_phone",)),
     UserData(Team.captain_id, KEEP, "captainedTeams", omitted=("contact",)),

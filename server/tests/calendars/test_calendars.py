@@ -11,6 +11,7 @@ from tests.support.booking_rows import update_row
 from tests.support.bookings import SATURDAY_EVENING
 from tests.support.client import read_json
 from tests.support.database import record_statements
+from tests.support.privacy import delete_account
 from tests.support.schedule import ONE_HOUR, build_slot
 from tests.support.teams import create_match, create_team
 
@@ -145,6 +146,12 @@ def test_links_of_an_inactive_user_are_invalid(
     update_row(runtime, User, player.id, **{column: clock.get_time()})
 
     assert (download(feed_url).status_code, download(file_url).status_code) == (404, 404)
+
+
+def test_account_deletion_revokes_the_link(player, inbox, download, feed_url):
+    delete_account(player, inbox)
+
+    assert download(feed_url).status_code == 404
 
 
 def test_file_link_expires_after_an_hour(download, file_url, clock):

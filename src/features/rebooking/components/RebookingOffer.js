@@ -10,7 +10,7 @@ import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import {
   formatDate,
-  formatPeriod,
+  formatDateTime,
   formatTime,
   getDatePart,
 } from '../../../utils/time';
@@ -21,12 +21,12 @@ function OfferNotice({ offer, field }) {
     <Notice
       tone="success"
       icon="check-circle-outline"
-      message="Same field, same time, and it's free."
+      message="The same field and time are available."
     />
   ) : (
     <Notice
       tone="neutral"
-      message={`${field.name} isn't free on ${formatDate(targetStart)} at ${formatTime(targetStart)}. These are the nearest free times.`}
+      message={`${field.name} isn't free on ${formatDate(targetStart)} at ${formatTime(targetStart)}. Here are the nearest times.`}
     />
   );
 }
@@ -57,8 +57,11 @@ export function RebookingOffer({ offer, field, onBook, onShowGrid, onSearch }) {
         {options.map(option => (
           <OptionCard
             key={option.start}
-            title={formatPeriod(option)}
-            subtitle={joinDetails(option.fieldName, field.complex.name)}
+            title={formatDateTime(option.start)}
+            subtitle={joinDetails(
+              option.fieldName,
+              `until ${formatTime(option.end)}`,
+            )}
             trailingText={formatMoney(option.total, option.currency)}
             isSelected={option === selectedOption}
             onPress={() => setSelectedStart(option.start)}

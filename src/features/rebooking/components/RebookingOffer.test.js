@@ -28,7 +28,7 @@ test('the selected alternative goes to checkout', () => {
   const onBook = jest.fn();
   renderOffer([buildPeriod('a', 18), buildPeriod('b', 20)], { onBook });
 
-  fireEvent.press(screen.getByText('Sat 16 Jan · 20:00–21:00'));
+  fireEvent.press(screen.getByText('Sat 16 Jan · 20:00'));
   fireEvent.press(screen.getByLabelText('Continue to checkout'));
 
   expect(onBook).toHaveBeenCalledWith(buildPeriod('b', 20));

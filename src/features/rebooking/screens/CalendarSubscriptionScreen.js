@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   useCreateCalendarSubscriptionMutation,
   useGetCalendarSubscriptionQuery,
@@ -16,11 +17,12 @@ import {
   Text,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { spacing } from '../../../theme';
 import { CalendarFeedSection } from '../components/CalendarFeedSection';
 
 function Introduction() {
   return (
-    <Stack gap="sm" align="center">
+    <Stack gap="sm" align="center" style={styles.introduction}>
       <IconTile icon="calendar-sync" size={84} isRound />
       <Text variant="heading" align="center" role="heading">
         Every match, in your calendar
@@ -83,3 +85,7 @@ export function CalendarSubscriptionScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: spacing.md },
+});

@@ -34,6 +34,14 @@ export function SettingsScreen({ navigation }) {
           <RegionRow />
           {role === 'player' && (
             <ListRow
+              icon="calendar-sync"
+              title="Calendar"
+              subtitle="Subscribe to your matches"
+              onPress={() => navigation.navigate('CalendarSubscription')}
+            />
+          )}
+          {role === 'player' && (
+            <ListRow
               icon="account-cancel-outline"
               title="Blocked players"
               subtitle="See and undo your blocks"
