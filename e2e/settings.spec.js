@@ -18,7 +18,7 @@ test('the theme and a muted notification kind survive a restart', async ({
   const chatSwitch = page.getByRole('switch', { name: /^Chat/ });
   await tapButton(page, 'Settings');
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await tapButton(page, /^Notifications Choose/);
+  await tapButton(page, /^Notifications Push/);
   await chatSwitch.click();
   await expect
     .poll(() => player.get('/me/notification-preferences'))
@@ -88,7 +88,7 @@ test('a player cancels their booking, then deletes their account', async ({
     page.getByRole('button', { name: 'Email me a code' }),
   ).toBeDisabled();
 
-  await tapButton(page, /Cancel this booking, or wait/);
+  await tapButton(page, /Cancel this booking, or let/);
   await tapButton(page, 'Cancel booking');
   await tapButton(page, 'Yes, cancel it');
   await tapButton(page, 'Back');

@@ -19,7 +19,7 @@ test('settings', async ({ openApp }) => {
   await captureScreen(page, 'settings-sign-out');
   await tapButton(page, 'Close');
 
-  await tapButton(page, /^Notifications Choose/);
+  await tapButton(page, /^Notifications Push/);
   await page.getByRole('switch', { name: /^Reminders/ }).click();
   await captureScreen(page, 'settings-notifications');
   await page.getByRole('switch', { name: /^Reminders/ }).click();

@@ -6,9 +6,9 @@ from sqlalchemy import Select, delete, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.accounts.models import User
-from kickslot.core.errors import InvalidRequestError
+from kickslot.core.errors import InvalidRequestError, require_found
 from kickslot.core.runtime import Transaction
-from kickslot.players.service import get_active_player
+from kickslot.notifications.models import Notification, NotificationKind
 from kickslot.realtime.service import publish_change
 from kickslot.safety.models import UserBlock
 from kickslot.teams.models import PendingMembership, Team
@@ -43,7 +43,14 @@ def discard_pending_between(transaction: Transaction, user_id: UUID, other_user_
 def add_block(transaction: Transaction, blocker_id: UUID, blocked_id: UUID) -> None:
     if blocked_id == blocker_id:
         raise InvalidRequestError("own_account", "You can't block yourself.")
-    get_active_player(transaction, blocked_id)
+    # A suspended player can be blocked, because their messages are still shown.
+    statement = select(User.id).where(User.id == blocked_id, User.username.is_not(None))
+    require_found(transaction.session.scalar(statement), "player")
+    transaction.session.execute(
+        delete(Notification).filter_by(
+            user_id=blocker_id, named_user_id=blocked_id, kind=NotificationKind.CHAT
+        )
+    )
     discard_pending_between(transaction, blocker_id, blocked_id)
     transaction.session.execute(
         insert(UserBlock)

@@ -14,7 +14,7 @@ from kickslot.moderation.blocking import add_block, remove_block, select_blocked
 from kickslot.safety.schemas import PlayerBlockResponse
 
 # What the app refetches after a block changes.
-AFFECTED_TAGS: list[str | Enum] = ["teams", "chats", "chatMessages"]
+AFFECTED_TAGS: list[str | Enum] = ["teams", "chats", "chatMessages", "challenges", "notifications"]
 
 router = APIRouter(prefix="/me/blocked-players", tags=["blockedPlayers"])
 

@@ -18,6 +18,7 @@ from kickslot.tournaments.models import IS_TOURNAMENT_LISTED, Tournament, Tourna
 from kickslot.venues.models import Complex, Field
 
 MAX_LISTED_COUNT = 3
+BOOKING_INSTRUCTION = "Cancel this booking, or let it be played."
 
 ERASED_FOR_EVERYONE = ["Your email, username, nickname and photos"]
 ERASED_FOR_PLAYERS = [
@@ -48,7 +49,7 @@ def describe_own_booking(booking: Booking) -> DeletionBlocker:
     return DeletionBlocker(
         kind=DeletionBlockerKind.BOOKING,
         title=describe_booking(booking),
-        instruction="Cancel this booking, or wait until it's played.",
+        instruction=BOOKING_INSTRUCTION,
         link=get_booking_link(booking),
     )
 
@@ -57,7 +58,7 @@ def describe_venue_booking(booking: Booking) -> DeletionBlocker:
     return DeletionBlocker(
         kind=DeletionBlockerKind.VENUE_BOOKING,
         title=describe_booking(booking),
-        instruction="Cancel this customer's booking, or wait until it's played.",
+        instruction=BOOKING_INSTRUCTION,
         link=f"/owner/bookings/{booking.id}",
     )
 

@@ -38,8 +38,8 @@ from kickslot.teams.models import Team, TeamMembership
 from kickslot.tournaments.models import PointDeduction, Tournament
 from kickslot.venues.models import Block, Complex, Field
 
-# A shorter nickname would match ordinary words, and identifies nobody.
-MIN_NICKNAME_LENGTH = 3
+# A shorter name would match ordinary words, and identifies nobody.
+MIN_NAME_LENGTH = 3
 
 TextScope = tuple[InstrumentedAttribute[Any], ColumnElement[bool]]
 
@@ -57,7 +57,10 @@ def list_contact_ids(transaction: Transaction, user_id: UUID) -> list[UUID]:
     statement = union(
         select(TeamMembership.user_id).where(TeamMembership.team_id.in_(team_ids)),
         select(LINE_UPS.c.user_id).where(LINE_UPS.c.match_id.in_(match_ids.all())),
-        select(Complex.owner_id).join(Field).join(Booking).where(Booking.booker_id == user_id),
+        select(Complex.owner_id)
+        .join(Field)
+        .join(Booking)
+        .where(Booking.booker_id == user_id, Booking.confirmed_at.is_not(None)),
         select(Complex.owner_id).join(Reservation).where(Reservation.invitee_id == user_id),
     )
     return [user_id, *session.scalars(statement)]
@@ -89,22 +92,20 @@ def list_text_scopes(
     ]
 
 
-def is_nickname_distinctive(transaction: Transaction, user: User) -> bool:
-    if len(user.nickname or "") < MIN_NICKNAME_LENGTH:
-        return False
-    has_namesake = exists().where(
-        func.lower(User.nickname) == func.lower(user.nickname), User.id != user.id
-    )
-    return not transaction.session.scalar(select(has_namesake))
+def is_distinctive_name(transaction: Transaction, user_id: UUID, name: str) -> bool:
+    has_namesake = exists().where(func.lower(User.nickname) == func.lower(name), User.id != user_id)
+    return len(name) >= MIN_NAME_LENGTH and not transaction.session.scalar(select(has_namesake))
 
 
 def build_name_pattern(transaction: Transaction, user: User) -> str:
     """Return a PostgreSQL regular expression for the user's names as whole words."""
-    names = [user.email, user.username]
-    if is_nickname_distinctive(transaction, user):
-        names.append(user.nickname)
+    names = [user.email, user.username and f"@{user.username}"] + [
+        name
+        for name in (user.username, user.nickname)
+        if name and is_distinctive_name(transaction, user.id, name)
+    ]
     alternatives = "|".join(re.escape(name) for name in names if name)
-    return rf"(?i)(?<!\w)@?(?:{alternatives})(?!\w)"
+    return rf"(?i)(?<!\w)(?:{alternatives})(?!\w)"
 
 
 def replace_names(text: SQLColumnExpression[Any], pattern: str) -> ColumnElement[str]:

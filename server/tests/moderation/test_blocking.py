@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from tests.support.chat import add_messages, list_texts
+from tests.support.chat import add_messages, list_chat_notifications, list_texts
 from tests.support.client import read_json
 from tests.support.teams import create_team, get_team
 
@@ -71,3 +71,19 @@ def test_blocking_oneself_is_refused(player):
 
 def test_blocking_an_unknown_player_is_not_found(player):
     assert player.put(f"/me/blocked-players/{uuid4()}").status_code == 404
+
+
+def test_block_removes_their_chat_notification(runtime, player, other_player):
+    add_messages(runtime, other_player, create_team(player, other_player).id, "Hello")
+
+    block_player(player, other_player)
+
+    assert list_chat_notifications(player) == []
+
+
+def test_suspended_player_can_be_blocked(clock, create_client, player):
+    suspended_player = create_client(suspended_at=clock.get_time())
+
+    block_player(player, suspended_player)
+
+    assert list_blocked_ids(player) == [suspended_player.id]

@@ -20,7 +20,7 @@ from tests.support.schedule import (
     request_block,
     request_reservation,
 )
-from tests.support.teams import create_match, create_team
+from tests.support.teams import create_match, create_team, get_match
 
 IDENTITY = {"email": "secret.mail@kickslot.test", "username": "zeta_99", "nickname": "Ñoño (Z)"}
 NAMES = tuple(IDENTITY.values())
@@ -144,13 +144,13 @@ def test_only_whole_words_are_redacted(runtime, inbox, create_client, other_play
 
 
 def test_nickname_of_a_namesake_is_not_redacted(runtime, inbox, create_client, other_player):
-    leaver, namesake = create_client(nickname="Ana"), create_client(nickname="Ana")
+    leaver, namesake = create_client(username="ana", nickname="Ana"), create_client(nickname="Ana")
     team = create_team(other_player, leaver, namesake)
-    add_messages(runtime, other_player, team.id, "Ana is in goal")
+    add_messages(runtime, other_player, team.id, "Ana is in goal, not @ana")
 
     delete_account(leaver, inbox)
 
-    assert list_texts(other_player, team.id) == ["Ana is in goal"]
+    assert list_texts(other_player, team.id) == ["Ana is in goal, not Former player"]
 
 
 def test_strangers_text_is_not_redacted(runtime, inbox, create_client, other_player):
@@ -171,3 +171,15 @@ def test_unlinked_upcoming_customer_keeps_their_name(clock, inbox, processor, le
     delete_account(leaver, inbox)
 
     assert get_owner_booking(owner, booking["id"])["customer"]["name"] == "Ñoño (Z)"
+
+
+def test_past_line_up_keeps_an_anonymous_entry(
+    clock, inbox, processor, leaver, other_player, field
+):
+    match = create_match(leaver, processor, field, create_team(leaver, other_player))
+    clock.advance_time(ONE_WEEK)
+
+    delete_account(leaver, inbox)
+
+    line_up = get_match(other_player, match)["lineUp"]
+    assert sorted(entry["user"]["nickname"] for entry in line_up) == ["Former player", "Marta"]

@@ -3,22 +3,22 @@ const PLAYER_KINDS = [
   {
     kind: 'payment',
     title: 'Payments',
-    subtitle: 'Receipts, requests and refunds',
+    subtitle: 'Receipts and refunds',
   },
   { kind: 'match', title: 'Matches', subtitle: 'New matches and changes' },
   { kind: 'reminder', title: 'Reminders', subtitle: 'Before kick-off' },
-  { kind: 'result', title: 'Results', subtitle: 'Reported scores and medals' },
+  { kind: 'result', title: 'Results', subtitle: 'Scores and medals' },
   { kind: 'chat', title: 'Chat', subtitle: 'Team and match messages' },
-  { kind: 'team', title: 'Teams', subtitle: 'Invitations and roster changes' },
+  { kind: 'team', title: 'Teams', subtitle: 'Invitations and rosters' },
   {
     kind: 'challenge',
     title: 'Challenges',
-    subtitle: 'Posted nearby, and your own',
+    subtitle: 'Nearby and your own',
   },
   {
     kind: 'tournament',
     title: 'Leagues',
-    subtitle: 'Entries, fixtures and winners',
+    subtitle: 'Entries and fixtures',
   },
 ];
 const ORGANISER_KINDS = [

@@ -98,7 +98,7 @@ export function BannerCarousel() {
 const useStyles = createStylesHook(colors => ({
   pager: { marginHorizontal: -spacing.lg },
   page: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  reportButton: { position: 'absolute', top: spacing.sm, right: spacing.xxl },
+  reportButton: { position: 'absolute', top: spacing.xs, right: spacing.xl },
   dots: {
     position: 'absolute',
     right: spacing.xxxl,

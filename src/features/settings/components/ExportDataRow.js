@@ -14,7 +14,7 @@ export function ExportDataRow() {
     <ListRow
       icon="download-outline"
       title="Export my data"
-      subtitle="Save a copy of everything we hold"
+      subtitle="Save or share a copy"
       aria-busy={isExporting}
       trailing={
         isExporting ? <ActivityIndicator aria-hidden size={18} /> : null

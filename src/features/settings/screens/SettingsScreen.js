@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }) {
           <ListRow
             icon="bell-outline"
             title="Notifications"
-            subtitle="Choose what reaches your phone"
+            subtitle="Push alerts on this account"
             onPress={() => navigation.navigate('NotificationSettings')}
           />
           <RegionRow />
