@@ -20,6 +20,7 @@ from kickslot.front_desk.schemas import (
     ReservationSlot,
     VenuePaymentRequest,
 )
+from kickslot.tournaments.clashes import guard_booking_move
 from kickslot.venues.service import get_owned_complex
 
 router = APIRouter()
@@ -83,7 +84,7 @@ def end_booking_series(booking_id: UUID, owner: CurrentOwner, runtime: AppRuntim
 def move_owner_booking(
     booking_id: UUID, request: ReservationSlot, owner: CurrentOwner, runtime: AppRuntime
 ) -> None:
-    with runtime.begin_transaction() as transaction:
+    with runtime.begin_transaction() as transaction, guard_booking_move(transaction, booking_id):
         booking = access.lock_owned_booking(transaction, owner.id, booking_id)
         fields = access.get_complex_fields(
             transaction, booking.field.complex_id, {request.field_id}

@@ -1,11 +1,8 @@
 """Giving fixtures a time and a venue."""
 
-from collections.abc import Iterable
 from datetime import UTC, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
-
-from sqlalchemy import or_
 
 from kickslot.bookings.locking import lock_fields
 from kickslot.bookings.models import BookingSource
@@ -13,11 +10,12 @@ from kickslot.bookings.owner_entries import create_owner_booking, find_conflict
 from kickslot.core.errors import ConflictError, InvalidFieldError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.booking_matches import copy_booking_schedule
-from kickslot.matches.events import MatchChange, announce_match_change, describe_match
+from kickslot.matches.events import MatchChange, announce_match_change
 from kickslot.matches.models import Match, ResultStatus
 from kickslot.matches.schemas import MatchStatus
-from kickslot.matches.service import IS_MATCH_ACTIVE, get_match_status, select_matches
+from kickslot.matches.service import get_match_status
 from kickslot.tournaments.access import Actor, lock_organised_tournament
+from kickslot.tournaments.clashes import find_clash, lock_team_schedules, require_no_clash
 from kickslot.tournaments.events import publish_tournament_change
 from kickslot.tournaments.fixtures import (
     NEEDS_RESULT,
@@ -35,28 +33,6 @@ from kickslot.venues.service import get_owned_field
 from kickslot.venues.slots import Slot, list_day_slots
 
 FieldSlot = tuple[Field, Slot]
-
-
-def lock_team_schedules(transaction: Transaction, matches: Iterable[Match]) -> None:
-    """Keep two tournaments from scheduling a team at once. Call this before locking a field."""
-    team_ids = {str(id_) for match in matches for id_ in (match.home_team_id, match.away_team_id)}
-    for team_id in sorted(team_ids):
-        transaction.acquire_lock(f"team-schedule:{team_id}")
-
-
-def find_clash(
-    transaction: Transaction, match: Match, start: datetime, end: datetime
-) -> Match | None:
-    """Return another match, of any kind, that a team of `match` plays during the period."""
-    team_ids = [match.home_team_id, match.away_team_id]
-    statement = select_matches().where(
-        or_(Match.home_team_id.in_(team_ids), Match.away_team_id.in_(team_ids)),
-        Match.id != match.id,
-        Match.start < end,
-        Match.end > start,
-        IS_MATCH_ACTIVE,
-    )
-    return transaction.session.scalar(statement.limit(1))
 
 
 def list_free_slots(
@@ -193,10 +169,7 @@ def set_schedule(
     schedule = (start, end, request.venue_name)
     if is_scheduled and schedule == (match.start, match.end, match.venue_name):
         return
-    if clash := find_clash(transaction, match, start, end):
-        # A friendly match is private to its teams, so only a fixture is described.
-        detail = f": {describe_match(clash)}" if clash.tournament_id else ""
-        raise InvalidFieldError("time", f"One of these teams already plays then{detail}.")
+    require_no_clash(transaction, match, start, end)
     clear_schedule(transaction, match)
     match.start, match.end, match.venue_name = schedule
     match.time_zone = time_zone

@@ -1,17 +1,19 @@
 import pytest
 
-from tests.support.teams import create_team
+from dev.team_factories import add_team
 from tests.support.tournaments import TournamentDriver
 
 
 @pytest.fixture
-def team(player):
-    return create_team(player, name="North Wolves")
+def team(runtime, region, player):
+    with runtime.begin_transaction() as transaction:
+        return add_team(transaction, region, [player.user], name="North Wolves")
 
 
 @pytest.fixture
-def other_team(other_player):
-    return create_team(other_player, name="Río Rovers")
+def other_team(runtime, region, other_player):
+    with runtime.begin_transaction() as transaction:
+        return add_team(transaction, region, [other_player.user], name="Río Rovers")
 
 
 @pytest.fixture

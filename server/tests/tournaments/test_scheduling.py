@@ -111,3 +111,29 @@ def test_fixture_with_a_result_cannot_move(duel):
     read_json(duel.play_match(match, 1, 0))
 
     assert duel.schedule_match(match).json()["code"] == "fixture_played"
+
+
+def move_booking(owner, field, match, hour_offset):
+    start = SATURDAY_EVENING + timedelta(hours=hour_offset)
+    body = {"fieldId": str(field.id), "start": start.isoformat()}
+    return owner.post(f"/owner/bookings/{match['bookingId']}/move", body)
+
+
+def test_fixture_follows_its_moved_booking(owner, player, field, duel, run_jobs):
+    read_json(duel.schedule_round(field))
+
+    read_json(move_booking(owner, field, duel.list_matches()[0], hour_offset=2))
+    run_jobs()
+
+    assert list_start_times(duel) == ["21:00"]
+    assert list_notification_titles(player).count("Match moved") == 1
+
+
+def test_booking_cannot_move_a_fixture_into_a_clash(owner, field, league, duel):
+    read_json(duel.schedule_round(field))
+    read_json(league.schedule_match(league.list_matches()[0], time="21:30"))
+
+    response = move_booking(owner, field, duel.list_matches()[0], hour_offset=2)
+
+    assert response.json()["code"] == "team_busy"
+    assert list_start_times(duel) == ["19:00"]

@@ -141,7 +141,7 @@ def add_demo_data(transaction: Transaction, random: Random) -> None:
     )
     league.created_at += timedelta(microseconds=1)
     play_rounds(transaction, random, league, range(-54, 0, 7))
-    reserve_next_round(transaction, league, 9, day_offset=8)
+    reserve_next_round(transaction, league, 9, day_offset=9)
 
     draft = add_draft(
         transaction,

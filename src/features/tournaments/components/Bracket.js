@@ -3,7 +3,7 @@ import { Row, Stack, Text } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { FixtureCard } from './FixtureCard';
 
-const CARD_WIDTH = 224;
+const CARD_WIDTH = 204;
 
 /** A tie beside the two ties that feed it, so the tree aligns at any text size. */
 function BracketNode({ tournament, rounds, roundIndex, tieIndex }) {
@@ -21,7 +21,13 @@ function BracketNode({ tournament, rounds, roundIndex, tieIndex }) {
                   roundIndex={roundIndex - 1}
                   tieIndex={2 * tieIndex + offset}
                 />
-                <View style={offset ? styles.lowerElbow : styles.upperElbow} />
+                <Stack style={offset ? styles.lowerBranch : styles.upperBranch}>
+                  <Stack fill />
+                  <Stack
+                    fill
+                    style={offset ? styles.lowerElbow : styles.upperElbow}
+                  />
+                </Stack>
               </Row>
             ))}
           </Stack>
@@ -76,8 +82,6 @@ export function Bracket({ tournament }) {
 
 const useStyles = createStylesHook(colors => {
   const elbow = {
-    width: spacing.md,
-    height: '50%',
     borderRightWidth: 2,
     borderColor: colors.border,
   };
@@ -86,15 +90,15 @@ const useStyles = createStylesHook(colors => {
     content: { paddingHorizontal: spacing.lg },
     tie: { width: CARD_WIDTH, paddingVertical: spacing.xs },
     stem: { width: spacing.md, height: 2, backgroundColor: colors.border },
+    upperBranch: { width: spacing.md },
+    lowerBranch: { width: spacing.md, flexDirection: 'column-reverse' },
     upperElbow: {
       ...elbow,
-      alignSelf: 'flex-end',
       borderTopWidth: 2,
       borderTopRightRadius: radii.sm,
     },
     lowerElbow: {
       ...elbow,
-      alignSelf: 'flex-start',
       borderBottomWidth: 2,
       borderBottomRightRadius: radii.sm,
     },

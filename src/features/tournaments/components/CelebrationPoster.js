@@ -19,8 +19,8 @@ function Glow() {
   return (
     <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
       <Defs>
-        <RadialGradient id="glow" cx="50%" cy="42%" rx="70%" ry="42%">
-          <Stop offset="0" stopColor={primary} stopOpacity={0.38} />
+        <RadialGradient id="glow" cx="50%" cy="50%" r="50%">
+          <Stop offset="0" stopColor={primary} stopOpacity={0.45} />
           <Stop offset="1" stopColor={primary} stopOpacity={0} />
         </RadialGradient>
       </Defs>

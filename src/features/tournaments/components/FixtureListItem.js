@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { SectionHeader, Stack } from '../../../components';
 import { hasTwoTeams } from '../../matches/matchLabels';
+import { suggestRoundDate } from '../roundDates';
 import { FixtureCard } from './FixtureCard';
 
 const needsSchedule = ({ match }) =>
@@ -23,6 +24,7 @@ export function FixtureListItem({ tournament, fixtures, index }) {
       tournament,
       roundNumber,
       roundName,
+      suggestedDate: suggestRoundDate(fixtures, roundNumber, tournament.today),
     });
   return (
     <Stack gap="sm">

@@ -56,13 +56,17 @@ export function LeaderCard({ leader, statistic, caption }) {
             {joinDetails(user.nickname, caption && teamName)}
           </Text>
           {!caption && (
-            <Text variant="detail" color="muted">
-              {joinDetails(
-                teamName,
-                formatCount(matchCount, 'match', 'matches'),
-                minutes > 0 && `${minutes}′`,
-              )}
-            </Text>
+            <>
+              <Text variant="detail" color="muted">
+                {teamName}
+              </Text>
+              <Text variant="detail" color="muted">
+                {joinDetails(
+                  formatCount(matchCount, 'match', 'matches'),
+                  minutes > 0 && `${minutes} min`,
+                )}
+              </Text>
+            </>
           )}
         </Stack>
         <Total leader={leader} statistic={statistic} />

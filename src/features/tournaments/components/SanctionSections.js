@@ -2,7 +2,14 @@ import {
   useRestorePointsMutation,
   useWithdrawTournamentEntryMutation,
 } from '../../../api';
-import { Button, ConfirmSheet, ListRow, Row, Stack } from '../../../components';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  ListRow,
+  Row,
+  SectionHeader,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { describeDeduction, listEntries } from '../tournamentLabels';
 import { useSheetSelection } from '../useSheetSelection';
@@ -48,7 +55,7 @@ function TeamAction({ label, team, selection }) {
     <Button
       isCompact
       requiresNetwork
-      variant="text"
+      variant="secondary"
       label={label}
       aria-label={`${label}: ${team.name}`}
       onPress={() => selection.open(team)}
@@ -72,24 +79,25 @@ export function SanctionSections({ tournament }) {
           />
         ))}
       </RowCard>
-      <RowCard title="Teams">
-        {listEntries(tournament, 'admitted').map(({ team }) => (
-          <Stack key={team.id}>
-            <EntryRow team={team} />
-            <Row wrap gap={null} justify="flex-end">
-              {tournament.format === 'league' && (
-                <TeamAction
-                  label="Deduct points"
-                  team={team}
-                  selection={deduction}
-                />
-              )}
-              <TeamAction label="Withdraw" team={team} selection={withdrawal} />
-            </Row>
-          </Stack>
-        ))}
+      <SectionHeader title="Teams" />
+      {listEntries(tournament, 'admitted').map(({ team }) => (
+        <Card key={team.id}>
+          <EntryRow team={team} />
+          <Row wrap>
+            {tournament.format === 'league' && (
+              <TeamAction
+                label="Deduct points"
+                team={team}
+                selection={deduction}
+              />
+            )}
+            <TeamAction label="Withdraw" team={team} selection={withdrawal} />
+          </Row>
+        </Card>
+      ))}
+      <RowCard title="Withdrawn">
         {listEntries(tournament, 'withdrawn').map(({ team }) => (
-          <EntryRow key={team.id} team={team} note="Withdrawn" />
+          <EntryRow key={team.id} team={team} />
         ))}
       </RowCard>
       <DeductionSheet tournament={tournament} selection={deduction} />

@@ -2,21 +2,20 @@ import { differenceInMinutes } from 'date-fns';
 import { useScheduleFixtureMutation } from '../../../api';
 import {
   FormDateField,
-  FormField,
   FormTextField,
   Notice,
   Screen,
   ScreenHeader,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { formatTime, getDatePart } from '../../../utils/time';
+import { formatHour, formatTime, getDatePart } from '../../../utils/time';
 import { FormBody } from '../components/FormBody';
 import { StepperField } from '../components/StepperField';
-import { TimeInput } from '../components/TimeInput';
 
 const getDefaultValues = ({ start, end, venueName }, today) => ({
   date: start ? getDatePart(start) : today,
-  time: start ? formatTime(start) : '19:00',
+  hour: start ? Number(formatTime(start).slice(0, 2)) : 19,
+  minute: start ? Number(formatTime(start).slice(3)) : 0,
   durationMinutes: start ? differenceInMinutes(end, start) : 60,
   venueName: venueName ?? '',
 });
@@ -26,10 +25,13 @@ export function FixtureScheduleScreen({ navigation, route }) {
   const [scheduleFixture] = useScheduleFixtureMutation();
   const form = useApiForm({
     defaultValues: getDefaultValues(match, today),
-    async onSubmit(fixtureScheduleRequest) {
+    async onSubmit({ hour, minute, ...values }) {
+      const time = [hour, minute]
+        .map(part => String(part).padStart(2, '0'))
+        .join(':');
       await scheduleFixture({
         matchId: match.id,
-        fixtureScheduleRequest,
+        fixtureScheduleRequest: { ...values, time },
       }).unwrap();
       navigation.goBack();
     },
@@ -44,9 +46,20 @@ export function FixtureScheduleScreen({ navigation, route }) {
           label="Day"
           hint="For a match that was already played, pick that day."
         />
-        <FormField form={form} name="time" label="Kick-off">
-          {input => <TimeInput {...input} />}
-        </FormField>
+        <StepperField
+          form={form}
+          name="hour"
+          label="Kick-off hour"
+          max={23}
+          formatValue={formatHour}
+        />
+        <StepperField
+          form={form}
+          name="minute"
+          label="Minutes past the hour"
+          max={55}
+          step={5}
+        />
         <StepperField
           form={form}
           name="durationMinutes"

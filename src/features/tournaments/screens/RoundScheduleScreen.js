@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { joinDetails } from '../../../utils/text';
-import { addDaysToDate, formatHour } from '../../../utils/time';
+import { formatHour } from '../../../utils/time';
 import { useComplexesQuery } from '../../ownerVenues/useComplexes';
 import { FormBody } from '../components/FormBody';
 import { StepperField } from '../components/StepperField';
@@ -26,11 +26,17 @@ const listFieldOptions = complexes =>
       })),
   );
 
-function RoundScheduleForm({ tournament, roundNumber, options, onSaved }) {
+function RoundScheduleForm({
+  tournament,
+  roundNumber,
+  suggestedDate,
+  options,
+  onSaved,
+}) {
   const [scheduleRound] = useScheduleRoundMutation();
   const form = useApiForm({
     defaultValues: {
-      date: addDaysToDate(tournament.today, 1),
+      date: suggestedDate,
       startHour: 18,
       fieldIds: [options[0].value],
     },
@@ -72,7 +78,7 @@ function RoundScheduleForm({ tournament, roundNumber, options, onSaved }) {
 }
 
 export function RoundScheduleScreen({ navigation, route }) {
-  const { tournament, roundNumber, roundName } = route.params;
+  const { tournament, roundName } = route.params;
   const query = useComplexesQuery();
   const options = listFieldOptions(query.currentData?.items ?? []);
   return (
@@ -93,8 +99,7 @@ export function RoundScheduleScreen({ navigation, route }) {
             />
           ) : (
             <RoundScheduleForm
-              tournament={tournament}
-              roundNumber={roundNumber}
+              {...route.params}
               options={options}
               onSaved={navigation.goBack}
             />
