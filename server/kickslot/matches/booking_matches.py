@@ -13,7 +13,7 @@ from kickslot.bookings.owner_changes import list_customer_ids
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import MatchChange, announce_match_change
 from kickslot.matches.line_ups import list_line_up_ids
-from kickslot.matches.models import Match, MatchPlayer, MatchSide, PlayerOrigin
+from kickslot.matches.models import AttendanceReply, Match, MatchPlayer, MatchSide, PlayerOrigin
 from kickslot.teams.models import Team
 
 
@@ -35,13 +35,23 @@ def lock_booking_match(transaction: Transaction, booking_id: UUID) -> Match | No
 
 
 def add_match_player(
-    transaction: Transaction, match: Match, user_id: UUID, side: MatchSide, origin: PlayerOrigin
+    transaction: Transaction,
+    match: Match,
+    user_id: UUID,
+    side: MatchSide,
+    origin: PlayerOrigin,
+    reply: AttendanceReply | None = None,
 ) -> None:
     """Does nothing if `user_id` already has a row in `match`."""
     transaction.session.execute(
         insert(MatchPlayer)
         .values(
-            created_at=transaction.now, match_id=match.id, user_id=user_id, side=side, origin=origin
+            created_at=transaction.now,
+            match_id=match.id,
+            user_id=user_id,
+            side=side,
+            origin=origin,
+            reply=reply,
         )
         .on_conflict_do_nothing()
     )
@@ -70,7 +80,14 @@ def get_or_create_match(
         copy_booking_schedule(match, booking)
         transaction.session.add(match)
         transaction.session.flush()
-        add_match_player(transaction, match, booking.booker_id, MatchSide.HOME, PlayerOrigin.BOOKER)
+        add_match_player(
+            transaction,
+            match,
+            booking.booker_id,
+            MatchSide.HOME,
+            PlayerOrigin.BOOKER,
+            AttendanceReply.IN,
+        )
         informed_user_ids = {booking.booker_id}
     if away_team:
         set_away_team(transaction, match, away_team)
