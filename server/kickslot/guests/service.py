@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, or_, select
+from sqlalchemy import ColumnElement, Select, case, func, or_, select
 from sqlalchemy.orm import contains_eager, selectinload
 
 from kickslot.accounts.authentication import OnboardedCaller
@@ -53,7 +53,7 @@ def build_public_condition(user_id: UUID) -> ColumnElement[bool]:
     return (
         IS_ACTIVE_PLAYER
         & Team.hidden_at.is_(None)
-        & ~build_block_condition(user_id, Team.captain_id)
+        & ~build_block_condition(user_id, func.coalesce(Team.captain_id, Vacancy.publisher_id))
         & ~build_block_condition(user_id, SIDE_BOOKER_ID)
     )
 
@@ -95,7 +95,7 @@ def map_guest_costs(transaction: Transaction, match: Match) -> dict[UUID, int]:
         .join(Vacancy)
         .where(Vacancy.match_id == match.id, GuestRequest.status == GuestRequestStatus.ACCEPTED)
     )
-    return {user_id: cost for user_id, cost in transaction.session.execute(statement)}
+    return dict(transaction.session.execute(statement).all())
 
 
 def build_request_response(request: GuestRequest) -> GuestRequestResponse:

@@ -1,1 +1,5 @@
-export const costSharingRoutes = [];
+import { CostSplitScreen } from './screens/CostSplitScreen';
+
+export const costSharingRoutes = [
+  { name: 'CostSplit', component: CostSplitScreen, path: 'matches/:matchId/cost-split' },
+];

@@ -1,3 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { listPageItems, useListVacanciesInfiniteQuery } from '../../../api';
+import { SectionHeader } from '../../../components';
+import { VacancyCard } from './VacancyCard';
+
+const MAX_CARD_COUNT = 2;
+
+/** The region's next vacancies. Renders nothing without any. */
 export function VacanciesSection() {
-  return null;
+  const navigation = useNavigation();
+  const query = useListVacanciesInfiniteQuery({ limit: MAX_CARD_COUNT });
+  const vacancies = listPageItems(query.currentData);
+  if (vacancies.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        icon="account-search"
+        title="Players wanted"
+        actionLabel="See all"
+        onAction={() => navigation.navigate('Vacancies')}
+      />
+      {vacancies.map(vacancy => (
+        <VacancyCard key={vacancy.id} vacancy={vacancy} />
+      ))}
+    </>
+  );
 }

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Row } from '../../../components';
+import { ActionTile } from '../../../components/ActionTile';
+import { useCostSplit } from '../../costSharing/useCostSplit';
+import { MatchInviteSheet } from '../../matchDay/components/MatchInviteSheet';
+import { useAttendance } from '../../matchDay/useAttendance';
+import { useBookingMatch } from '../../matches/useBookingMatch';
+
+function MatchTiles({ match }) {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const attendance = useAttendance(match.id);
+  const { split } = useCostSplit(match.id);
+  return (
+    <>
+      <Row align="stretch">
+        {attendance?.canInvite && (
+          <ActionTile
+            icon="account-multiple-plus"
+            label="Invite"
+            onPress={() => setOpenSheet('invite')}
+          />
+        )}
+        {split && (
+          <ActionTile
+            icon="call-split"
+            label={split.isBooker ? 'Split cost' : 'My share'}
+            onPress={() => navigation.navigate('CostSplit', { matchId: match.id })}
+          />
+        )}
+      </Row>
+      <MatchInviteSheet
+        match={match}
+        isVisible={openSheet === 'invite'}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+/** What to do next with a booking that has a match. */
+export function ReceiptTiles({ booking }) {
+  const match = useBookingMatch(booking);
+  return match && match.status !== 'cancelled' ? <MatchTiles match={match} /> : null;
+}

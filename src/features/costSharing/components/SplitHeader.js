@@ -1,0 +1,45 @@
+import { Card, Row, Stack, Text } from '../../../components';
+import { Meter } from '../../../components/Meter';
+import { createStylesHook, spacing } from '../../../theme';
+import { formatMoney } from '../../../utils/money';
+
+/** The dark card with the amount. `progress` is `{value, max, label, detail}`. */
+export function SplitHeader({ split, caption, amount, progress, children }) {
+  const styles = useStyles();
+  return (
+    <Card isFlush>
+      <Stack gap="xs" style={styles.band}>
+        <Text variant="caption" color="primary">
+          {caption}
+        </Text>
+        <Text variant="display" color="onDark">
+          {formatMoney(amount, split.currency)}
+        </Text>
+        <Text color="onDark">{split.description}</Text>
+      </Stack>
+      <Stack gap="md" style={styles.body}>
+        {progress && (
+          <Stack gap="sm">
+            <Row wrap justify="space-between">
+              <Text variant="row" aria-live="polite">
+                {progress.label}
+              </Text>
+            </Row>
+            <Meter value={progress.value} max={progress.max} />
+          </Stack>
+        )}
+        {children}
+      </Stack>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  body: { padding: spacing.lg },
+  band: {
+    padding: spacing.lg,
+    backgroundColor: colors.inverse,
+    borderBottomColor: colors.primary,
+    borderBottomWidth: 3,
+  },
+}));

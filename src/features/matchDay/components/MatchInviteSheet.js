@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import {
+  getErrorMessage,
+  useCreateMatchInviteLinkMutation,
+  useRevokeMatchInviteLinkMutation,
+} from '../../../api';
+import { BottomSheet, Button, Card, Notice, Text } from '../../../components';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useServices } from '../../../services/ServicesContext';
+import { formatDateTime } from '../../../utils/time';
+import { useAttendance } from '../useAttendance';
+
+function LinkButton({ action, onErrorChange, ...props }) {
+  const [runAction, isPending] = useAsyncAction(
+    () => {
+      onErrorChange(null);
+      return action();
+    },
+    error => onErrorChange(getErrorMessage(error)),
+  );
+  return <Button isLoading={isPending} onPress={runAction} {...props} />;
+}
+
+export function MatchInviteSheet({ match, isVisible, onClose }) {
+  const matchId = match.id;
+  const { sharing } = useServices();
+  const inviteUrl = useAttendance(matchId)?.inviteUrl;
+  const [errorMessage, setErrorMessage] = useState(null);
+  const [createLink] = useCreateMatchInviteLinkMutation();
+  const [revokeLink] = useRevokeMatchInviteLinkMutation();
+  const shareLink = () =>
+    sharing.shareText(`Are you in? ${formatDateTime(match.start)}, ${match.venueName}: ${inviteUrl}`);
+
+  const footer = inviteUrl ? (
+    <>
+      <LinkButton icon="share-variant" label="Share link" action={shareLink} onErrorChange={setErrorMessage} />
+      <LinkButton
+        requiresNetwork
+        variant="danger"
+        label="Revoke link"
+        action={() => revokeLink({ matchId }).unwrap()}
+        onErrorChange={setErrorMessage}
+      />
+    </>
+  ) : (
+    <LinkButton
+      requiresNetwork
+      icon="link-variant"
+      label="Create a link"
+      action={() => createLink({ matchId }).unwrap()}
+      onErrorChange={setErrorMessage}
+    />
+  );
+
+  return (
+    <BottomSheet title="Invite friends" isVisible={isVisible} onClose={onClose} footer={footer}>
+      <Text color="muted">
+        Anyone with the link can join this match's line-up and chat, until kick-off or until you revoke it.
+        {match.homeTeam && ` ${match.homeTeam.name} is already invited.`}
+      </Text>
+      {inviteUrl && (
+        <Card isHighlighted>
+          <Text variant="row" align="center" selectable>
+            {inviteUrl}
+          </Text>
+        </Card>
+      )}
+      <Notice message={errorMessage} />
+    </BottomSheet>
+  );
+}

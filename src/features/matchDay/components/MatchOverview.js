@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { Card, ListRow } from '../../../components';
+import { spacing } from '../../../theme';
+import { formatPeriod } from '../../../utils/time';
+import { MatchHero } from '../../matches/components/MatchHero';
+import { PlayerRow } from '../../players/components/PlayerRow';
+
+/** A match as shown to a player outside its line-up. `children` are more rows. */
+export function MatchOverview({ match, organiser, children }) {
+  return (
+    <>
+      <MatchHero match={match} />
+      <Card isFlush style={styles.card}>
+        {children}
+        <ListRow
+          icon="map-marker"
+          title={match.venueName ?? 'Venue to be set'}
+          subtitle={match.start && formatPeriod(match)}
+        />
+        <PlayerRow user={organiser} subtitle="Organiser" />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { Avatar, Card, Icon, InfoStrip, Pill, Row, Stack, Text } from '../../../components';
+import { joinDetails } from '../../../utils/text';
+import { formatDateTime } from '../../../utils/time';
+import { FORMAT_LABELS } from '../../fields/fieldLabels';
+import { Crest } from '../../teams/components/Crest';
+import { describePlaces, formatGuestCost } from '../matchDayLabels';
+
+const REQUEST_PILLS = {
+  pending: { label: 'Request sent', tone: 'warning' },
+  declined: { label: 'Not accepted', tone: 'neutral' },
+};
+
+export function VacancyCard({ vacancy }) {
+  const navigation = useNavigation();
+  const { match, team, publisher } = vacancy;
+  const requestPill = REQUEST_PILLS[vacancy.ownRequest?.status];
+  return (
+    <Card onPress={() => navigation.navigate('Vacancy', { vacancyId: vacancy.id })}>
+      <Row gap="md">
+        {team ? <Crest team={team} size={44} /> : <Avatar user={publisher} size={44} />}
+        <Stack fill gap="xs" align="flex-start">
+          <Text variant="row">{team?.name ?? `${publisher.nickname}'s match`}</Text>
+          <Pill tone="accent" label={describePlaces(vacancy)} />
+        </Stack>
+      </Row>
+      <InfoStrip
+        items={[
+          { icon: 'calendar-blank-outline', label: formatDateTime(match.start) },
+          { icon: 'map-marker', label: match.venueName ?? 'Venue to be set' },
+        ]}
+      />
+      <Row>
+        <Stack fill>
+          <Text variant="detail" color="muted">
+            {joinDetails('Per player', FORMAT_LABELS[vacancy.format])}
+          </Text>
+          <Text variant="section">{formatGuestCost(vacancy.cost, vacancy.currency)}</Text>
+        </Stack>
+        {requestPill ? (
+          <Pill {...requestPill} />
+        ) : (
+          <Row gap="xs">
+            <Text variant="label" color="accent">
+              See and join
+            </Text>
+            <Icon name="chevron-right" size={18} color="accent" />
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}

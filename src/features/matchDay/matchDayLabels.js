@@ -1,0 +1,38 @@
+import { formatMoney } from '../../utils/money';
+import { formatCount, joinDetails } from '../../utils/text';
+
+/** "6 of 7 in" */
+export const formatInCount = ({ inCount, playerCount }) => `${inCount} of ${playerCount} in`;
+
+/** "1 out · 2 yet to reply · 1 short" */
+export const describeReplies = ({ outCount, unansweredCount, missingCount }) =>
+  joinDetails(
+    outCount > 0 && `${outCount} out`,
+    unansweredCount > 0 && `${unansweredCount} yet to reply`,
+    missingCount > 0 && `${missingCount} short`,
+  ) || 'Everyone has replied';
+
+/** "2 players, one goalkeeper" */
+export function describePlaces({ playerCount, goalkeeperCount }) {
+  if (playerCount === 0) {
+    return 'No places open';
+  }
+  if (goalkeeperCount === playerCount) {
+    return formatCount(goalkeeperCount, 'goalkeeper');
+  }
+  const goalkeepers = [null, 'one goalkeeper', 'two goalkeepers'][goalkeeperCount];
+  return [formatCount(playerCount, 'player'), goalkeepers].filter(Boolean).join(', ');
+}
+
+export const formatGuestCost = (cost, currency) => (cost ? formatMoney(cost, currency) : 'Free');
+
+export const formatGuestPosition = isGoalkeeper => (isGoalkeeper ? 'Goalkeeper' : 'Outfield');
+
+/** The `isGoalkeeper` values that a player can ask for. */
+export const listOpenPositions = ({ playerCount, goalkeeperCount }) => [
+  ...(playerCount > goalkeeperCount ? [false] : []),
+  ...(goalkeeperCount > 0 ? [true] : []),
+];
+
+export const listRequests = (vacancy, status) =>
+  vacancy.requests.filter(request => request.status === status);
