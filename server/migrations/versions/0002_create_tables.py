@@ -1320,6 +1320,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("team_id", name=op.f("uq_conversations_team_id")),
     )
     op.create_table(
+        "cost_splits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="matchside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_cost_splits_match_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cost_splits")),
+        sa.UniqueConstraint("match_id", "side", name=op.f("uq_cost_splits_match_id_side")),
+    )
+    op.create_table(
         "finished_matches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1365,6 +1382,19 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "match_invite_links",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_match_invite_links_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_match_invite_links")),
+        sa.UniqueConstraint("code", name=op.f("uq_match_invite_links_code")),
+    )
+    op.create_table(
         "match_players",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1401,6 +1431,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("match_id", "user_id", name=op.f("uq_match_players_match_id_user_id")),
     )
     op.create_index(op.f("ix_match_players_user_id"), "match_players", ["user_id"], unique=False)
+    op.create_table(
+        "match_reminders",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("reply", "kick_off", name="reminderkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"],
+            ["matches.id"],
+            name=op.f("fk_match_reminders_match_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("match_id", "kind", "start_at", name=op.f("pk_match_reminders")),
+    )
     op.create_table(
         "player_stats",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1507,6 +1554,39 @@ def upgrade() -> None:
         op.f("ix_result_reports_confirms_at"), "result_reports", ["confirms_at"], unique=False
     )
     op.create_table(
+        "vacancies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("home", "away", name="matchside", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("region_id", sa.Uuid(), nullable=False),
+        sa.Column("publisher_id", sa.Uuid(), nullable=False),
+        sa.Column("player_count", sa.BigInteger(), nullable=False),
+        sa.Column("goalkeeper_count", sa.BigInteger(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("cost >= 0", name=op.f("ck_vacancies_cost")),
+        sa.CheckConstraint(
+            "goalkeeper_count BETWEEN 0 AND player_count", name=op.f("ck_vacancies_counts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_vacancies_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["publisher_id"], ["users.id"], name=op.f("fk_vacancies_publisher_id")
+        ),
+        sa.ForeignKeyConstraint(["region_id"], ["regions.id"], name=op.f("fk_vacancies_region_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vacancies")),
+        sa.UniqueConstraint("match_id", "side", name=op.f("uq_vacancies_match_id_side")),
+    )
+    op.create_index(op.f("ix_vacancies_publisher_id"), "vacancies", ["publisher_id"], unique=False)
+    op.create_index(op.f("ix_vacancies_region_id"), "vacancies", ["region_id"], unique=False)
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1588,6 +1668,60 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_chat_read_markers_user_id"), "chat_read_markers", ["user_id"], unique=False
     )
+    op.create_table(
+        "cost_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("split_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("cash_amount", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("amount >= 0", name=op.f("ck_cost_shares_amount")),
+        sa.ForeignKeyConstraint(
+            ["split_id"],
+            ["cost_splits.id"],
+            name=op.f("fk_cost_shares_split_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_cost_shares_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cost_shares")),
+        sa.UniqueConstraint("split_id", "user_id", name=op.f("uq_cost_shares_split_id_user_id")),
+    )
+    op.create_index(op.f("ix_cost_shares_user_id"), "cost_shares", ["user_id"], unique=False)
+    op.create_table(
+        "guest_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("vacancy_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "expired",
+                name="guestrequeststatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_goalkeeper", sa.Boolean(), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_guest_requests_user_id")),
+        sa.ForeignKeyConstraint(
+            ["vacancy_id"],
+            ["vacancies.id"],
+            name=op.f("fk_guest_requests_vacancy_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_guest_requests")),
+        sa.UniqueConstraint(
+            "vacancy_id", "user_id", name=op.f("uq_guest_requests_vacancy_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_guest_requests_user_id"), "guest_requests", ["user_id"], unique=False)
     op.create_table(
         "popularity_entries",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,5 +1,9 @@
 import { CostSplitScreen } from './screens/CostSplitScreen';
 
 export const costSharingRoutes = [
-  { name: 'CostSplit', component: CostSplitScreen, path: 'matches/:matchId/cost-split' },
+  {
+    name: 'CostSplit',
+    component: CostSplitScreen,
+    path: 'matches/:matchId/cost-split',
+  },
 ];

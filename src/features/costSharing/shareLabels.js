@@ -1,13 +1,18 @@
 import { formatMoney } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
 
-export const countPaidShares = shares => shares.filter(share => share.outstandingAmount <= 0).length;
+export const countPaidShares = shares =>
+  shares.filter(share => share.outstandingAmount <= 0).length;
 
 /** The teammates who have a share in the current split. */
-export const listCurrentShares = split => split.shares.filter(share => share.amount > 0);
+export const listCurrentShares = split =>
+  split.shares.filter(share => share.amount > 0);
 
 /** Props of the Pill that tells the booker where a teammate's share stands. */
-export function getSharePill({ outstandingAmount, paidAmount, cashAmount }, { currency, isCancelled }) {
+export function getSharePill(
+  { outstandingAmount, paidAmount, cashAmount },
+  { currency, isCancelled },
+) {
   const amount = formatMoney(Math.abs(outstandingAmount), currency);
   if (outstandingAmount > 0) {
     return { label: `Owes ${amount}`, tone: 'warning' };
@@ -41,11 +46,15 @@ export function summarizeSplit(split) {
   }
   if (isBooker) {
     const shares = listCurrentShares(split);
-    return isRequested ? `${countPaidShares(shares)} of ${shares.length} teammates paid` : 'Ask each player for their share';
+    return isRequested
+      ? `${countPaidShares(shares)} of ${shares.length} teammates paid`
+      : 'Ask each player for their share';
   }
   const amount = formatMoney(Math.abs(ownShare.outstandingAmount), currency);
   if (ownShare.outstandingAmount < 0) {
     return `${split.booker.nickname} owes you ${amount}`;
   }
-  return ownShare.outstandingAmount ? `${amount} left to pay` : 'Nothing left to pay';
+  return ownShare.outstandingAmount
+    ? `${amount} left to pay`
+    : 'Nothing left to pay';
 }

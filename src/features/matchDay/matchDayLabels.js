@@ -2,7 +2,8 @@ import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 
 /** "6 of 7 in" */
-export const formatInCount = ({ inCount, playerCount }) => `${inCount} of ${playerCount} in`;
+export const formatInCount = ({ inCount, playerCount }) =>
+  `${inCount} of ${playerCount} in`;
 
 /** "1 out · 2 yet to reply · 1 short" */
 export const describeReplies = ({ outCount, unansweredCount, missingCount }) =>
@@ -20,13 +21,19 @@ export function describePlaces({ playerCount, goalkeeperCount }) {
   if (goalkeeperCount === playerCount) {
     return formatCount(goalkeeperCount, 'goalkeeper');
   }
-  const goalkeepers = [null, 'one goalkeeper', 'two goalkeepers'][goalkeeperCount];
-  return [formatCount(playerCount, 'player'), goalkeepers].filter(Boolean).join(', ');
+  const goalkeepers = [null, 'one goalkeeper', 'two goalkeepers'][
+    goalkeeperCount
+  ];
+  return [formatCount(playerCount, 'player'), goalkeepers]
+    .filter(Boolean)
+    .join(', ');
 }
 
-export const formatGuestCost = (cost, currency) => (cost ? formatMoney(cost, currency) : 'Free');
+export const formatGuestCost = (cost, currency) =>
+  cost ? formatMoney(cost, currency) : 'Free';
 
-export const formatGuestPosition = isGoalkeeper => (isGoalkeeper ? 'Goalkeeper' : 'Outfield');
+export const formatGuestPosition = isGoalkeeper =>
+  isGoalkeeper ? 'Goalkeeper' : 'Outfield';
 
 /** The `isGoalkeeper` values that a player can ask for. */
 export const listOpenPositions = ({ playerCount, goalkeeperCount }) => [

@@ -1,16 +1,23 @@
-import { describePlaces, describeReplies, listOpenPositions } from './matchDayLabels';
+import {
+  describePlaces,
+  describeReplies,
+  listOpenPositions,
+} from './matchDayLabels';
 
 test.each([
   [2, 1, '2 players, one goalkeeper', [false, true]],
   [1, 0, '1 player', [false]],
   [1, 1, '1 goalkeeper', [true]],
   [0, 0, 'No places open', []],
-])('%i places with %i in goal read "%s"', (playerCount, goalkeeperCount, expectedText, expectedPositions) => {
-  const vacancy = { playerCount, goalkeeperCount };
+])(
+  '%i places with %i in goal read "%s"',
+  (playerCount, goalkeeperCount, expectedText, expectedPositions) => {
+    const vacancy = { playerCount, goalkeeperCount };
 
-  expect(describePlaces(vacancy)).toBe(expectedText);
-  expect(listOpenPositions(vacancy)).toEqual(expectedPositions);
-});
+    expect(describePlaces(vacancy)).toBe(expectedText);
+    expect(listOpenPositions(vacancy)).toEqual(expectedPositions);
+  },
+);
 
 test('reply counts of zero are omitted', () => {
   const counts = { outCount: 0, unansweredCount: 2, missingCount: 1 };

@@ -26,7 +26,9 @@ function MatchTiles({ match }) {
           <ActionTile
             icon="call-split"
             label={split.isBooker ? 'Split cost' : 'My share'}
-            onPress={() => navigation.navigate('CostSplit', { matchId: match.id })}
+            onPress={() =>
+              navigation.navigate('CostSplit', { matchId: match.id })
+            }
           />
         )}
       </Row>
@@ -42,5 +44,7 @@ function MatchTiles({ match }) {
 /** What to do next with a booking that has a match. */
 export function ReceiptTiles({ booking }) {
   const match = useBookingMatch(booking);
-  return match && match.status !== 'cancelled' ? <MatchTiles match={match} /> : null;
+  return match && match.status !== 'cancelled' ? (
+    <MatchTiles match={match} />
+  ) : null;
 }

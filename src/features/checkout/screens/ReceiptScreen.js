@@ -13,6 +13,7 @@ import { useSavedBooking } from '../../bookings/useSavedBookings';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
 import { ReceiptCard } from '../components/ReceiptCard';
 import { ReceiptHeadline } from '../components/ReceiptHeadline';
+import { ReceiptTiles } from '../components/ReceiptTiles';
 
 /** `isNew` marks the receipt that ends a payment. */
 export function ReceiptScreen({ navigation, route }) {
@@ -38,6 +39,7 @@ export function ReceiptScreen({ navigation, route }) {
         <ScreenBody onRefresh={query.refetch}>
           <ReceiptHeadline booking={booking} payment={payment} isNew={isNew} />
           <ReceiptCard booking={booking} payment={payment} />
+          <ReceiptTiles booking={booking} />
           <BookingMatchCard booking={booking} />
           <SavedAtNote query={query} />
         </ScreenBody>

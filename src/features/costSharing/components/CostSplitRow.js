@@ -6,7 +6,8 @@ import { summarizeSplit } from '../shareLabels';
 import { useCostSplit } from '../useCostSplit';
 
 /** Whether the user has a share, or can request some. */
-export const hasSplitToShow = split => Boolean(split?.ownShare || (split?.isBooker && !split.isCancelled));
+export const hasSplitToShow = split =>
+  Boolean(split?.ownShare || (split?.isBooker && !split.isCancelled));
 
 export function CostSplitRow({ matchId, split, style }) {
   const navigation = useNavigation();

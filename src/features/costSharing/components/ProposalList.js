@@ -5,7 +5,9 @@ import { PlayerList } from '../../players/components/PlayerList';
 /** What each player would be asked to pay. */
 export function ProposalList({ split }) {
   function renderAmount(user) {
-    const { amount, isCapped } = split.proposal.find(share => share.user === user);
+    const { amount, isCapped } = split.proposal.find(
+      share => share.user === user,
+    );
     return (
       <Stack align="flex-end">
         <Text variant="row">{formatMoney(amount, split.currency)}</Text>
@@ -17,5 +19,10 @@ export function ProposalList({ split }) {
       </Stack>
     );
   }
-  return <PlayerList users={split.proposal.map(share => share.user)} renderAccessory={renderAmount} />;
+  return (
+    <PlayerList
+      users={split.proposal.map(share => share.user)}
+      renderAccessory={renderAmount}
+    />
+  );
 }

@@ -18,7 +18,11 @@ export function ShareList({ matchId, split }) {
           title={share.user.nickname}
           subtitle={describeShare(share, split.currency)}
           trailing={<Pill {...getSharePill(share, split)} />}
-          onPress={share.outstandingAmount || share.cashAmount ? () => setSelection({ share, isVisible: true }) : undefined}
+          onPress={
+            share.outstandingAmount || share.cashAmount
+              ? () => setSelection({ share, isVisible: true })
+              : undefined
+          }
           style={[styles.row, index > 0 && styles.divided]}
         />
       ))}

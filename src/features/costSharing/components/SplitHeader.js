@@ -1,9 +1,9 @@
-import { Card, Row, Stack, Text } from '../../../components';
+import { Card, Stack, Text } from '../../../components';
 import { Meter } from '../../../components/Meter';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 
-/** The dark card with the amount. `progress` is `{value, max, label, detail}`. */
+/** The dark card with the amount. `progress` is `{value, max, label}`. */
 export function SplitHeader({ split, caption, amount, progress, children }) {
   const styles = useStyles();
   return (
@@ -20,11 +20,10 @@ export function SplitHeader({ split, caption, amount, progress, children }) {
       <Stack gap="md" style={styles.body}>
         {progress && (
           <Stack gap="sm">
-            <Row wrap justify="space-between">
-              <Text variant="row" aria-live="polite">
-                {progress.label}
-              </Text>
-            </Row>
+            <Text variant="row" aria-live="polite">
+              {progress.label}
+            </Text>
+
             <Meter value={progress.value} max={progress.max} />
           </Stack>
         )}

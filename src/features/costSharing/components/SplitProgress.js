@@ -1,10 +1,21 @@
 import { useDispatch } from 'react-redux';
 import { useSendShareReminderMutation } from '../../../api';
-import { AmountRow, Button, Card, ListRow, SectionHeader, Text } from '../../../components';
+import {
+  AmountRow,
+  Button,
+  Card,
+  ListRow,
+  SectionHeader,
+  Text,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { showToast } from '../../../store/toastSlice';
 import { formatDateTime } from '../../../utils/time';
-import { countPaidShares, listCurrentShares, summarizeSplit } from '../shareLabels';
+import {
+  countPaidShares,
+  listCurrentShares,
+  summarizeSplit,
+} from '../shareLabels';
 import { ShareList } from './ShareList';
 import { SplitHeader } from './SplitHeader';
 
@@ -29,7 +40,8 @@ function ReminderButton({ matchId, split }) {
       />
       {split.nextReminderAt && (
         <Text variant="detail" color="muted" align="center">
-          One a day. You can send the next from {formatDateTime(split.nextReminderAt)}.
+          One a day. You can send the next from{' '}
+          {formatDateTime(split.nextReminderAt)}.
         </Text>
       )}
     </>
@@ -41,15 +53,27 @@ function BookerAmounts({ split }) {
   const { outstandingAmount } = ownShare;
   return (
     <>
-      <AmountRow label="Your share" amount={ownShare.amount} currency={currency} />
+      <AmountRow
+        label="Your share"
+        amount={ownShare.amount}
+        currency={currency}
+      />
       {outstandingAmount !== 0 && (
         <AmountRow
-          label={outstandingAmount < 0 ? 'Still to come back to you' : 'Still for you to pay'}
+          label={
+            outstandingAmount < 0
+              ? 'Still to come back to you'
+              : 'Still for you to pay'
+          }
           amount={Math.abs(outstandingAmount)}
           currency={currency}
         />
       )}
-      <AmountRow label="Left on the booking" amount={balance} currency={currency} />
+      <AmountRow
+        label="Left on the booking"
+        amount={balance}
+        currency={currency}
+      />
     </>
   );
 }
@@ -66,7 +90,13 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
           split={split}
           caption={split.isHalf ? "Your team's half" : 'Total'}
           amount={split.amount}
-          progress={hasProgress && { value: countPaidShares(shares), max: shares.length, label: summarizeSplit(split) }}
+          progress={
+            hasProgress && {
+              value: countPaidShares(shares),
+              max: shares.length,
+              label: summarizeSplit(split),
+            }
+          }
         >
           <BookerAmounts split={split} />
           {hasDebtor && <ReminderButton matchId={matchId} split={split} />}
@@ -74,7 +104,12 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
       )}
       {split.proposal.length > 0 && (
         <Card isHighlighted>
-          <ListRow icon="account-switch" title="The line-up has changed" subtitle="Split again among those who are in now" onPress={onSplitAgain} />
+          <ListRow
+            icon="account-switch"
+            title="The line-up has changed"
+            subtitle="Split again among those who are in now"
+            onPress={onSplitAgain}
+          />
         </Card>
       )}
       {split.shares.length > 0 && (

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getErrorMessage, useRequestCostSharesMutation } from '../../../api';
-import { Button, EmptyState, FormFooter, ScreenBody, SectionHeader, Text } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  FormFooter,
+  ScreenBody,
+  SectionHeader,
+  Text,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { formatCount } from '../../../utils/text';
 import { ProposalList } from './ProposalList';
@@ -12,7 +19,10 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
   const [requestCostShares, { error }] = useRequestCostSharesMutation();
   const [requestShares, isRequesting] = useAsyncAction(async () => {
     const expectedUserIds = split.proposal.map(share => share.user.id);
-    const result = await requestCostShares({ matchId, costSplitRequest: { expectedUserIds } });
+    const result = await requestCostShares({
+      matchId,
+      costSplitRequest: { expectedUserIds },
+    });
     if (!result.error) {
       onClose?.();
     }
@@ -32,14 +42,21 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
   return (
     <>
       <ScreenBody onRefresh={onRefresh}>
-        <SplitHeader split={split} caption={split.isHalf ? "Your team's half" : 'Total to split'} amount={split.amount}>
+        <SplitHeader
+          split={split}
+          caption={split.isHalf ? "Your team's half" : 'Total to split'}
+          amount={split.amount}
+        >
           <Text color="muted">
             {split.isRequested
               ? 'What each player has already paid counts toward their new share.'
               : "Shares are fixed when you ask for them. Players pay what's left on the booking in the app, and the rest to you."}
           </Text>
         </SplitHeader>
-        <SectionHeader icon="account-group" title={`Split among ${formatCount(split.proposal.length, 'player')}`} />
+        <SectionHeader
+          icon="account-group"
+          title={`Split among ${formatCount(split.proposal.length, 'player')}`}
+        />
         <ProposalList split={split} />
       </ScreenBody>
       <FormFooter errorMessage={error && getErrorMessage(error)}>
@@ -49,7 +66,13 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
           isLoading={isRequesting}
           onPress={requestShares}
         />
-        {onClose && <Button variant="secondary" label="Keep current shares" onPress={onClose} />}
+        {onClose && (
+          <Button
+            variant="secondary"
+            label="Keep current shares"
+            onPress={onClose}
+          />
+        )}
       </FormFooter>
     </>
   );

@@ -7,16 +7,28 @@ function getShareNotice({ ownShare, booker, currency, isCancelled }) {
   const owedAmount = outstandingAmount - payableAmount;
   const owedText = formatMoney(Math.abs(owedAmount), currency);
   if (owedAmount < 0) {
-    return { tone: 'info', message: `${booker.nickname} owes you ${owedText}. Settle it between you.` };
+    return {
+      tone: 'info',
+      message: `${booker.nickname} owes you ${owedText}. Settle it between you.`,
+    };
   }
   if (owedAmount > 0) {
     const rest = payableAmount ? `the other ${owedText}` : owedText;
-    return { tone: 'warning', icon: 'cash', message: `Give ${rest} straight to ${booker.nickname}, who marks it as received.` };
+    return {
+      tone: 'warning',
+      icon: 'cash',
+      message: `Give ${rest} straight to ${booker.nickname}, who marks it as received.`,
+    };
   }
   if (payableAmount > 0) {
-    return { tone: 'neutral', message: `Pay here, or give the cash to ${booker.nickname}. If the booking is cancelled, your card is refunded.` };
+    return {
+      tone: 'neutral',
+      message: `Pay here, or give the cash to ${booker.nickname}. If the booking is cancelled, your card is refunded.`,
+    };
   }
-  return isCancelled ? {} : { tone: 'success', icon: 'check', message: "You're all paid up." };
+  return isCancelled
+    ? {}
+    : { tone: 'success', icon: 'check', message: "You're all paid up." };
 }
 
 /** A player's own share, when someone else booked. */
@@ -24,7 +36,11 @@ export function TeammateShare({ split }) {
   const { ownShare, booker, currency, isCancelled } = split;
   const rows = [
     { label: 'Your share', amount: isCancelled ? 0 : ownShare.amount },
-    { label: 'Paid in the app', amount: -ownShare.paidAmount, color: 'success' },
+    {
+      label: 'Paid in the app',
+      amount: -ownShare.paidAmount,
+      color: 'success',
+    },
     {
       label: `${ownShare.cashAmount > 0 ? 'Paid to' : 'Paid back by'} ${booker.nickname}`,
       amount: -ownShare.cashAmount,
@@ -33,7 +49,11 @@ export function TeammateShare({ split }) {
   ].filter(row => row.amount !== 0);
   return (
     <>
-      <SplitHeader split={split} caption={`Your share of ${formatMoney(split.amount, currency)}`} amount={ownShare.amount}>
+      <SplitHeader
+        split={split}
+        caption={`Your share of ${formatMoney(split.amount, currency)}`}
+        amount={ownShare.amount}
+      >
         {rows.map(row => (
           <AmountRow key={row.label} currency={currency} {...row} />
         ))}

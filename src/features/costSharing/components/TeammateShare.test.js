@@ -7,15 +7,24 @@ test.each([
   [2314, 0, /Give €23.14 straight to Dani/],
   [-500, 0, /Dani owes you €5.00/],
   [0, 0, /all paid up/],
-])('%i outstanding with %i payable reads %s', async (outstandingAmount, payableAmount, expectedText) => {
-  const split = {
-    amount: 16200,
-    currency: 'EUR',
-    booker: { nickname: 'Dani' },
-    ownShare: { amount: 2314, paidAmount: 2314 - outstandingAmount, cashAmount: 0, outstandingAmount, payableAmount },
-  };
+])(
+  '%i outstanding with %i payable reads %s',
+  async (outstandingAmount, payableAmount, expectedText) => {
+    const split = {
+      amount: 16200,
+      currency: 'EUR',
+      booker: { nickname: 'Dani' },
+      ownShare: {
+        amount: 2314,
+        paidAmount: 2314 - outstandingAmount,
+        cashAmount: 0,
+        outstandingAmount,
+        payableAmount,
+      },
+    };
 
-  renderWithProviders(<TeammateShare split={split} />);
+    renderWithProviders(<TeammateShare split={split} />);
 
-  expect(await screen.findByText(expectedText)).toBeVisible();
-});
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  },
+);

@@ -1,5 +1,13 @@
 import { useState } from 'react';
-import { EmptyState, Notice, QueryState, SavedAtNote, Screen, ScreenBody, ScreenHeader } from '../../../components';
+import {
+  EmptyState,
+  Notice,
+  QueryState,
+  SavedAtNote,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../../components';
 import { PayShareBar } from '../components/PayShareBar';
 import { SplitProgress } from '../components/SplitProgress';
 import { SplitProposal } from '../components/SplitProposal';
@@ -13,19 +21,29 @@ export function CostSplitScreen({ route }) {
 
   function renderSplit() {
     const canPropose = split?.isBooker && !split.isCancelled;
-    if (canPropose && (!split.isRequested || (isSplittingAgain && split.proposal.length > 0))) {
+    if (
+      canPropose &&
+      (!split.isRequested || (isSplittingAgain && split.proposal.length > 0))
+    ) {
       return (
         <SplitProposal
           matchId={matchId}
           split={split}
           onRefresh={query.refetch}
-          onClose={split.isRequested ? () => setIsSplittingAgain(false) : undefined}
+          onClose={
+            split.isRequested ? () => setIsSplittingAgain(false) : undefined
+          }
         />
       );
     }
     if (!split?.ownShare) {
       return (
-        <EmptyState icon="call-split" tone="neutral" title="Nothing to pay" message="You haven't been asked for a share of this match." />
+        <EmptyState
+          icon="call-split"
+          tone="neutral"
+          title="Nothing to pay"
+          message="You haven't been asked for a share of this match."
+        />
       );
     }
     return (
@@ -39,7 +57,11 @@ export function CostSplitScreen({ route }) {
             />
           )}
           {split.isBooker ? (
-            <SplitProgress matchId={matchId} split={split} onSplitAgain={() => setIsSplittingAgain(true)} />
+            <SplitProgress
+              matchId={matchId}
+              split={split}
+              onSplitAgain={() => setIsSplittingAgain(true)}
+            />
           ) : (
             <TeammateShare split={split} />
           )}
@@ -52,7 +74,9 @@ export function CostSplitScreen({ route }) {
 
   return (
     <Screen>
-      <ScreenHeader title={split?.isBooker === false ? 'Your share' : 'Split the cost'} />
+      <ScreenHeader
+        title={split?.isBooker === false ? 'Your share' : 'Split the cost'}
+      />
       <QueryState query={query}>{renderSplit}</QueryState>
     </Screen>
   );

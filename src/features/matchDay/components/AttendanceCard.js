@@ -25,7 +25,11 @@ export function AttendanceSummary({ counts, children }) {
 export function AttendanceCard({ matchId, attendance }) {
   return (
     <AttendanceSummary counts={attendance.counts}>
-      <ReplyButtons matchId={matchId} reply={attendance.reply} buttonStyle={styles.button} />
+      <ReplyButtons
+        matchId={matchId}
+        reply={attendance.reply}
+        buttonStyle={styles.button}
+      />
     </AttendanceSummary>
   );
 }

@@ -50,7 +50,11 @@ export function GuestRequestCard({ vacancy, request }) {
       <Row>
         <PlayerRow
           user={user}
-          subtitle={joinDetails(formatGuestPosition(isGoalkeeper), formatGuestCost(cost, vacancy.currency), isPending && 'View profile')}
+          subtitle={joinDetails(
+            formatGuestPosition(isGoalkeeper),
+            formatGuestCost(cost, vacancy.currency),
+            isPending && 'View profile',
+          )}
           trailing={isPending ? undefined : false}
           style={styles.fill}
         />
@@ -63,13 +67,16 @@ export function GuestRequestCard({ vacancy, request }) {
             aria-label={`Remove ${user.nickname}`}
             confirmation={{
               title: `Remove ${user.nickname}?`,
-              message: "They leave the line-up and the chat, and can't ask to join this match again.",
+              message:
+                "They leave the line-up and the chat, and can't ask to join this match again.",
               confirmLabel: 'Remove',
             }}
           />
         )}
       </Row>
-      {isUpcoming && isPending && <RequestAnswers vacancyId={vacancy.id} user={user} />}
+      {isUpcoming && isPending && (
+        <RequestAnswers vacancyId={vacancy.id} user={user} />
+      )}
     </Card>
   );
 }

@@ -5,7 +5,10 @@ import { useGetMatchVacancyQuery } from '../../../api';
 import { Card, ListRow, Pill } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
-import { CostSplitRow, hasSplitToShow } from '../../costSharing/components/CostSplitRow';
+import {
+  CostSplitRow,
+  hasSplitToShow,
+} from '../../costSharing/components/CostSplitRow';
 import { useCostSplit } from '../../costSharing/useCostSplit';
 import { describePlaces, listRequests } from '../matchDayLabels';
 import { useAttendance } from '../useAttendance';
@@ -22,7 +25,11 @@ function InviteRow({ match }) {
         subtitle="Send a link to this match"
         onPress={() => setIsInviting(true)}
       />
-      <MatchInviteSheet match={match} isVisible={isInviting} onClose={() => setIsInviting(false)} />
+      <MatchInviteSheet
+        match={match}
+        isVisible={isInviting}
+        onClose={() => setIsInviting(false)}
+      />
     </>
   );
 }
@@ -45,7 +52,11 @@ function GuestsRow({ matchId, vacancy }) {
       icon="account-search"
       title="Guest players"
       subtitle={describePlaces(vacancy)}
-      trailing={pendingCount > 0 ? <Pill tone="warning" label={formatCount(pendingCount, 'request')} /> : undefined}
+      trailing={
+        pendingCount > 0 ? (
+          <Pill tone="warning" label={formatCount(pendingCount, 'request')} />
+        ) : undefined
+      }
       onPress={() => navigation.navigate('Vacancy', { vacancyId: vacancy.id })}
     />
   );
@@ -56,12 +67,15 @@ export function MatchDaySection({ match }) {
   const matchId = match.id;
   const attendance = useAttendance(matchId);
   const { split } = useCostSplit(matchId);
-  const { vacancy, defaults } = useGetMatchVacancyQuery({ matchId }).currentData ?? {};
+  const { vacancy, defaults } =
+    useGetMatchVacancyQuery({ matchId }).currentData ?? {};
   const hasGuestsRow = Boolean(defaults || (vacancy && attendance?.canReply));
   const hasSplitRow = hasSplitToShow(split);
   return (
     <>
-      {attendance?.canReply && <AttendanceCard matchId={matchId} attendance={attendance} />}
+      {attendance?.canReply && (
+        <AttendanceCard matchId={matchId} attendance={attendance} />
+      )}
       {(attendance?.canInvite || hasGuestsRow || hasSplitRow) && (
         <Card isFlush style={styles.card}>
           {attendance?.canInvite && <InviteRow match={match} />}

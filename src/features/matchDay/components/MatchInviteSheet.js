@@ -29,11 +29,18 @@ export function MatchInviteSheet({ match, isVisible, onClose }) {
   const [createLink] = useCreateMatchInviteLinkMutation();
   const [revokeLink] = useRevokeMatchInviteLinkMutation();
   const shareLink = () =>
-    sharing.shareText(`Are you in? ${formatDateTime(match.start)}, ${match.venueName}: ${inviteUrl}`);
+    sharing.shareText(
+      `Are you in? ${formatDateTime(match.start)}, ${match.venueName}: ${inviteUrl}`,
+    );
 
   const footer = inviteUrl ? (
     <>
-      <LinkButton icon="share-variant" label="Share link" action={shareLink} onErrorChange={setErrorMessage} />
+      <LinkButton
+        icon="share-variant"
+        label="Share link"
+        action={shareLink}
+        onErrorChange={setErrorMessage}
+      />
       <LinkButton
         requiresNetwork
         variant="danger"
@@ -53,9 +60,15 @@ export function MatchInviteSheet({ match, isVisible, onClose }) {
   );
 
   return (
-    <BottomSheet title="Invite friends" isVisible={isVisible} onClose={onClose} footer={footer}>
+    <BottomSheet
+      title="Invite friends"
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={footer}
+    >
       <Text color="muted">
-        Anyone with the link can join this match's line-up and chat, until kick-off or until you revoke it.
+        Anyone with the link can join this match's line-up and chat, until
+        kick-off or until you revoke it.
         {match.homeTeam && ` ${match.homeTeam.name} is already invited.`}
       </Text>
       {inviteUrl && (

@@ -12,8 +12,13 @@ export function ReplyButtons({ matchId, reply, buttonStyle }) {
   const dispatch = useDispatch();
   const [replyToMatch, { originalArgs }] = useReplyToMatchMutation();
   const [sendReply, isSending] = useAsyncAction(async value => {
-    const attendance = await replyToMatch({ matchId, attendanceRequest: { reply: value } }).unwrap();
-    dispatch(api.util.updateQueryData('getAttendance', { matchId }, () => attendance));
+    const attendance = await replyToMatch({
+      matchId,
+      attendanceRequest: { reply: value },
+    }).unwrap();
+    dispatch(
+      api.util.updateQueryData('getAttendance', { matchId }, () => attendance),
+    );
   });
   return (
     <Row role="radiogroup" aria-label="Your reply">
@@ -27,7 +32,9 @@ export function ReplyButtons({ matchId, reply, buttonStyle }) {
           label={label}
           icon={value === reply ? icon : undefined}
           variant={value === reply ? variant : 'secondary'}
-          isLoading={isSending && originalArgs?.attendanceRequest.reply === value}
+          isLoading={
+            isSending && originalArgs?.attendanceRequest.reply === value
+          }
           onPress={() => sendReply(value)}
           style={buttonStyle}
         />

@@ -1,5 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Card, Icon, InfoStrip, Pill, Row, Stack, Text } from '../../../components';
+import {
+  Avatar,
+  Card,
+  Icon,
+  InfoStrip,
+  Pill,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
@@ -16,17 +25,28 @@ export function VacancyCard({ vacancy }) {
   const { match, team, publisher } = vacancy;
   const requestPill = REQUEST_PILLS[vacancy.ownRequest?.status];
   return (
-    <Card onPress={() => navigation.navigate('Vacancy', { vacancyId: vacancy.id })}>
+    <Card
+      onPress={() => navigation.navigate('Vacancy', { vacancyId: vacancy.id })}
+    >
       <Row gap="md">
-        {team ? <Crest team={team} size={44} /> : <Avatar user={publisher} size={44} />}
+        {team ? (
+          <Crest team={team} size={44} />
+        ) : (
+          <Avatar user={publisher} size={44} />
+        )}
         <Stack fill gap="xs" align="flex-start">
-          <Text variant="row">{team?.name ?? `${publisher.nickname}'s match`}</Text>
+          <Text variant="row">
+            {team?.name ?? `${publisher.nickname}'s match`}
+          </Text>
           <Pill tone="accent" label={describePlaces(vacancy)} />
         </Stack>
       </Row>
       <InfoStrip
         items={[
-          { icon: 'calendar-blank-outline', label: formatDateTime(match.start) },
+          {
+            icon: 'calendar-blank-outline',
+            label: formatDateTime(match.start),
+          },
           { icon: 'map-marker', label: match.venueName ?? 'Venue to be set' },
         ]}
       />
@@ -35,7 +55,9 @@ export function VacancyCard({ vacancy }) {
           <Text variant="detail" color="muted">
             {joinDetails('Per player', FORMAT_LABELS[vacancy.format])}
           </Text>
-          <Text variant="section">{formatGuestCost(vacancy.cost, vacancy.currency)}</Text>
+          <Text variant="section">
+            {formatGuestCost(vacancy.cost, vacancy.currency)}
+          </Text>
         </Stack>
         {requestPill ? (
           <Pill {...requestPill} />

@@ -2,9 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCloseVacancyMutation } from '../../../api';
-import { Button, ConfirmSheet, Notice, Row, ScreenBody, SectionHeader, Stack, Text } from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  Notice,
+  Row,
+  ScreenBody,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../../components';
 import { MatchCard } from '../../matches/components/MatchCard';
-import { describePlaces, formatGuestCost, listRequests } from '../matchDayLabels';
+import {
+  describePlaces,
+  formatGuestCost,
+  listRequests,
+} from '../matchDayLabels';
 import { GuestRequestCard } from './GuestRequestCard';
 
 function VacancyActions({ vacancy }) {
@@ -19,11 +32,20 @@ function VacancyActions({ vacancy }) {
         variant="secondary"
         icon={isOpen ? 'pencil-outline' : 'plus'}
         label={isOpen ? 'Edit' : 'Find more players'}
-        onPress={() => navigation.navigate('VacancyForm', { matchId: vacancy.match.id })}
+        onPress={() =>
+          navigation.navigate('VacancyForm', { matchId: vacancy.match.id })
+        }
         style={styles.button}
       />
       {isOpen && (
-        <Button isCompact requiresNetwork variant="danger" label="Stop looking" onPress={() => setIsClosing(true)} style={styles.button} />
+        <Button
+          isCompact
+          requiresNetwork
+          variant="danger"
+          label="Stop looking"
+          onPress={() => setIsClosing(true)}
+          style={styles.button}
+        />
       )}
       <ConfirmSheet
         isDestructive
@@ -44,7 +66,13 @@ export function VacancyManagement({ vacancy, onRefresh }) {
   const isOpen = isUpcoming && vacancy.playerCount > 0;
   const pendingRequests = listRequests(vacancy, 'pending');
   const guestRequests = listRequests(vacancy, 'accepted');
-  const renderRequest = request => <GuestRequestCard key={request.user.id} vacancy={vacancy} request={request} />;
+  const renderRequest = request => (
+    <GuestRequestCard
+      key={request.user.id}
+      vacancy={vacancy}
+      request={request}
+    />
+  );
   return (
     <ScreenBody onRefresh={onRefresh}>
       <MatchCard match={vacancy.match}>
@@ -67,11 +95,16 @@ export function VacancyManagement({ vacancy, onRefresh }) {
           <SectionHeader icon="account-clock" title="Requests" />
           {pendingRequests.map(renderRequest)}
           {pendingRequests.length === 0 && (
-            <Notice tone="neutral" message="Players nearby can see your match. We'll tell you when one asks to join." />
+            <Notice
+              tone="neutral"
+              message="Players nearby can see your match. We'll tell you when one asks to join."
+            />
           )}
         </>
       )}
-      {guestRequests.length > 0 && <SectionHeader icon="account-check" title="Guests" />}
+      {guestRequests.length > 0 && (
+        <SectionHeader icon="account-check" title="Guests" />
+      )}
       {guestRequests.map(renderRequest)}
     </ScreenBody>
   );

@@ -1,17 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRequestGuestPlaceMutation } from '../../../api';
-import { ActionBar, Button, ChipGroup, FormFooter, InputFrame, ListRow, Notice, ScreenBody, Text } from '../../../components';
+import {
+  ActionBar,
+  Button,
+  ChipGroup,
+  FormFooter,
+  InputFrame,
+  ListRow,
+  Notice,
+  ScreenBody,
+  Text,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
-import { describePlaces, formatGuestCost, formatGuestPosition, listOpenPositions } from '../matchDayLabels';
+import {
+  describePlaces,
+  formatGuestCost,
+  formatGuestPosition,
+  listOpenPositions,
+} from '../matchDayLabels';
 import { DiscardRequestButton } from './DiscardRequestButton';
 import { MatchOverview } from './MatchOverview';
 
 const NOTICES = {
-  pending: { tone: 'warning', icon: 'clock-outline', message: "Request sent. We'll tell you when the organiser answers." },
-  accepted: { tone: 'success', icon: 'check', message: "You're in as a guest." },
-  declined: { tone: 'neutral', message: "The organiser didn't take you this time." },
+  pending: {
+    tone: 'warning',
+    icon: 'clock-outline',
+    message: "Request sent. We'll tell you when the organiser answers.",
+  },
+  accepted: {
+    tone: 'success',
+    icon: 'check',
+    message: "You're in as a guest.",
+  },
+  declined: {
+    tone: 'neutral',
+    message: "The organiser didn't take you this time.",
+  },
   closed: { tone: 'neutral', message: 'This match no longer needs players.' },
 };
 const WITHDRAWALS = {
@@ -22,7 +48,8 @@ const WITHDRAWALS = {
   },
   accepted: {
     title: 'Leave this match?',
-    message: "You leave its line-up and chat, and your place goes to someone else. Anything you've paid stays on the organiser's list.",
+    message:
+      "You leave its line-up and chat, and your place goes to someone else. Anything you've paid stays on the organiser's list.",
     confirmLabel: 'Leave',
   },
 };
@@ -35,7 +62,9 @@ function getOfferState({ ownRequest, isInLineUp, match, playerCount }) {
   if (match.status !== 'scheduled' || playerCount === 0) {
     return 'closed';
   }
-  return ['pending', 'declined'].includes(ownRequest?.status) ? ownRequest.status : 'open';
+  return ['pending', 'declined'].includes(ownRequest?.status)
+    ? ownRequest.status
+    : 'open';
 }
 
 function RequestBar({ vacancy, isGoalkeeper }) {
@@ -47,8 +76,16 @@ function RequestBar({ vacancy, isGoalkeeper }) {
     }).unwrap(),
   );
   return (
-    <ActionBar caption="Per player" value={formatGuestCost(vacancy.cost, vacancy.currency)}>
-      <Button requiresNetwork label="Ask to join" isLoading={isRequesting} onPress={requestPlace} />
+    <ActionBar
+      caption="Per player"
+      value={formatGuestCost(vacancy.cost, vacancy.currency)}
+    >
+      <Button
+        requiresNetwork
+        label="Ask to join"
+        isLoading={isRequesting}
+        onPress={requestPlace}
+      />
     </ActionBar>
   );
 }
@@ -58,7 +95,12 @@ function ParticipantFooter({ vacancy, state }) {
   const { match } = vacancy;
   return (
     <FormFooter>
-      {vacancy.isInLineUp && <Button label="Open match" onPress={() => navigation.popTo('Match', { matchId: match.id })} />}
+      {vacancy.isInLineUp && (
+        <Button
+          label="Open match"
+          onPress={() => navigation.popTo('Match', { matchId: match.id })}
+        />
+      )}
       {WITHDRAWALS[state] && match.status === 'scheduled' && (
         <DiscardRequestButton
           vacancyId={vacancy.id}
@@ -76,27 +118,37 @@ export function VacancyOffer({ vacancy, onRefresh }) {
   const [chosenPosition, setChosenPosition] = useState(false);
   const state = getOfferState(vacancy);
   const positions = listOpenPositions(vacancy);
-  const isGoalkeeper = positions.includes(chosenPosition) ? chosenPosition : positions[0];
+  const isGoalkeeper = positions.includes(chosenPosition)
+    ? chosenPosition
+    : positions[0];
   const cost = WITHDRAWALS[state] ? vacancy.ownRequest.cost : vacancy.cost;
   return (
     <>
       <ScreenBody onRefresh={onRefresh}>
         <Notice {...NOTICES[state]} />
         <MatchOverview match={vacancy.match} organiser={vacancy.publisher}>
-          <ListRow icon="account-search" title={describePlaces(vacancy)} subtitle={FORMAT_LABELS[vacancy.format]} />
+          <ListRow
+            icon="account-search"
+            title={describePlaces(vacancy)}
+            subtitle={FORMAT_LABELS[vacancy.format]}
+          />
         </MatchOverview>
         {state === 'open' && (
           <InputFrame label="I'd play">
             <ChipGroup
               label="I'd play"
-              options={positions.map(value => ({ value, label: formatGuestPosition(value) }))}
+              options={positions.map(value => ({
+                value,
+                label: formatGuestPosition(value),
+              }))}
               value={isGoalkeeper}
               onChange={setChosenPosition}
             />
           </InputFrame>
         )}
         <Text variant="detail" color="muted">
-          Guests join this match's line-up, chat, statistics and ratings, not the team.{' '}
+          Guests join this match's line-up, chat, statistics and ratings, not
+          the team.{' '}
           {cost > 0
             ? `They pay at most ${formatGuestCost(cost, vacancy.currency)}, once the organiser asks for it.`
             : 'They play for free.'}

@@ -33,7 +33,9 @@ test.each([
 test('the only open position is preselected', async () => {
   renderOffer({});
 
-  expect(await screen.findByRole('radio', { name: 'Goalkeeper' })).toBeChecked();
+  expect(
+    await screen.findByRole('radio', { name: 'Goalkeeper' }),
+  ).toBeChecked();
 });
 
 test('a filled vacancy takes no request', async () => {

@@ -1,5 +1,17 @@
-import { getErrorMessage, useGetMatchInvitationQuery, useJoinMatchByCodeMutation } from '../../../api';
-import { Button, FormFooter, Notice, QueryState, Screen, ScreenBody, ScreenHeader } from '../../../components';
+import {
+  getErrorMessage,
+  useGetMatchInvitationQuery,
+  useJoinMatchByCodeMutation,
+} from '../../../api';
+import {
+  Button,
+  FormFooter,
+  Notice,
+  QueryState,
+  Screen,
+  ScreenBody,
+  ScreenHeader,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { AttendanceSummary } from '../components/AttendanceCard';
 import { MatchOverview } from '../components/MatchOverview';

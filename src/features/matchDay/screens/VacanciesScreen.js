@@ -1,5 +1,10 @@
 import { useListVacanciesInfiniteQuery } from '../../../api';
-import { EmptyState, PaginatedList, Screen, ScreenHeader } from '../../../components';
+import {
+  EmptyState,
+  PaginatedList,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
 import { useAccount } from '../../account/useAccount';
 import { VacancyCard } from '../components/VacancyCard';
 

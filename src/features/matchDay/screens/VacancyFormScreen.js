@@ -1,4 +1,7 @@
-import { useGetMatchVacancyQuery, usePublishVacancyMutation } from '../../../api';
+import {
+  useGetMatchVacancyQuery,
+  usePublishVacancyMutation,
+} from '../../../api';
 import {
   Button,
   Card,
@@ -24,7 +27,13 @@ function CountField({ form, name, title, subtitle, ...range }) {
   return (
     <FormField form={form} name={name}>
       {input => (
-        <ListRow title={title} subtitle={subtitle} trailing={<Stepper label={title.toLowerCase()} {...range} {...input} />} />
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          trailing={
+            <Stepper label={title.toLowerCase()} {...range} {...input} />
+          }
+        />
       )}
     </FormField>
   );
@@ -43,11 +52,25 @@ function VacancyForm({ vacancy, defaults, onSubmit }) {
     <>
       <ScreenBody>
         <Text color="muted">
-          Players in the region see your match and ask to join. You choose who plays, and guests don't join your team.
+          Players in the region see your match and ask to join. You choose who
+          plays, and guests don't join your team.
         </Text>
         <Card>
-          <CountField form={form} name="playerCount" title="Players" subtitle="Places still to fill" min={1} max={defaults.maxPlayerCount} />
-          <CountField form={form} name="goalkeeperCount" title="Goalkeepers" subtitle="Of those places" max={MAX_GOALKEEPER_COUNT} />
+          <CountField
+            form={form}
+            name="playerCount"
+            title="Players"
+            subtitle="Places still to fill"
+            min={1}
+            max={defaults.maxPlayerCount}
+          />
+          <CountField
+            form={form}
+            name="goalkeeperCount"
+            title="Goalkeepers"
+            subtitle="Of those places"
+            max={MAX_GOALKEEPER_COUNT}
+          />
         </Card>
         <FormTextField
           form={form}
@@ -88,7 +111,11 @@ export function VacancyFormScreen({ navigation, route }) {
       <QueryState query={query}>
         {({ vacancy, defaults }) =>
           defaults ? (
-            <VacancyForm vacancy={vacancy} defaults={defaults} onSubmit={submitVacancy} />
+            <VacancyForm
+              vacancy={vacancy}
+              defaults={defaults}
+              onSubmit={submitVacancy}
+            />
           ) : (
             <EmptyState
               icon="account-search"

@@ -10,7 +10,9 @@ export function VacancyScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={isManager ? 'Guest players' : 'Players wanted'} />
-      <QueryState query={query}>{vacancy => <Content vacancy={vacancy} onRefresh={query.refetch} />}</QueryState>
+      <QueryState query={query}>
+        {vacancy => <Content vacancy={vacancy} onRefresh={query.refetch} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useGetBookingMatchQuery } from '../../../api';
 import { Card, ListRow } from '../../../components';
 import { Crest } from '../../teams/components/Crest';
+import { useBookingMatch } from '../useBookingMatch';
 
 /** Links a booking to its match. Renders nothing unless the booking is confirmed or completed. */
 export function BookingMatchCard({ booking }) {
   const navigation = useNavigation();
-  const { currentData } = useGetBookingMatchQuery(
-    { bookingId: booking.id },
-    { skip: !['confirmed', 'completed'].includes(booking.status) },
-  );
-  const match = currentData?.match;
-  if (!match) {
+  const match = useBookingMatch(booking);
+  if (!match || booking.status === 'cancelled') {
     return null;
   }
   return (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { SectionHeader } from '../../../components';
+import { AttendanceRow } from '../../matchDay/components/AttendanceRow';
 import { useNextMatch } from '../useNextMatch';
 import { MatchCard } from './MatchCard';
 
@@ -17,7 +18,9 @@ export function NextMatchSection() {
         actionLabel="See all"
         onAction={() => navigation.navigate('Matches')}
       />
-      <MatchCard match={match} />
+      <MatchCard match={match}>
+        <AttendanceRow matchId={match.id} />
+      </MatchCard>
     </>
   );
 }
