@@ -1,4 +1,5 @@
 export { ActionBar, FormFooter } from './ActionBar';
+export { ActionTile } from './ActionTile';
 export { AmountRow } from './AmountRow';
 export { Avatar } from './Avatar';
 export { BottomSheet } from './BottomSheet';
@@ -22,6 +23,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InfoStrip } from './InfoStrip';
 export { ListRow } from './ListRow';
+export { Meter } from './Meter';
 export { Notice } from './Notice';
 export { OptionCard } from './OptionCard';
 export { PaginatedList } from './PaginatedList';

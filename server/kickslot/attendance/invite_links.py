@@ -102,5 +102,6 @@ def join_with_code(transaction: Transaction, user_id: UUID, code: str) -> Match:
         title=f"{get_display_name(transaction.session.get_one(User, user_id))} is in",
         body=describe_match(match),
         link=get_match_link(match),
+        named_user_id=user_id,
     )
     return match

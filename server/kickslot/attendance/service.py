@@ -70,5 +70,6 @@ def store_reply(
             title=f"{get_display_name(player.user)} dropped out",
             body=describe_match(match),
             link=get_match_link(match),
+            named_user_id=user_id,
             collapse_key=f"attendance:{match.id}:{user_id}",
         )

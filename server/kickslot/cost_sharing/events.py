@@ -45,5 +45,6 @@ def notify_about_share(
         body=body,
         link=get_split_link(cost),
         email_text=f"{body}\nOpen the match in Kickslot to see your share.",
+        named_user_id=cost.booker_id,
         collapse_key=f"share:{share.id}",
     )

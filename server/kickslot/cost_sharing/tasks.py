@@ -28,6 +28,7 @@ def notify_booker(
         title=f"{get_display_name(share.user)} paid {amount_text}",
         body=f"Toward {describe_booking(cost.booking)}.",
         link=get_split_link(cost),
+        named_user_id=share.user_id,
         collapse_key=f"share-payment:{payment.id}",
     )
 

@@ -33,5 +33,6 @@ def notify_about_request(
         title=title,
         body=describe_match(vacancy.match),
         link=link or f"/vacancies/{vacancy.id}",
+        named_user_id=request.user_id,
         collapse_key=f"guest:{vacancy.id}:{request.user_id}",
     )

@@ -1,6 +1,8 @@
-"""Publishing, editing and closing a vacancy. The caller holds the lock of its match."""
+"""Publishing, editing and closing a vacancy."""
 
 from uuid import UUID
+
+from sqlalchemy import or_
 
 from kickslot.attendance.service import count_replies
 from kickslot.attendance.sides import (
@@ -14,16 +16,17 @@ from kickslot.core.money import format_amount, parse_amount, split_amount
 from kickslot.core.runtime import Transaction
 from kickslot.guests.events import publish_vacancy_change
 from kickslot.guests.models import GuestRequestStatus, Vacancy
-from kickslot.guests.requests import expire_unfillable_requests
+from kickslot.guests.requests import discard_request, expire_unfillable_requests
 from kickslot.guests.schemas import (
     MAX_PLACE_COUNT,
     MatchVacancyResponse,
     VacancyDefaults,
     VacancyRequest,
 )
-from kickslot.guests.service import build_vacancy_response, find_side_vacancy
+from kickslot.guests.service import build_vacancy_response, find_side_vacancy, select_vacancies
 from kickslot.matches.line_ups import LineUpPlayer, list_line_up
 from kickslot.matches.models import Match, MatchSide
+from kickslot.matches.results import lock_match
 from kickslot.regions.models import Region
 
 
@@ -86,7 +89,7 @@ def parse_cost(text: str, match: Match, currency: str) -> int:
 def publish_vacancy(
     transaction: Transaction, match: Match, user_id: UUID, request: VacancyRequest
 ) -> Vacancy:
-    """Set the open places of the side that `user_id` manages."""
+    """Set the open places of the side that `user_id` manages, under the lock of `match`."""
     side = find_managed_side(match, user_id)
     if side is None:
         raise ForbiddenError("manager_required", "Only the booker or a captain can find guests.")
@@ -114,7 +117,22 @@ def publish_vacancy(
 
 
 def close_vacancy(transaction: Transaction, vacancy: Vacancy) -> None:
-    """Accepted guests stay in the line-up."""
+    """Accepted guests stay in the line-up. The caller holds the lock of the match."""
     vacancy.player_count, vacancy.goalkeeper_count, vacancy.is_closed = 0, 0, True
     expire_unfillable_requests(transaction, vacancy)
     publish_vacancy_change(transaction, vacancy)
+
+
+def leave_vacancies(transaction: Transaction, user_id: UUID) -> None:
+    """Close the upcoming vacancies of `user_id`, and reopen the places that they fill."""
+    statement = select_vacancies().where(
+        Match.start > transaction.now,
+        or_(Vacancy.publisher_id == user_id, Vacancy.requests.any(user_id=user_id)),
+    )
+    for vacancy in transaction.session.scalars(statement.order_by(Match.id)).all():
+        lock_match(transaction, vacancy.match_id)
+        transaction.session.expire(vacancy)
+        if vacancy.publisher_id == user_id:
+            close_vacancy(transaction, vacancy)
+        if is_upcoming(vacancy.match, transaction.now):
+            discard_request(transaction, vacancy, user_id, user_id)

@@ -9,6 +9,7 @@ from kickslot.accounts.models import AuthSession, EmailCode, EmailCodePurpose, R
 from kickslot.accounts.sessions import revoke_sessions
 from kickslot.challenges.lifecycle import cancel_user_challenges
 from kickslot.core.runtime import Runtime, Transaction
+from kickslot.guests.publishing import leave_vacancies
 from kickslot.privacy import withdrawal
 from kickslot.privacy.preview import require_no_blockers
 from kickslot.privacy.redaction import redact_names
@@ -49,6 +50,7 @@ def erase_account(transaction: Transaction, user: User) -> None:
     # Redaction finds its rows through the captaincies and line-ups, so it precedes their end.
     redact_names(transaction, user)
     withdrawal.leave_teams(transaction, user.id)
+    leave_vacancies(transaction, user.id)
     withdrawal.leave_upcoming_matches(transaction, user.id)
     revoke_sessions(transaction, AuthSession.user_id == user.id)
     apply_treatments(transaction, user.id)

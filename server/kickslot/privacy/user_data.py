@@ -17,7 +17,9 @@ from kickslot.calendars.models import CalendarSubscription
 from kickslot.campaigns.models import BannerEvent, Campaign
 from kickslot.challenges.models import Acceptance, Challenge
 from kickslot.chat.models import ChatMessage, ChatPresence, ChatReadMarker
+from kickslot.cost_sharing.models import CostShare
 from kickslot.front_desk.models import Reservation
+from kickslot.guests.models import GuestRequest, Vacancy
 from kickslot.matches.models import MatchPlayer
 from kickslot.matches.result_models import PlayerStat
 from kickslot.media.models import Image
@@ -80,6 +82,9 @@ USER_DATA = (
     UserData(ChatReadMarker.user_id, DELETE, "chatReadMarkers"),
     UserData(ChatPresence.user_id, DELETE, None),
     UserData(MatchPlayer.user_id, KEEP, "lineUpEntries"),
+    UserData(GuestRequest.user_id, DELETE, "guestRequests"),
+    UserData(Vacancy.publisher_id, KEEP, "vacancies"),
+    UserData(CostShare.user_id, KEEP, "costShares"),
     UserData(PlayerStat.user_id, KEEP, "matchStatistics"),
     UserData(ResultReport.reporter_id, KEEP, "resultReports"),
     UserData(Challenge.captain_id, KEEP, "challenges", overwritten={"note": ""}),

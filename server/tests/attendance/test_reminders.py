@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.bookings import SATURDAY_EVENING, build_slot_range
+from tests.support.bookings import SATURDAY_EVENING
 from tests.support.client import list_notification_titles, read_json
 from tests.support.match_day import send_reply
+from tests.support.schedule import build_slot
 from tests.support.teams import create_match, create_team
 
 REMINDER_TITLES = ("Are you in?", "Kick-off soon")
@@ -30,7 +31,7 @@ def list_reminders(client):
 
 def move_booking(owner, match, field, start):
     path = f"/owner/bookings/{match['bookingId']}/move"
-    read_json(owner.post(path, build_slot_range(field, start)))
+    read_json(owner.post(path, build_slot(field, start)))
 
 
 @pytest.mark.usefixtures("match")

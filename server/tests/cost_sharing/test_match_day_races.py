@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.support.bookings import get_booking
+from tests.support.bookings import create_paid_booking, get_booking
 from tests.support.client import read_json
 from tests.support.live_server import run_concurrently
 from tests.support.match_day import (
@@ -15,14 +15,15 @@ from tests.support.match_day import (
     request_share_payment,
     split_cost,
 )
-from tests.support.teams import create_match, get_match
+from tests.support.teams import get_match
 
 pytestmark = pytest.mark.usefixtures("live_server")
 
 
 @pytest.fixture
 def match(player, processor, field):
-    return create_match(player, processor, field)
+    booking = create_paid_booking(player, processor, field)
+    return read_json(player.get(f"/bookings/{booking['id']}/match"))["match"]
 
 
 def test_last_vacancy_is_filled_once(player, create_client, match):

@@ -55,7 +55,7 @@ def test_repeated_request_emails_once(player, other_player, match, inbox, run_jo
 
     run_jobs()
 
-    subjects = [email.subject for email in inbox.list_emails(other_player.user.email)]
+    subjects = [email["subject"] for email in inbox.list_messages("email", other_player.user.email)]
     assert subjects == ["Payment request"]
 
 
@@ -160,7 +160,7 @@ def test_cash_record_of_outdated_amount_is_refused(player, other_player, match):
 def test_refund_at_processor_reopens_share(other_player, match, processor):
     payment = pay_share(other_player, match, processor)
 
-    processor.gateway.refund_at_processor(payment["providerRef"], 1000)
+    processor.gateway.create_refund(None, payment["providerRef"], 1000)
     processor.deliver_webhook(payment)
 
     assert get_share(other_player, match)["payableAmount"] == 1000

@@ -15,6 +15,7 @@ from tests.support.match_day import (
     request_place,
     request_publication,
 )
+from tests.support.privacy import delete_account
 from tests.support.teams import create_match, create_team, get_match, list_member_ids
 
 
@@ -221,3 +222,12 @@ def test_list_pages_in_kick_off_order(player, other_player, processor, field, va
 
     items = first_page["items"] + second_page["items"]
     assert [item["id"] for item in items] == [earlier_vacancy["id"], vacancy["id"]]
+
+
+def test_deleted_guest_reopens_place(player, other_player, vacancy, inbox):
+    add_guest(player, vacancy, other_player)
+
+    delete_account(other_player, inbox)
+
+    assert get_vacancy(player, vacancy)["playerCount"] == 1
+    assert not any("Marta" in title for title in list_notification_titles(player))

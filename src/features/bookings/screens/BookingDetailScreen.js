@@ -17,6 +17,7 @@ import {
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { usePaymentRefresh } from '../../checkout/usePayment';
+import { BookingSplitCard } from '../../costSharing/components/CostSplitRow';
 import { VenueCard } from '../../fields/components/VenueCard';
 import { formatFieldName } from '../../fields/fieldLabels';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
@@ -126,6 +127,7 @@ export function BookingDetailScreen({ route }) {
             variant={getPaymentAction(booking) ? 'secondary' : 'primary'}
           />
           <BookingMatchCard booking={booking} />
+          <BookingSplitCard booking={booking} />
           <PriceCard booking={booking} />
           <PaymentHistory booking={booking} />
           <VenueCard complex={booking.field.complex} />

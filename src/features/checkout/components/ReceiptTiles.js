@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Row } from '../../../components';
-import { ActionTile } from '../../../components/ActionTile';
+import { ActionTile, Row } from '../../../components';
 import { useCostSplit } from '../../costSharing/useCostSplit';
 import { MatchInviteSheet } from '../../matchDay/components/MatchInviteSheet';
 import { useAttendance } from '../../matchDay/useAttendance';
 import { useBookingMatch } from '../../matches/useBookingMatch';
+import { CalendarSheet } from '../../rebooking/components/CalendarSheet';
 
 function MatchTiles({ match }) {
   const navigation = useNavigation();
@@ -31,7 +31,17 @@ function MatchTiles({ match }) {
             }
           />
         )}
+        <ActionTile
+          icon="calendar-plus"
+          label="Calendar"
+          onPress={() => setOpenSheet('calendar')}
+        />
       </Row>
+      <CalendarSheet
+        matchId={match.id}
+        isVisible={openSheet === 'calendar'}
+        onClose={() => setOpenSheet(null)}
+      />
       <MatchInviteSheet
         match={match}
         isVisible={openSheet === 'invite'}
@@ -41,10 +51,10 @@ function MatchTiles({ match }) {
   );
 }
 
-/** What to do next with a booking that has a match. */
+/** What to do next with a booking whose match is still to come. */
 export function ReceiptTiles({ booking }) {
   const match = useBookingMatch(booking);
-  return match && match.status !== 'cancelled' ? (
+  return match && match.status === 'scheduled' ? (
     <MatchTiles match={match} />
   ) : null;
 }

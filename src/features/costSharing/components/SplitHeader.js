@@ -1,5 +1,4 @@
-import { Card, Stack, Text } from '../../../components';
-import { Meter } from '../../../components/Meter';
+import { Card, Meter, Stack, Text } from '../../../components';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 

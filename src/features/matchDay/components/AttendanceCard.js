@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Row, Text } from '../../../components';
-import { Meter } from '../../../components/Meter';
+import { Card, Meter, Row, Text } from '../../../components';
 import { describeReplies, formatInCount } from '../matchDayLabels';
 import { ReplyButtons } from './ReplyButtons';
 

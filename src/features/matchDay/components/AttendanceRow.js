@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Row, Stack, Text } from '../../../components';
-import { Meter } from '../../../components/Meter';
+import { Meter, Row, Stack, Text } from '../../../components';
 import { formatInCount } from '../matchDayLabels';
 import { useAttendance } from '../useAttendance';
 import { ReplyButtons } from './ReplyButtons';

@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import { useSavedQuery } from '../../../hooks/useSavedQuery';
 import { MatchChatButton } from '../../chat/components/MatchChatButton';
+import { MatchDaySection } from '../../matchDay/components/MatchDaySection';
 import { RatingSection } from '../../reputation/components/RatingSection';
 import { ResultSection } from '../../results/components/ResultSection';
 import { FixtureSection } from '../../tournaments/components/FixtureSection';
@@ -33,6 +34,7 @@ export function MatchScreen({ route }) {
             <ResultSection match={match} />
             <RatingSection match={match} />
             <FixtureSection match={match} />
+            <MatchDaySection match={match} />
             <MatchDetailsSection match={match} />
             <LineUpSection match={match} />
             <SavedAtNote query={query} />
