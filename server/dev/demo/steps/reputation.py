@@ -31,8 +31,9 @@ GUEST_COUNT = 7
 RATER_COUNT = 7
 # Unbooked fixtures without a test login get fewer ratings, which keeps this step quick.
 MINOR_RATER_COUNT = 2
-THUMBS_UP_PROBABILITY = 0.25
-TEST_LOGIN_THUMBS_UP_PROBABILITY = 0.7
+DEFAULT_THUMBS_UP_PROBABILITY = 0.25
+# Marta earns the fair play medal, and Dani is on the way to it.
+THUMBS_UP_PROBABILITIES: dict[str | None, float] = {"dani": 0.4, "marta": 0.7}
 STAR_WEIGHTS = {3: 1, 4: 4, 5: 9}
 
 
@@ -63,8 +64,7 @@ def add_pickup_matches(transaction: Transaction, random: Random, region: Region)
 
 def pick_thumbs_up(random: Random, users: list[User], rater: User) -> list[UUID]:
     def get_probability(user: User) -> float:
-        is_test_login = user.username in TEST_LOGIN_USERNAMES
-        return TEST_LOGIN_THUMBS_UP_PROBABILITY if is_test_login else THUMBS_UP_PROBABILITY
+        return THUMBS_UP_PROBABILITIES.get(user.username, DEFAULT_THUMBS_UP_PROBABILITY)
 
     return [user.id for user in users if user != rater and random.random() < get_probability(user)]
 

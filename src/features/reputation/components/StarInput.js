@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Touchable } from '../../../components';
 import { MIN_TOUCH_SIZE, radii } from '../../../theme';
 import { formatCount } from '../../../utils/text';
@@ -22,11 +22,12 @@ export function StarInput({ value, onChange, size = 32 }) {
           onPress={() => onChange(starCount)}
           style={styles.star}
         >
-          <Icon
-            name={starCount <= value ? 'star' : 'star-outline'}
-            size={size}
-            color="accent"
-          />
+          {starCount <= value && (
+            <Icon name="star" size={size} color="primary" style={styles.fill} />
+          )}
+          <View>
+            <Icon name="star-outline" size={size} color="accent" />
+          </View>
         </Touchable>
       ))}
     </Row>
@@ -41,4 +42,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
+  fill: { position: 'absolute' },
 });

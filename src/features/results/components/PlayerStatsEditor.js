@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import {
   Avatar,
-  ChipGroup,
   ListRow,
   Notice,
   Stack,
@@ -30,15 +29,19 @@ const STATISTIC_OPTIONS = [
 ];
 const MINUTE_STEP = 5;
 
-function describeGoalTotal(draft, side) {
+function describeGoalTotal(draft, side, isScoreLocked) {
   const score = getScore(draft, side);
   const goalCount = sumStatistic(draft, side, 'goals');
   if (score === 0) {
-    return "Adding a player's goal raises the score.";
+    return isScoreLocked
+      ? 'No goals to assign.'
+      : "Adding a player's goal raises the score.";
   }
-  return goalCount < score
-    ? `${goalCount} of ${score} assigned. The rest count as own goals.`
-    : `${goalCount} of ${score} assigned.`;
+  const total = `${goalCount} of ${score} assigned.`;
+  if (goalCount < score) {
+    return `${total} The rest count as own goals.`;
+  }
+  return isScoreLocked ? `${total} To move a goal, remove it first.` : total;
 }
 
 /** Edits one statistic of one side at a time. With `lockedSide`, the score cannot rise. */
@@ -74,16 +77,16 @@ export function PlayerStatsEditor({
         />
       ) : (
         <>
-          <ChipGroup
-            label="Statistic"
+          <Tabs
+            variant="segmented"
             options={STATISTIC_OPTIONS}
             value={statistic}
             onChange={setStatistic}
           />
           <Stack>
-            {statistic === 'goals' && !lockedSide && (
+            {statistic === 'goals' && (
               <Text variant="detail" color="muted">
-                {describeGoalTotal(draft, side)}
+                {describeGoalTotal(draft, side, Boolean(lockedSide))}
               </Text>
             )}
             {players.map(player => (

@@ -17,6 +17,11 @@ function SideScore({ team, children }) {
 }
 
 export function ScoreEditor({ match, draft, onChange, isLocked }) {
+  const isLimitedByPlayers = SIDES.some(
+    side =>
+      getScore(draft, side) > 0 &&
+      getScore(draft, side) === getMinScore(draft, side),
+  );
   return (
     <Card>
       <Text variant="caption" color="muted">
@@ -39,6 +44,13 @@ export function ScoreEditor({ match, draft, onChange, isLocked }) {
           )}
         </SideScore>
       ))}
+      {!isLocked && (
+        <Text variant="detail" color="muted">
+          {isLimitedByPlayers
+            ? "To lower it, remove a player's goal or assist."
+            : 'Include own goals, but not a shoot-out.'}
+        </Text>
+      )}
     </Card>
   );
 }
