@@ -35,6 +35,7 @@ class RefundReason(StrEnum):
     # The processor captured another amount or currency. The booking's ledger ignores both.
     AMOUNT_MISMATCH = "amount_mismatch"
     MADE_AT_PROCESSOR = "made_at_processor"
+    MADE_BY_ADMIN = "made_by_admin"
 
 
 class Payment(Entity):

@@ -134,6 +134,13 @@ class CheckedMachine(RuleBasedStateMachine):
                 for item in slot.bookings
             ]
 
+    @invariant()
+    def check_money_of_active_bookings(self):
+        """No refund of these bookings can be waiting for the worker."""
+        rows = self.load_rows()
+        for booking in self.list_bookings("confirmed") + self.list_accepted_challenges():
+            assert rows[booking.id].paid_amount == booking.kept_amount
+
     def teardown(self):
         for payment in self.list_sent_payments():
             self.deliver_webhook(payment)

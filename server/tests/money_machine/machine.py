@@ -26,14 +26,18 @@ class MoneyMachine(CheckedMachine):
         order=st.permutations([1, 2, 0]),
         has_mandate=st.booleans(),
         paid_half_count=paid_half_counts,
+        has_failed_half=st.booleans(),
     )
-    def start_payments(self, order, has_mandate, paid_half_count):
+    def start_payments(self, order, has_mandate, paid_half_count, has_failed_half):
         """Starts every sequence with money at stake: a lapsed checkout and an acceptance."""
         self.start_checkout(order[1], 2, "deposit")
         self.advance_clock(10)
         self.start_checkout(order[1], 1, "full")
         self.post_challenge(order[0], 0, has_mandate)
-        self.accept_and_pay(self.list_held_challenges()[0], 1, paid_half_count)
+        [booking] = self.list_held_challenges()
+        self.accept_and_pay(booking, 1, paid_half_count)
+        if has_failed_half and booking.state == "held":
+            self.fail_half(booking, booking.halves[booking.booker], False, True)
 
     @rule(slot_index=slot_indexes, index=captain_indexes, kind=st.sampled_from(["deposit", "full"]))
     def start_checkout(self, slot_index, index, kind):
@@ -125,6 +129,9 @@ class MoneyMachine(CheckedMachine):
         half = data.draw(
             st.sampled_from([item for item in halves if item.known_status == "pending"])
         )
+        self.fail_half(booking, half, is_overdue, is_approved_late)
+
+    def fail_half(self, booking, half, is_overdue, is_approved_late):
         self.open_half(booking, half)
         if is_overdue:
             self.advance_clock(30)

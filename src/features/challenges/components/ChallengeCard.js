@@ -15,10 +15,13 @@ import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
+import { RecentForm } from '../../results/components/RecentForm';
 import { Crest } from '../../teams/components/Crest';
 import { getKeyHalf, getStatusPill } from '../challengeLabels';
 import { ChallengeTags } from './ChallengeTags';
 import { PayHalfButton } from './PayHalfButton';
+
+const FORM_MATCH_COUNT = 3;
 
 function CardAction({ challenge, isNearby }) {
   const navigation = useNavigation();
@@ -60,11 +63,20 @@ export function ChallengeCard({ challenge, isNearby }) {
         <Row gap="md">
           <Crest team={team} size={44} />
           <Stack fill gap="xs">
-            <Text variant="row">
-              {opponentTeam
-                ? `${team.name} vs ${opponentTeam.name}`
-                : team.name}
-            </Text>
+            <Row>
+              <Stack fill>
+                <Text variant="row">
+                  {opponentTeam
+                    ? `${team.name} vs ${opponentTeam.name}`
+                    : team.name}
+                </Text>
+              </Stack>
+              {!opponentTeam && (
+                <RecentForm
+                  outcomes={challenge.teamForm.slice(-FORM_MATCH_COUNT)}
+                />
+              )}
+            </Row>
             <ChallengeTags challenge={challenge} />
           </Stack>
         </Row>
