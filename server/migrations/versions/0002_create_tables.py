@@ -1504,6 +1504,7 @@ def upgrade() -> None:
                 "overpayment",
                 "amount_mismatch",
                 "made_at_processor",
+                "made_by_admin",
                 name="refundreason",
                 native_enum=False,
                 length=32,

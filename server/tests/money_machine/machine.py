@@ -96,7 +96,8 @@ class MoneyMachine(CheckedMachine):
         """`offset` is the distance from the poster to the accepting user in `captains`."""
         poster = booking.booker
         user = self.captains[(self.captains.index(poster) + offset) % CAPTAIN_COUNT]
-        is_repeated = booking.state == "held" and user is not poster and user in booking.halves
+        is_active = booking.state in ("held", "confirmed")
+        is_repeated = is_active and user is not poster and user in booking.halves
         response = user.request_acceptance(booking.challenge)
         assert response.is_success == (is_repeated or booking.can_accept(user))
         if not response.is_success:

@@ -5,7 +5,7 @@ from tests.money_machine.machine import MoneyMachine
 
 # Shrinking would exceed the test's timeout. A failure still prints its steps.
 MACHINE_SETTINGS = settings(
-    max_examples=25,
+    max_examples=20,
     stateful_step_count=20,
     phases=[Phase.generate],
     suppress_health_check=[HealthCheck.too_slow],

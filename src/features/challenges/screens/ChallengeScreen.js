@@ -41,7 +41,7 @@ export function ChallengeScreen({ navigation, route }) {
             <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
           )}
           <Card>
-            <PriceBreakdown booking={challenge} />
+            <PriceBreakdown booking={{ ...challenge, source: 'challenge' }} />
           </Card>
           <VenueCard complex={challenge.field.complex} />
           {hasOwnBooking && <ChallengeBooking bookingId={bookingId} />}
