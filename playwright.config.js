@@ -2,7 +2,13 @@ const { defineConfig } = require('@playwright/test');
 const which = require('which');
 const { API_PORT, PREVIEW_URL } = require('./e2e/support/addresses');
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser interface to render, so it is tried first.
+const BROWSER_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 const executablePath =
   process.env.CHROMIUM_PATH ??
   BROWSER_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
