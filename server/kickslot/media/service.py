@@ -20,8 +20,13 @@ def store_image(transaction: Transaction, uploader_id: UUID, renditions: Renditi
 
 
 def require_own_image(transaction: Transaction, user_id: UUID, image_id: UUID, field: str) -> None:
-    """Reject the input named `field` unless `user_id` uploaded `image_id`."""
-    image = transaction.session.get(Image, image_id)
+    """Reject the input named `field` unless `user_id` uploaded `image_id`.
+
+    The lock stops the purge from deleting the image before its reference is committed.
+    """
+    image = transaction.session.get(
+        Image, image_id, with_for_update={"read": True, "key_share": True}
+    )
     if image is None or image.uploader_id != user_id:
         raise InvalidFieldError(field, "Upload that photo again.")
 
