@@ -6,6 +6,8 @@ from decimal import Decimal
 from babel.numbers import format_currency
 from iso4217 import Currency
 
+from kickslot.core.errors import InvalidFieldError
+
 MAX_AMOUNT = 100_000_000
 TYPED_AMOUNT_PATTERN = re.compile(r"(?P<whole>[0-9]{1,12})(?:[.,](?P<fraction>[0-9]*))?")
 GROUPED_AMOUNT_PATTERN = re.compile(
@@ -61,3 +63,11 @@ def parse_amount(text: str, currency: str) -> int:
     if amount > MAX_AMOUNT:
         raise ValueError(f"Enter at most {format_amount(MAX_AMOUNT, currency)}.")
     return amount
+
+
+def parse_amount_input(input_name: str, text: str, currency: str) -> int:
+    """Parse a typed price, or reject the form's input named `input_name`."""
+    try:
+        return parse_amount(text, currency)
+    except ValueError as error:
+        raise InvalidFieldError(input_name, str(error)) from error

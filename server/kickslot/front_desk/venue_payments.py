@@ -5,9 +5,8 @@ from uuid import UUID, uuid4
 from kickslot.bookings.events import publish_booking_change
 from kickslot.bookings.models import SECURED_STATUSES, Booking
 from kickslot.core.errors import ConflictError, InvalidFieldError
-from kickslot.core.money import format_amount
+from kickslot.core.money import format_amount, parse_amount_input
 from kickslot.core.runtime import Transaction
-from kickslot.front_desk.amounts import parse_amount_input
 from kickslot.front_desk.schemas import VenuePaymentRequest
 from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
 

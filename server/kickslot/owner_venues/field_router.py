@@ -6,9 +6,15 @@ from fastapi import APIRouter
 
 from kickslot.accounts.authentication import CurrentOwner
 from kickslot.core.runtime import AppRuntime
-from kickslot.owner_venues.fields import add_field, append_photo, edit_field, reorder_photos
+from kickslot.owner_venues.fields import (
+    add_field,
+    append_photo,
+    edit_field,
+    reorder_photos,
+    replace_price_rules,
+)
 from kickslot.owner_venues.locking import lock_owned_complex, lock_owned_field
-from kickslot.owner_venues.price_rules import build_price_preview, convert_rules
+from kickslot.owner_venues.price_rules import build_price_preview
 from kickslot.owner_venues.responses import build_complex_response
 from kickslot.owner_venues.schemas import (
     FieldActivationRequest,
@@ -89,7 +95,7 @@ def set_price_rules(
 ) -> OwnerComplexResponse:
     with runtime.begin_transaction() as transaction:
         field = lock_owned_field(transaction, owner.id, field_id)
-        field.price_rules = convert_rules(request.rules)
+        replace_price_rules(field, request)
         return build_complex_response(transaction, field.complex)
 
 

@@ -4,10 +4,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kickslot.core.errors import ConflictError, InvalidFieldError, InvalidRequestError
-from kickslot.core.money import format_amount, parse_amount
+from kickslot.core.money import format_amount, parse_amount_input
 from kickslot.core.runtime import Transaction
 from kickslot.media.service import require_own_image
-from kickslot.owner_venues.schemas import MAX_PHOTO_COUNT, FieldRequest
+from kickslot.owner_venues.price_rules import compute_rules_version, convert_rules
+from kickslot.owner_venues.schemas import MAX_PHOTO_COUNT, FieldRequest, PriceRuleListRequest
 from kickslot.venues.models import Complex, Field
 
 MAX_FIELD_COUNT = 30
@@ -20,10 +21,7 @@ def list_fields(transaction: Transaction, complex_: Complex) -> Sequence[Field]:
 
 
 def parse_base_price(text: str, currency: str) -> int:
-    try:
-        base_price = parse_amount(text, currency)
-    except ValueError as error:
-        raise InvalidFieldError("basePrice", str(error)) from error
+    base_price = parse_amount_input("basePrice", text, currency)
     if base_price < MIN_BASE_PRICE:
         message = f"Enter at least {format_amount(MIN_BASE_PRICE, currency)}."
         raise InvalidFieldError("basePrice", message)
@@ -64,3 +62,12 @@ def reorder_photos(field: Field, photo_ids: list[UUID]) -> None:
     if sorted(photo_ids) != sorted(field.photo_ids):
         raise ConflictError("photos_changed", "The photos have just changed. Try again.")
     field.photo_ids = photo_ids
+
+
+def replace_price_rules(field: Field, request: PriceRuleListRequest) -> None:
+    rules = convert_rules(request.rules)
+    is_retry = rules == field.price_rules
+    if not is_retry and request.base_version != compute_rules_version(field.price_rules):
+        message = "These rules were just changed on another device. Check the list and try again."
+        raise ConflictError("rules_changed", message)
+    field.price_rules = rules

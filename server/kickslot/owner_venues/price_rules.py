@@ -1,7 +1,9 @@
 """Converts typed price rules, and previews the week that they produce. Pure functions."""
 
+import json
 from collections.abc import Sequence
 from datetime import date
+from hashlib import sha256
 from itertools import groupby
 
 from kickslot.core.errors import InvalidRequestError
@@ -34,6 +36,10 @@ def convert_rules(requests: Sequence[PriceRuleRequest]) -> list[PriceRule]:
         )
         for request in requests
     ]
+
+
+def compute_rules_version(rules: Sequence[PriceRule]) -> str:
+    return sha256(json.dumps(rules, sort_keys=True).encode()).hexdigest()[:16]
 
 
 def list_price_periods(field: Field, slots: Sequence[Slot]) -> list[PricePeriodResponse]:

@@ -10,6 +10,7 @@ from kickslot.bookings.models import SECURED_STATUSES, Booking
 from kickslot.core.runtime import Transaction
 from kickslot.core.schemas import Coordinates
 from kickslot.media.service import build_image_response
+from kickslot.owner_venues.price_rules import compute_rules_version
 from kickslot.owner_venues.schemas import (
     ComplexStatus,
     OpeningPeriodSchema,
@@ -64,6 +65,7 @@ def build_owner_field_response(field: Field) -> OwnerFieldResponse:
         format=FieldFormat(field.format),
         base_price=field.base_price,
         price_rules=[PriceRuleResponse.model_validate(rule) for rule in field.price_rules],
+        price_rules_version=compute_rules_version(field.price_rules),
         photos=[build_image_response(photo_id) for photo_id in field.photo_ids],
         is_active=field.is_active,
         rating=compute_average_rating(field.rating_total, field.rating_count),

@@ -126,6 +126,8 @@ class PriceRuleRequest(RequestModel):
 
 class PriceRuleListRequest(RequestModel):
     rules: list[PriceRuleRequest]
+    # The field's `price_rules_version` when the owner started editing.
+    base_version: Annotated[str, Field(max_length=64)]
 
 
 class PriceRuleResponse(ResponseModel):
@@ -142,6 +144,7 @@ class OwnerFieldResponse(ResponseModel):
     format: FieldFormat
     base_price: int
     price_rules: list[PriceRuleResponse]
+    price_rules_version: str
     photos: list[ImageResponse]
     is_active: bool
     rating: float | None

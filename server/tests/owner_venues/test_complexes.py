@@ -201,7 +201,7 @@ def test_other_user_cannot_read_or_change_complex(create_client, field, region, 
         client.put(f"{field_path}/photos/{field.id}"),
         client.delete(f"{field_path}/photos/{field.id}"),
         client.put(f"{field_path}/photo-order", {"photoIds": []}),
-        client.put(f"{field_path}/price-rules", {"rules": []}),
+        client.put(f"{field_path}/price-rules", {"rules": [], "baseVersion": ""}),
         client.get(f"{field_path}/price-preview"),
     ]
 

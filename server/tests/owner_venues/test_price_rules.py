@@ -2,14 +2,19 @@ import pytest
 
 from tests.support.bookings import hold_slot
 from tests.support.client import read_json
-from tests.support.venues import list_invalid_inputs
+from tests.support.venues import get_first_complex, list_invalid_inputs
 
 EVENING_RULE = {"weekdays": [5, 6], "startHour": 18, "endHour": 22, "multiplier": "1.5"}
 SATURDAY_RULE = {"weekdays": [6], "startHour": 0, "endHour": 24, "multiplier": "2"}
 
 
-def put_rules(owner, field, *rules):
-    return owner.put(f"/owner/fields/{field.id}/price-rules", {"rules": rules})
+def get_rules_version(owner):
+    return get_first_complex(owner)["fields"][0]["priceRulesVersion"]
+
+
+def put_rules(owner, field, *rules, base_version=None):
+    request = {"rules": rules, "baseVersion": base_version or get_rules_version(owner)}
+    return owner.put(f"/owner/fields/{field.id}/price-rules", request)
 
 
 def get_preview(owner, field):
@@ -48,6 +53,25 @@ def test_invalid_input_is_named(owner, field, name, value):
 
 def test_rule_count_is_limited(owner, field):
     assert put_rules(owner, field, *[EVENING_RULE] * 21).json()["code"] == "too_many_rules"
+
+
+def test_edit_of_outdated_rules_is_refused(owner, field):
+    base_version = get_rules_version(owner)
+    read_json(put_rules(owner, field, SATURDAY_RULE))
+
+    response = put_rules(owner, field, EVENING_RULE, base_version=base_version)
+
+    assert (response.status_code, response.json()["code"]) == (409, "rules_changed")
+    assert list_totals(owner, field, 6) == [(8, 24, 21600)]
+
+
+def test_repeated_save_succeeds(owner, field):
+    base_version = get_rules_version(owner)
+    read_json(put_rules(owner, field, EVENING_RULE, base_version=base_version))
+
+    response = put_rules(owner, field, EVENING_RULE, base_version=base_version)
+
+    assert response.status_code == 200
 
 
 def test_preview_excludes_end_hour(owner, field):

@@ -52,10 +52,10 @@ export function PriceRuleList({ field, unusedRuleIndexes }) {
   const setPriceRules = useComplexMutation(useSetPriceRulesMutation);
   const [sheet, setSheet] = useState({ key: 0, isVisible: false });
   const rules = field.priceRules.map(convertToRequest);
-  const saveRules = newRules =>
+  const saveRules = (newRules, baseVersion = field.priceRulesVersion) =>
     setPriceRules({
       fieldId: field.id,
-      priceRuleListRequest: { rules: newRules },
+      priceRuleListRequest: { rules: newRules, baseVersion },
     });
   const [reorderRules, isReordering] = useAsyncAction(saveRules);
   // The list is copied on opening, so that a repeated save or deletion sends the same request.
@@ -63,10 +63,16 @@ export function PriceRuleList({ field, unusedRuleIndexes }) {
     setSheet({
       key: sheet.key + 1,
       isVisible: true,
+      baseVersion: field.priceRulesVersion,
       rule: rules[index],
       earlierRules: rules.slice(0, index),
       laterRules: rules.slice(index + 1),
     });
+  const replaceOpenRule = (...replacements) =>
+    saveRules(
+      [...sheet.earlierRules, ...replacements, ...sheet.laterRules],
+      sheet.baseVersion,
+    );
   return (
     <Stack gap="sm">
       {rules.map((rule, index) => (
@@ -96,10 +102,8 @@ export function PriceRuleList({ field, unusedRuleIndexes }) {
         key={sheet.key}
         rule={sheet.rule}
         isVisible={sheet.isVisible}
-        onSave={rule =>
-          saveRules([...sheet.earlierRules, rule, ...sheet.laterRules])
-        }
-        onDelete={() => saveRules([...sheet.earlierRules, ...sheet.laterRules])}
+        onSave={replaceOpenRule}
+        onDelete={() => replaceOpenRule()}
         onClose={() => setSheet(current => ({ ...current, isVisible: false }))}
       />
     </Stack>
