@@ -10,6 +10,8 @@ export const DATABASE_URL =
   process.env.DATABASE_URL ??
   'postgresql://postgres@localhost:5432/kickslot_dev';
 export const API_PORT = Number(process.env.API_PORT ?? 8000);
+// The local OpenID provider. The port is fixed so that `npm run android` can forward it.
+export const OIDC_PORT = Number(process.env.OIDC_PORT ?? API_PORT + 400);
 export const METRO_PORT = Number(process.env.METRO_PORT ?? 8081);
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 
@@ -68,6 +70,7 @@ export function createEnvironment({ databaseUrl, host }) {
     ...process.env,
     API_URL: apiUrl,
     PUBLIC_URL: apiUrl,
+    OIDC_PORT: String(OIDC_PORT),
     DATABASE_URL: databaseUrl,
     REDIS_NAMESPACE: new URL(databaseUrl).pathname.slice(1),
   };
