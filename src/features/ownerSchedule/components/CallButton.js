@@ -1,12 +1,8 @@
 import { IconButton } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useServices } from '../../../services/ServicesContext';
+import { usePhoneCall } from '../../../hooks/usePhoneCall';
 
 export function CallButton({ customer: { name, phone } }) {
-  const { links } = useServices();
-  const [callCustomer] = useAsyncAction(() =>
-    links.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
-  );
+  const callCustomer = usePhoneCall(phone);
   return phone ? (
     <IconButton icon="phone" label={`Call ${name}`} onPress={callCustomer} />
   ) : null;
