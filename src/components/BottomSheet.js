@@ -1,17 +1,67 @@
 import {
+  Animated,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
   View,
   useWindowDimensions,
 } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToClose } from '../hooks/useDragToClose';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { createStylesHook, radii, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+
+function SheetContent({ title, footer, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { gesture, offset } = useDragToClose(onClose);
+  return (
+    <Animated.View
+      style={[styles.container, { transform: [{ translateY: offset }] }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <Row style={styles.header}>
+              <Stack fill>
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+              </Stack>
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="plain"
+                onPress={onClose}
+              />
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        <Stack
+          gap="sm"
+          style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          {footer}
+        </Stack>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
 
 /** iOS shows one modal at a time: open a second sheet from this one's `onHidden`. */
 export function BottomSheet({
@@ -45,34 +95,12 @@ export function BottomSheet({
       navigationBarTranslucent
       style={[styles.modal, { paddingTop: insets.top + spacing.xxl }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
-        <View style={styles.handle} />
-        <Row style={styles.header}>
-          <Stack fill>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-          </Stack>
-          <IconButton
-            icon="close"
-            label="Close"
-            variant="plain"
-            onPress={onClose}
-          />
-        </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+      {/* On Android, a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.container}>
+        <SheetContent title={title} footer={footer} onClose={onClose}>
           {children}
-        </ScrollView>
-        <Stack
-          gap="sm"
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {footer}
-        </Stack>
-      </KeyboardAvoidingView>
+        </SheetContent>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -80,6 +108,7 @@ export function BottomSheet({
 const useStyles = createStylesHook(colors => ({
   modal: { justifyContent: 'flex-end', margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.overlay },
+  container: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.xxl,

@@ -14,7 +14,10 @@ const VARIANTS = {
 };
 const DISABLED = { background: 'inset', border: 'inset', text: 'muted' };
 
-/** `requiresNetwork` disables the button while the app is offline. */
+/**
+ * `requiresNetwork` disables the button while the app is offline. Paper's own Button is not used,
+ * because it cuts a long label to one line.
+ */
 export function Button({
   label,
   onPress,

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge } from 'react-native-paper';
+import { Badge, IconButton as PaperIconButton } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, radii, typography, useColors } from '../theme';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 const VARIANTS = {
   default: { background: 'inset', border: 'border', icon: 'text' },
@@ -23,7 +21,12 @@ export function IconButton({
   const { background, border, icon: iconColor } = VARIANTS[variant];
   return (
     <View>
-      <Touchable
+      <PaperIconButton
+        icon={icon}
+        size={22}
+        iconColor={colors[iconColor]}
+        hitSlop={0}
+        rippleColor={colors.ripple}
         aria-label={badgeCount ? `${label}, ${badgeCount} new` : label}
         disabled={isDisabled}
         onPress={() => onPress()}
@@ -32,9 +35,7 @@ export function IconButton({
           { backgroundColor: colors[background], borderColor: colors[border] },
           isDisabled && styles.disabled,
         ]}
-      >
-        <Icon name={icon} size={22} color={iconColor} />
-      </Touchable>
+      />
       {badgeCount > 0 && (
         <Badge
           aria-hidden
@@ -55,8 +56,7 @@ const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: radii.full,
     borderWidth: 1,
   },

@@ -1,16 +1,22 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { useColors } from '../theme';
 
 /** The base of every custom control: a button role and pressed feedback. */
-export function Touchable({ role = 'button', style, ...props }) {
+export function Touchable({ role = 'button', style, children, ...props }) {
   const colors = useColors();
   return (
-    <Pressable
+    <TouchableRipple
       role={role}
-      android_ripple={{ color: colors.ripple, foreground: true }}
+      rippleColor={colors.ripple}
+      // On Android, a foreground ripple also shows over a photo.
+      background={{ color: colors.ripple, foreground: true }}
       style={({ pressed }) => [styles.base, style, pressed && styles.pressed]}
       {...props}
-    />
+    >
+      {/* TouchableRipple accepts exactly one child. */}
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 

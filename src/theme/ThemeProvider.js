@@ -1,3 +1,4 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import {
@@ -8,6 +9,12 @@ import {
 import { useSelector } from 'react-redux';
 import { selectThemePreference } from '../store/settingsSlice';
 import { darkTheme, lightTheme } from './themes';
+
+const paperSettings = {
+  icon: ({ name, size, color }) => (
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
+  ),
+};
 
 /** PaperProvider follows this setting itself only when it has no custom theme. */
 function useReduceMotionSetting() {
@@ -37,7 +44,7 @@ export function ThemeProvider({ children }) {
   );
   // PaperProvider resets `animation.scale` to 1, so the inner provider restores it.
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={paperSettings}>
       <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
     </PaperProvider>
   );

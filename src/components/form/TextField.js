@@ -1,6 +1,5 @@
-import { useState } from 'react';
-import { TextInput } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { View } from 'react-native';
+import { TextInput, useTheme } from 'react-native-paper';
 import {
   createStylesHook,
   radii,
@@ -9,70 +8,69 @@ import {
   useColors,
 } from '../../theme';
 import { Icon } from '../Icon';
-import { Row } from '../Stack';
 import { MAX_FONT_SCALE } from '../Text';
 import { InputFrame } from './InputFrame';
 
+const INPUT_HEIGHT = 52;
+const INPUT_PADDING = 15;
+const ICON_SIZE = 20;
+
 /** Other props go to TextInput. Without a `label`, pass `aria-label`. */
-export function TextField({
-  label,
-  hint,
-  error,
-  icon,
-  onBlur,
-  style,
-  ...props
-}) {
+export function TextField({ label, hint, error, icon, style, ...props }) {
   const styles = useStyles();
   const colors = useColors();
   const theme = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
   return (
     <InputFrame label={label} hint={hint} error={error}>
-      <Row
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          error && styles.invalid,
-        ]}
-      >
-        {icon && <Icon name={icon} color="muted" />}
+      <View>
         <TextInput
+          dense
+          mode="outlined"
           aria-label={label}
+          error={Boolean(error)}
           keyboardAppearance={theme.dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-          style={[styles.input, props.multiline && styles.multiline, style]}
+          style={styles.container}
+          outlineStyle={styles.outline}
+          contentStyle={[
+            styles.input,
+            icon && styles.afterIcon,
+            props.multiline && styles.multiline,
+            style,
+          ]}
           {...props}
         />
-      </Row>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={ICON_SIZE} color="muted" />
+          </View>
+        )}
+      </View>
     </InputFrame>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  box: {
-    paddingHorizontal: 14,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.error },
+  container: { backgroundColor: colors.inset },
+  outline: { borderRadius: radii.md, borderWidth: 1 },
   input: {
     ...typography.input,
-    flex: 1,
+    height: 'auto',
     minWidth: 0,
-    minHeight: 50,
-    paddingVertical: spacing.md,
-    color: colors.text,
+    minHeight: INPUT_HEIGHT,
+    paddingHorizontal: INPUT_PADDING,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: INPUT_PADDING + ICON_SIZE + spacing.sm },
+  multiline: { minHeight: 96 },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: INPUT_PADDING,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 }));
