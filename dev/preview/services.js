@@ -5,7 +5,7 @@ import { authBrowser } from './authBrowser';
 import { DatePicker } from './DatePicker';
 import { captureView, imagePicker, sharing } from './files';
 import { MapView } from './MapView';
-import { cacheStorage, tokenStorage } from './storage';
+import { cacheStorage, revocationStorage, tokenStorage } from './storage';
 
 const apiBaseUrl = process.env.API_URL;
 
@@ -58,6 +58,7 @@ export const previewServices = {
   apiBaseUrl,
   appVersion: version,
   tokenStorage,
+  revocationStorage,
   cacheStorage,
   connectivity,
   geolocation,

@@ -1,13 +1,14 @@
-const TOKEN_KEY = 'kickslot-token';
-
 export const cacheStorage = {
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),
 };
 
-export const tokenStorage = {
-  loadToken: () => cacheStorage.getItem(TOKEN_KEY),
-  saveToken: token => cacheStorage.setItem(TOKEN_KEY, token),
-  clearToken: () => cacheStorage.removeItem(TOKEN_KEY),
-};
+const createTokenStorage = key => ({
+  loadToken: () => cacheStorage.getItem(key),
+  saveToken: token => cacheStorage.setItem(key, token),
+  clearToken: () => cacheStorage.removeItem(key),
+});
+
+export const tokenStorage = createTokenStorage('kickslot-token');
+export const revocationStorage = createTokenStorage('kickslot-revocation');

@@ -44,9 +44,10 @@ function probeApi(baseURL) {
   );
 }
 
-export async function baseQuery({ body, ...request }, queryApi) {
+/** A request's `token` defaults to the session's. */
+export async function baseQuery(options, queryApi) {
   const { dispatch, extra: services, getState, signal } = queryApi;
-  const token = selectToken(getState());
+  const { body, token = selectToken(getState()), ...request } = options;
   try {
     const response = await httpClient.request({
       ...request,

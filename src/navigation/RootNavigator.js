@@ -10,6 +10,7 @@ import {
   AccountContext,
   useAccountQuery,
 } from '../features/account/useAccount';
+import { usePendingRevocation } from '../features/account/usePendingRevocation';
 import { onboardingRoutes, signedOutRoutes } from '../features/auth/routes';
 import { LaunchScreen } from '../features/auth/screens/LaunchScreen';
 import { useConnectivityMonitor } from '../hooks/useConnectivityMonitor';
@@ -39,6 +40,7 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   const linking = useDeferredLinking(navigationRef, account?.isOnboarded);
   useConnectivityMonitor();
+  usePendingRevocation(hasToken);
 
   if (hasToken && !account) {
     return <LaunchScreen query={accountQuery} />;

@@ -5,10 +5,13 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {{lat: number, lng: number}} Coordinates
  *
+ * @typedef {{loadToken: () => Promise<string|null>, saveToken: (token: string) => Promise<void>, clearToken: () => Promise<void>}} TokenStorage
+ *
  * @typedef {object} Services
  * @property {string} apiBaseUrl
  * @property {string} appVersion
- * @property {{loadToken: () => Promise<string|null>, saveToken: (token: string) => Promise<void>, clearToken: () => Promise<void>}} tokenStorage
+ * @property {TokenStorage} tokenStorage
+ * @property {TokenStorage} revocationStorage Holds a signed-out token until the server has revoked it.
  * @property {{getItem: Function, setItem: Function, removeItem: Function}} cacheStorage
  * @property {{subscribe: (listener: (isConnected: boolean) => void) => () => void}} connectivity
  * @property {{getPosition: () => Promise<Coordinates|null>}} geolocation

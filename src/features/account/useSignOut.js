@@ -1,23 +1,33 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useSignOutMutation } from '../../api';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { endSession } from '../../store/sessionSlice';
+import { useServices } from '../../services/ServicesContext';
+import { endSession, selectToken } from '../../store/sessionSlice';
 
 const REVOCATION_TIMEOUT_MS = 4000;
 
 /**
- * Revokes the token if the server answers in time, and ends the local session in any case.
+ * Ends the local session. A token that the server does not revoke in time is left to
+ * `usePendingRevocation`.
  *
  * @returns {[signOut: Function, isPending: boolean]}
  */
 export function useSignOut() {
   const dispatch = useDispatch();
+  const { revocationStorage } = useServices();
+  const token = useSelector(selectToken);
   const [revokeToken] = useSignOutMutation();
   return useAsyncAction(async () => {
     const request = revokeToken();
     const timer = setTimeout(request.abort, REVOCATION_TIMEOUT_MS);
-    await request;
+    const { error } = await request;
     clearTimeout(timer);
-    await dispatch(endSession());
+    try {
+      if (error) {
+        await revocationStorage.saveToken(token);
+      }
+    } finally {
+      await dispatch(endSession());
+    }
   });
 }

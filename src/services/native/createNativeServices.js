@@ -10,7 +10,7 @@ import { MapView } from './MapView';
 import { connectivity, createSocket } from './network';
 import { pushService } from './pushService';
 import { captureView, sharing } from './sharing';
-import { tokenStorage } from './tokenStorage';
+import { revocationStorage, tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
 
 /** @returns {import('../ServicesContext').Services} */
@@ -19,6 +19,7 @@ export function createNativeServices(apiBaseUrl) {
     apiBaseUrl,
     appVersion: version,
     tokenStorage,
+    revocationStorage,
     cacheStorage: createAsyncStorage('cache'),
     connectivity,
     geolocation,

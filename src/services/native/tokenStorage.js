@@ -5,9 +5,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
-const service = 'app.kickslot.session';
-
-export const tokenStorage = {
+const createKeychainStorage = service => ({
   async loadToken() {
     const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
@@ -25,4 +23,9 @@ export const tokenStorage = {
   async clearToken() {
     await resetGenericPassword({ service });
   },
-};
+});
+
+export const tokenStorage = createKeychainStorage('app.kickslot.session');
+export const revocationStorage = createKeychainStorage(
+  'app.kickslot.revocation',
+);
