@@ -1,4 +1,5 @@
 import { addDaysToDate, formatDate, getDatePart } from '../src/utils/time';
+import { API_URL } from './support/addresses';
 import { createPaidBooking, findSaturdaySlot } from './support/api';
 import { expect, test } from './support/fixtures';
 import {
@@ -165,4 +166,22 @@ test('a closure previews its cost, then cancels, refunds and blocks', async ({
     status: 'cancelled',
     paidAmount: 0,
   });
+});
+
+test("today's schedule stays readable after an offline restart", async ({
+  openApp,
+  owner,
+  field,
+}) => {
+  const page = await openApp(owner, '/owner/schedule');
+  await page.waitForFunction(
+    key => localStorage.getItem('persist:kickslot')?.includes(key),
+    `schedule:${field.complex.id}`,
+  );
+  await page.route(`${API_URL}/**`, route => route.abort());
+
+  await page.reload();
+
+  await expect(page.getByText(/^Saved /)).toBeVisible();
+  await expect(getCell(page, 'Field 1 19:00')).toBeVisible();
 });

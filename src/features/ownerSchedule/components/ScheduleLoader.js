@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useGetScheduleQuery } from '../../../api';
 import {
   Button,
   DayStrip,
   EmptyState,
   QueryState,
   Row,
+  SavedAtNote,
   Skeleton,
   SkeletonBlock,
   Stack,
@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/time';
+import { useScheduleQuery } from '../useScheduleQuery';
 
 function describeDay({ date, freeSlotCount }, today) {
   if (freeSlotCount === null) {
@@ -63,7 +64,7 @@ function DayChooser({ schedule: { days, today }, date, onChange }) {
  */
 export function ScheduleLoader({ complexId, date, onDateChange, children }) {
   const navigation = useNavigation();
-  const query = useGetScheduleQuery({ complexId, date });
+  const query = useScheduleQuery(complexId, date);
   const isStale = !query.currentData && query.isFetching;
 
   function renderDay(schedule) {
@@ -94,11 +95,12 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
 
   return (
     <QueryState
-      query={isStale ? { ...query, currentData: query.data } : query}
+      query={isStale ? { ...query, currentData: query.previousData } : query}
       skeleton={<ScheduleSkeleton />}
     >
       {schedule => (
         <>
+          <SavedAtNote query={query} />
           <DayChooser
             schedule={schedule}
             date={date ?? schedule.date}

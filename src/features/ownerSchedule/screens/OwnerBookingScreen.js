@@ -2,11 +2,13 @@ import { useGetOwnerBookingQuery } from '../../../api';
 import {
   Notice,
   QueryState,
+  SavedAtNote,
   Screen,
   ScreenBody,
   ScreenHeader,
   SectionHeader,
 } from '../../../components';
+import { useSavedQuery } from '../../../hooks/useSavedQuery';
 import { BookingActions } from '../components/BookingActions';
 import { BookingSummaryCard } from '../components/BookingSummaryCard';
 import { PaymentsCard } from '../components/PaymentsCard';
@@ -20,7 +22,11 @@ const RELEASE_MESSAGES = {
 };
 
 export function OwnerBookingScreen({ route }) {
-  const query = useGetOwnerBookingQuery({ bookingId: route.params.bookingId });
+  const { bookingId } = route.params;
+  const query = useSavedQuery(
+    `ownerBooking:${bookingId}`,
+    useGetOwnerBookingQuery({ bookingId }),
+  );
   return (
     <Screen>
       <ScreenHeader title="Booking" subtitle={query.currentData?.reference} />
@@ -36,6 +42,7 @@ export function OwnerBookingScreen({ route }) {
               <SectionHeader title="Payments" icon="cash-multiple" />
               <PaymentsCard booking={booking} />
               <BookingActions booking={booking} />
+              <SavedAtNote query={query} />
             </ScreenBody>
             <VenuePaymentBar booking={booking} />
           </>
