@@ -25,7 +25,8 @@ export function getKeyAmount(booking) {
 /** The `{label, kind}` of the payment that the user can start now, or null. */
 export function getPaymentAction(booking) {
   if (booking.canPayBalance) {
-    return { label: 'Pay the rest', kind: 'balance' };
+    const label = booking.paidAmount > 0 ? 'Pay the rest' : 'Pay now';
+    return { label, kind: 'balance' };
   }
   const pendingPayment = findPendingPayment(booking);
   return isCheckoutHold(booking) && pendingPayment

@@ -57,3 +57,13 @@ test("a challenge's hold is not paid as a checkout", () => {
     getPaymentAction({ ...interruptedBooking, source: 'challenge' }),
   ).toBeNull();
 });
+
+test.each([
+  [4860, 'Pay the rest'],
+  [0, 'Pay now'],
+])('with %i paid, the balance button says "%s"', (paidAmount, label) => {
+  expect(getPaymentAction({ ...confirmedBooking, paidAmount })).toEqual({
+    label,
+    kind: 'balance',
+  });
+});
