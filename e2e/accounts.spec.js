@@ -186,12 +186,17 @@ test('sign-out revokes the token and purges the cache', async ({
   await expect(player.get('/me')).rejects.toThrow('status=401');
 });
 
-test('sign-out works offline', async ({ openApp, player }) => {
+test('an offline sign-out revokes the token on reconnecting', async ({
+  openApp,
+  player,
+}) => {
   const page = await openApp(player);
   await expect(getHeading(page, ', Dani')).toBeVisible();
   await page.route(`${API_URL}/**`, route => route.abort());
 
   await signOut(page);
+  await page.unrouteAll();
 
-  expect(await readStorage(page)).not.toContain(player.token);
+  await expect.poll(() => readStorage(page)).not.toContain(player.token);
+  await expect(player.get('/me')).rejects.toThrow('status=401');
 });

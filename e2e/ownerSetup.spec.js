@@ -106,6 +106,26 @@ test('price rules are added, reordered, edited and deleted', async ({
   await expect(getRuleButtons(page)).toHaveText([/×1\.5 Weekends/]);
 });
 
+test("a rule saved over another device's change is refused", async ({
+  openApp,
+  owner,
+  field,
+}) => {
+  const path = `/owner/fields/${field.id}/prices`;
+  const page = await openApp(owner, path);
+  await tapButton(page, 'Add rule');
+  const otherPage = await openApp(owner, path);
+  await tapButton(otherPage, 'Add rule');
+  await saveRule(otherPage, '2');
+
+  await page.getByLabel('Multiply the base price by').fill('3');
+  await tapButton(page, 'Save rule');
+
+  await expect(page.getByRole('alert')).toContainText('on another device');
+  await tapButton(page, 'Close');
+  await expect(getRuleButtons(page)).toHaveText([/×1\.5/, /×2/]);
+});
+
 test('photos are retried, reordered and removed', async ({
   openApp,
   owner,

@@ -1,6 +1,6 @@
 import '../jest/mockNativeModules';
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppRegistry, Linking, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
@@ -65,6 +65,17 @@ describe(`the production entry on ${Platform.OS}`, () => {
     Linking.getInitialURL.mockResolvedValue('kickslot://notifications');
 
     render(<Root />);
+
+    expect(await screen.findByText('Notifications')).toBeOnTheScreen();
+  });
+
+  test('a deep link opens its screen while the app runs', async () => {
+    getGenericPassword.mockResolvedValue({ password: 'token-1' });
+    render(<Root />);
+    await screen.findByText('Profile');
+    const [, openUrl] = Linking.addEventListener.mock.lastCall;
+
+    await act(async () => openUrl({ url: 'kickslot://notifications' }));
 
     expect(await screen.findByText('Notifications')).toBeOnTheScreen();
   });

@@ -1,5 +1,6 @@
 import { Card, ListRow, Stack } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { usePhoneCall } from '../../../hooks/usePhoneCall';
 import { useServices } from '../../../services/ServicesContext';
 
 export function VenueCard({ complex }) {
@@ -7,9 +8,7 @@ export function VenueCard({ complex }) {
   const [openDirections] = useAsyncAction(() =>
     links.openDirections(complex.location),
   );
-  const [callVenue] = useAsyncAction(() =>
-    links.openUrl(`tel:${complex.phone.replace(/[^\d+]/g, '')}`),
-  );
+  const callVenue = usePhoneCall(complex.phone);
   return (
     <Card>
       <Stack>
