@@ -8,8 +8,9 @@ async function captureOnceVisible(page, text, name) {
   await captureScreen(page, name);
 }
 
-async function openTournament(openApp, username, name) {
-  const page = await openApp(await signInDemoUser(username), '/leagues');
+async function openTournament(openApp, username, name, contextOptions) {
+  const user = await signInDemoUser(username);
+  const page = await openApp(user, '/leagues', contextOptions);
   await tapButton(page, new RegExp(name));
   return page;
 }
@@ -35,7 +36,9 @@ test('knockout', async ({ openApp }) => {
 });
 
 test('celebration', async ({ openApp }) => {
-  const page = await openTournament(openApp, 'dani', 'Floodlight Series');
+  const page = await openTournament(openApp, 'dani', 'Floodlight Series', {
+    reducedMotion: 'no-preference',
+  });
   await captureOnceVisible(page, 'See the celebration', 'league-finished');
   await tapButton(page, /See the celebration/);
   await captureOnceVisible(page, 'Runners-up', 'celebration');

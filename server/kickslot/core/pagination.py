@@ -40,6 +40,8 @@ def decode_cursor(cursor: str, key_types: Sequence[type]) -> tuple[Any, ...]:
         sort_key: tuple[Any, ...] = TypeAdapter(key_type).validate_json(urlsafe_b64decode(cursor))
         if any(isinstance(value, str) and "\0" in value for value in sort_key):
             raise ValueError(f"sort_key must not contain NUL: sort_key={sort_key!r}")
+        if any(isinstance(value, int) and value.bit_length() > 63 for value in sort_key):
+            raise ValueError(f"sort_key integers must fit a bigint: sort_key={sort_key!r}")
     except ValueError as error:
         raise InvalidFieldError("cursor", "This list has changed. Refresh it.") from error
     return sort_key

@@ -4,6 +4,7 @@ import pytest
 
 from dev import factories
 from kickslot.accounts.models import Role
+from kickslot.core.pagination import encode_cursor
 from tests.support.client import list_notification_titles, read_json
 from tests.support.database import record_statements
 from tests.support.tournaments import TournamentDriver
@@ -172,3 +173,9 @@ def test_campaign_can_target_a_tournament(owner, draft):
     [target] = read_json(owner.get("/owner/campaign-options"))["targets"]
 
     assert (target["kind"], target["link"]) == ("tournament", draft.path)
+
+
+def test_cursor_with_an_oversized_integer_is_rejected(player, league):
+    response = player.get(f"{league.path}/fixtures", cursor=encode_cursor([10**30, 0]))
+
+    assert response.status_code == 422
