@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from kickslot.accounts.oidc_app import OIDC_PATH, create_oidc_app
+from kickslot.backoffice.app import mount_back_office
 from kickslot.core.access_log import remove_query_string
 from kickslot.core.body_limit import BodyLimitMiddleware
 from kickslot.core.discovery import import_feature_modules
@@ -49,4 +50,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = create_runtime(settings, adapters, create_celery(settings))
     app.state.hub = Hub(settings)
     app.mount(OIDC_PATH, create_oidc_app(app.state.runtime))
+    mount_back_office(app, app.state.runtime)
     return app

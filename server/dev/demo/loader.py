@@ -19,6 +19,6 @@ def load_demo_data(runtime: Runtime) -> None:
             return
         for step in sorted(import_submodules("dev.demo.steps"), key=lambda step: step.ORDER):
             step.add_demo_data(transaction, Random(RANDOM_SEED))
-        # The demo is history: none of it is pushed, emailed or published.
-        transaction.session.execute(delete(OutboxMessage))
+        # The demo is history: none of it is pushed, emailed or published. Failed work stays.
+        transaction.session.execute(delete(OutboxMessage).where(OutboxMessage.last_error.is_(None)))
         transaction.commit_callbacks.clear()

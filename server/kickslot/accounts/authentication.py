@@ -18,6 +18,8 @@ CALLER_STATEMENT = (
     select(User.id, User.role, User.region_id)
     .join(AuthSession, AuthSession.user_id == User.id)
     .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+    # A sign-in that raced with the suspension can leave a session behind.
+    .where(User.suspended_at.is_(None))
 )
 
 

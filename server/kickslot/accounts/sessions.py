@@ -33,12 +33,12 @@ def decode_token(settings: Settings, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def start_session(transaction: Transaction, user: User) -> str:
+def start_session(transaction: Transaction, user: User, lifetime: timedelta = SESSION_LIFETIME) -> str:
     """Return the bearer token of a new session."""
     if user.suspended_at:
         raise ForbiddenError("suspended", "This account is suspended. Contact support.")
     auth_session = AuthSession(
-        created_at=transaction.now, user_id=user.id, expires_at=transaction.now + SESSION_LIFETIME
+        created_at=transaction.now, user_id=user.id, expires_at=transaction.now + lifetime
     )
     transaction.session.add(auth_session)
     transaction.session.flush()

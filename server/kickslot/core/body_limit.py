@@ -1,3 +1,5 @@
+import re
+
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -8,6 +10,7 @@ MAX_JSON_BYTES = 256 * 1024
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 4096
 IMAGE_UPLOAD_PATH = "/images"
+UPLOAD_PATH_PATTERN = re.compile(f"(/admin/.+)?{IMAGE_UPLOAD_PATH}")
 IMAGE_SIZE_MESSAGE = "That photo is over 15 MB. Choose a smaller one."
 
 
@@ -21,7 +24,7 @@ class BodyLimitMiddleware:
         )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_upload = scope.get("path") == IMAGE_UPLOAD_PATH
+        is_upload = UPLOAD_PATH_PATTERN.fullmatch(scope.get("path", "")) is not None
         is_rejected = False
 
         async def send_unless_rejected(message: Message) -> None:

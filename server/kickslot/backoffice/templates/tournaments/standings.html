@@ -1,0 +1,22 @@
+{% set deduction_button %}
+  {% if is_running %}
+    {% call forms.dialog(path ~ "/deductions", "Deduct points", "Deduct points", "Everyone sees the reason under the table.", class="btn-sm", values={"id": deduction_id}) %}
+      {{ forms.select("teamId", "Team", tournament.standings | map(attribute="team") | list, is_half=true) }}
+      {{ forms.input("points", "Points", is_half=true, inputmode="numeric") }}
+      {{ forms.input("reason", "Reason") }}
+    {% endcall %}
+  {% endif %}
+{% endset %}
+{% call ui.card("Table", deduction_button) %}
+  {% call(row) ui.table(["#", "Team", ">Played", ">Won", ">Drawn", ">Lost", ">Goals", ">Points"], tournament.standings) %}
+    <td class="text-nowrap">{{ row.position }}</td>
+    <td>{{ ui.team_link(row.team) }}</td>
+    {% for value in [row.match_count, row.win_count, row.draw_count, row.loss_count, row.goals_for ~ "–" ~ row.goals_against] %}<td class="number">{{ value }}</td>{% endfor %}
+    <td class="number"><b>{{ row.points }}</b></td>
+  {% endcall %}
+  {% for deduction in tournament.deductions %}
+  <div class="border-top">
+    {{ ui.item(deduction.team.name ~ ", −" ~ deduction.points, deduction.reason, trailing=forms.button(path ~ "/deductions/" ~ deduction.id ~ "/delete", "Restore points") if is_running) }}
+  </div>
+  {% endfor %}
+{% endcall %}
