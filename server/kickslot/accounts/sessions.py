@@ -33,7 +33,9 @@ def decode_token(settings: Settings, token: str) -> UUID:
     return UUID(claims["sid"])
 
 
-def start_session(transaction: Transaction, user: User, lifetime: timedelta = SESSION_LIFETIME) -> str:
+def start_session(
+    transaction: Transaction, user: User, lifetime: timedelta = SESSION_LIFETIME
+) -> str:
     """Return the bearer token of a new session."""
     if user.suspended_at:
         raise ForbiddenError("suspended", "This account is suspended. Contact support.")

@@ -59,8 +59,10 @@ def build_audit_rows(session: Session, entries: Sequence[AuditEntry]) -> list[Au
     names: dict[UUID | None, str] = {}
     for kind in ids_by_kind.keys() & NAME_STATEMENTS.keys():
         statement = NAME_STATEMENTS[kind]
-        rows = session.execute(statement.where(statement.selected_columns[0].in_(ids_by_kind[kind])))
-        names.update({target_id: name for target_id, name in rows})
+        rows = session.execute(
+            statement.where(statement.selected_columns[0].in_(ids_by_kind[kind]))
+        )
+        names.update(rows.all())
     return [
         AuditRow(
             entry,

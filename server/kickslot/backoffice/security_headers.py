@@ -16,7 +16,9 @@ class SecurityHeadersMiddleware:
 
     def harden_cookie(self, cookie: str) -> str:
         attributes = cookie.split("; ")
-        return "; ".join(attributes + [flag for flag in self.cookie_flags if flag not in attributes])
+        return "; ".join(
+            attributes + [flag for flag in self.cookie_flags if flag not in attributes]
+        )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_with_headers(message: Message) -> None:

@@ -65,7 +65,8 @@ class MatchSection(Section):
         return {
             "match": match,
             "status": get_match_status(match, transaction.now),
-            "tournament": match.tournament_id and context.get_entity(Tournament, match.tournament_id),
+            "tournament": match.tournament_id
+            and context.get_entity(Tournament, match.tournament_id),
             "rules": get_result_rules(transaction, match),
             "duration_minutes": get_duration_minutes(match),
             "reports": reports,

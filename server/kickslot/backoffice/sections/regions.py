@@ -92,7 +92,7 @@ class RegionSection(Section):
         counts = select(Complex.region_id, func.count()).group_by(Complex.region_id)
         return {
             "regions": list_regions(context),
-            "complex_counts": {key: count for key, count in context.session.execute(counts)},
+            "complex_counts": dict(context.session.execute(counts).all()),
             "currency_names": CURRENCY_NAMES,
             "time_zones": list_time_zone_names(),
         }

@@ -119,7 +119,9 @@ class TournamentSection(Section):
     @handle_action("/create")
     def create_tournament(self, context: RequestContext) -> Outcome:
         request = context.parse_values(schemas.TournamentRequest)
-        region = get_chosen_region(context.transaction, context.parse_values(RegionChoice).region_id)
+        region = get_chosen_region(
+            context.transaction, context.parse_values(RegionChoice).region_id
+        )
         tournament = service.add_tournament(context.transaction, context.admin, region.id, request)
         location = f"/admin/tournaments/{tournament.id}"
         return Outcome("Tournament created", AuditTarget.TOURNAMENT, tournament.id, None, location)
@@ -199,5 +201,7 @@ class TournamentSection(Section):
     @handle_action(f"{TOURNAMENT_PATH}/schedule-round")
     def schedule_round(self, context: RequestContext, tournament_id: UUID) -> Outcome:
         form = context.parse_values(RoundScheduleForm, fieldIds=context.values.getlist("fieldIds"))
-        scheduling.reserve_round(context.transaction, context.admin, tournament_id, form.round, form)
+        scheduling.reserve_round(
+            context.transaction, context.admin, tournament_id, form.round, form
+        )
         return build_outcome(f"Round {form.round} scheduled", tournament_id)

@@ -67,7 +67,9 @@ class UserSection(Section):
     def index(self, context: RequestContext) -> TemplateContext:
         query = context.parse_values(ListQuery)
         statement = select(User).options(joinedload(User.region))
-        statement = statement.where(User.deleted_at.is_(None), TAB_CONDITIONS.get(query.tab, true()))
+        statement = statement.where(
+            User.deleted_at.is_(None), TAB_CONDITIONS.get(query.tab, true())
+        )
         if search := query.search.removeprefix("@"):
             columns = (User.nickname, User.username, User.email)
             statement = statement.where(or_(*(build_name_condition(c, search) for c in columns)))
@@ -80,7 +82,9 @@ class UserSection(Section):
         campaigns = select(Campaign).filter_by(owner_id=user_id)
         return {
             "user": context.get_entity(User, user_id),
-            "teams": session.scalars(select(Team).where(Team.id.in_(select_team_ids(user_id)))).all(),
+            "teams": session.scalars(
+                select(Team).where(Team.id.in_(select_team_ids(user_id)))
+            ).all(),
             "complexes": session.scalars(select(Complex).filter_by(owner_id=user_id)).all(),
             "campaigns": session.scalars(
                 campaigns.order_by(Campaign.created_at.desc()).limit(RECENT_ROW_COUNT)
