@@ -50,6 +50,7 @@ Kickslot is running. Ctrl-C stops it.
   API              ${env.API_URL}
   Metro            http://${host}:${METRO_PORT}
   Sent emails      ${env.API_URL}/dev/emails
+  Back-office      ${env.API_URL}/admin (admin@kickslot.test; the code is in the sent emails)
 
 Test logins (one tap on the sign-in screen):
 ${testLogins.map(({ email, label }) => `  ${email.padEnd(22)} ${label}`).join('\n')}

@@ -3,13 +3,13 @@ import { useAccount } from '../features/account/useAccount';
 import { useDeviceRegion } from '../features/account/useDeviceRegion';
 import { useNotificationDelivery } from '../features/notifications/useNotificationDelivery';
 import { TabBar } from './TabBar';
-import { ownerTabs, playerTabs } from './tabs';
+import { tabsByRole } from './tabs';
 
 const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 export function TabNavigator() {
-  const tabs = useAccount().role === 'player' ? playerTabs : ownerTabs;
+  const tabs = tabsByRole[useAccount().role];
   useDeviceRegion();
   useNotificationDelivery();
   return (

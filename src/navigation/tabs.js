@@ -68,3 +68,10 @@ export const ownerTabs = [
   leaguesTab,
   profileTab,
 ];
+
+export const tabsByRole = {
+  player: playerTabs,
+  owner: ownerTabs,
+  // An admin owns no complex, and works mostly in the back-office.
+  admin: [leaguesTab, profileTab],
+};

@@ -4,6 +4,7 @@ No section is a model view, because those write to tables directly instead of ca
 """
 
 import logging
+import re
 from pathlib import Path
 
 from starlette.applications import Starlette
@@ -32,6 +33,8 @@ from kickslot.core.errors import ApiError, InvalidRequestError, NotFoundError, U
 from kickslot.core.runtime import Runtime
 
 PACKAGE_DIRECTORY = Path(__file__).parent
+# starlette-admin registers its routes for model views and their files even when there are none.
+MODEL_VIEW_PATH_PATTERN = re.compile(r"\{(key|storage)\}")
 SECTIONS = (
     MatchSection,
     ReportSection,
@@ -83,6 +86,9 @@ def mount_back_office(app: Starlette, runtime: Runtime) -> None:
     )
     for section in SECTIONS:
         admin.add_view(section())
+    admin.routes = [
+        route for route in admin.routes if not MODEL_VIEW_PATH_PATTERN.search(route.path)
+    ]
     admin.templates.env.filters.update(TEMPLATE_FILTERS)
     admin.mount_to(app)
     admin.app.state.runtime = runtime

@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.accounts.models import User
@@ -25,13 +25,15 @@ class AuditTarget(StrEnum):
 
 
 class AuditEntry(Entity):
-    """One admin action. It stores no name, email or typed text, so it outlives a deletion."""
+    """One admin action. It has no foreign key, name, email or typed text, so no deletion
+    elsewhere changes it or leaves an identity in it.
+    """
 
     __tablename__ = "audit_entries"
     __table_args__ = (Index(None, "created_at", "id"),)
 
     # NULL for a server command.
-    admin_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    admin_id: Mapped[UUID | None]
     # Fixed wording, with amounts, scores and chosen options.
     summary: Mapped[str]
     target_kind: Mapped[AuditTarget]
@@ -39,4 +41,6 @@ class AuditEntry(Entity):
     # The team that a tournament action concerns, or the user who received a team.
     related_id: Mapped[UUID | None]
 
-    admin: Mapped[User | None] = relationship(lazy="joined")
+    admin: Mapped[User | None] = relationship(
+        primaryjoin="foreign(AuditEntry.admin_id) == User.id", lazy="joined", viewonly=True
+    )

@@ -6,9 +6,7 @@ from sqlalchemy import select
 
 from kickslot.accounts.models import AuthSession, User
 from kickslot.accounts.sessions import revoke_sessions
-from kickslot.bookings.holds import find_checkout_hold, release_checkout_hold
-from kickslot.bookings.locking import lock_booking
-from kickslot.bookings.models import Booking, ReleaseReason
+from kickslot.bookings.models import Booking
 from kickslot.bookings.owner_changes import cancel_as_owner
 from kickslot.challenges.lifecycle import cancel_user_challenges
 from kickslot.core.errors import require_found
@@ -18,6 +16,7 @@ from kickslot.moderation.reports import close_reports
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import EMAIL_TOPIC, notify_users
 from kickslot.owner_venues.locking import lock_owned_complex
+from kickslot.privacy.withdrawal import cancel_own_holds, lock_affected_fields
 from kickslot.realtime.service import publish_change
 from kickslot.safety.models import ReportStatus
 from kickslot.venues.models import Complex
@@ -73,11 +72,9 @@ def lock_user(transaction: Transaction, user_id: UUID) -> User:
 
 def cancel_unconfirmed_bookings(transaction: Transaction, user_id: UUID) -> None:
     transaction.acquire_lock(f"checkout:{user_id}")
+    lock_affected_fields(transaction, user_id)
     cancel_user_challenges(transaction, user_id)
-    if hold := find_checkout_hold(transaction, user_id):
-        # With this reason a late approval is refunded, where an expiry would confirm the booking.
-        reason = ReleaseReason.CANCELLED_BY_PLAYER
-        release_checkout_hold(transaction, lock_booking(transaction, hold.id), reason)
+    cancel_own_holds(transaction, user_id)
 
 
 def send_account_email(transaction: Transaction, user: User, subject: str, text: str) -> None:
@@ -93,10 +90,10 @@ def suspend_user(transaction: Transaction, user_id: UUID) -> None:
         return
     user.suspended_at = transaction.now
     revoke_sessions(transaction, AuthSession.user_id == user_id)
-    cancel_unconfirmed_bookings(transaction, user_id)
     complex_ids = select(Complex.id).where(Complex.owner_id == user_id)
     for complex_id in transaction.session.scalars(complex_ids).all():
         suspend_complex(transaction, complex_id)
+    cancel_unconfirmed_bookings(transaction, user_id)
     text = "You can't sign in for now. Confirmed bookings still stand."
     send_account_email(transaction, user, "Your Kickslot account is suspended", text)
 

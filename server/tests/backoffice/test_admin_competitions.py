@@ -1,13 +1,12 @@
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 from PIL import Image
-from tests.support.tournaments import TournamentDriver
 
 from tests.support.accounts import map_errors_by_field
 from tests.support.client import read_json
 from tests.support.teams import create_team, get_team
+from tests.support.tournaments import TournamentDriver
 
 
 @pytest.fixture
@@ -168,12 +167,13 @@ def test_admin_reserves_a_round_and_postpones_a_match(admin, league, field):
 
 
 def test_repeated_deduction_counts_once_and_can_be_restored(admin, league):
-    values = {"id": uuid4(), "teamId": league.get_team_id("Team A"), "points": 2, "reason": "Late"}
+    values = {"teamId": league.get_team_id("Team A"), "points": 2, "reason": "Late"}
     for _ in range(2):
-        admin.submit(f"{league.path}/deductions", **values)
+        admin.post(f"{league.path}/deductions", **values)
+    [deduction] = league.get_detail()["deductions"]
     page = admin.read_page(league.path)
 
-    admin.submit(f"{league.path}/deductions/{values['id']}/delete")
+    admin.submit(f"{league.path}/deductions/{deduction['id']}/delete")
 
     assert page.count("Team A, −2 Late") == 1
     assert dict(league.list_table())["Team A"] == 0

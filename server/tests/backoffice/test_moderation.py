@@ -126,9 +126,9 @@ def test_suspension_revokes_the_token_and_closes_the_socket(admin, player):
 
         suspend_user(admin, player)
 
-        with pytest.raises(WebSocketDisconnect, match="4401"):
+        with pytest.raises(WebSocketDisconnect) as error:
             receive_reply(socket)
-    assert player.get("/me").status_code == 401
+    assert (error.value.code, player.get("/me").status_code) == (4401, 401)
 
 
 def test_suspended_user_signs_in_only_once_restored(admin, player, anonymous_client, inbox):

@@ -1,7 +1,7 @@
 """The organiser's operations, through the services that the API calls."""
 
 from typing import Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field as SchemaField
 from sqlalchemy import select
@@ -112,7 +112,6 @@ class TournamentSection(Section):
             "round_number": round_number,
             "fixtures": fixtures.list_fixtures(transaction, tournament, is_in_round),
             "fields": context.session.scalars(fields.order_by(Field.complex_id, Field.name)).all(),
-            "deduction_id": uuid4(),
             "audit_rows": list_recent_rows(context.session, tournament_id),
         }
 

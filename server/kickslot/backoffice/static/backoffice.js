@@ -41,14 +41,17 @@ async function readError(response) {
   if (response.headers.get('Content-Type')?.includes('json')) {
     return response.json();
   }
-  return { message: response.status === 403 ? EXPIRED_MESSAGE : FAILURE_MESSAGE };
+  return {
+    message: response.status === 403 ? EXPIRED_MESSAGE : FAILURE_MESSAGE,
+  };
 }
 
 /** Replaces `form` with the form that its `data-next-step` names, which inherits its email. */
 function showNextStep(form) {
   const nextForm = document.getElementById(form.dataset.nextStep);
   nextForm.elements.email.value = form.elements.email.value;
-  nextForm.querySelector('[data-email]').textContent = form.elements.email.value;
+  nextForm.querySelector('[data-email]').textContent =
+    form.elements.email.value;
   form.hidden = true;
   nextForm.hidden = false;
   nextForm.elements.code.focus();
@@ -72,7 +75,9 @@ async function submitForm(form) {
   }
   // A redirect means that the session has ended. Reloading then opens the sign-in page.
   const { location } = response.redirected ? {} : await response.json();
-  window.location.assign(location ?? window.location.pathname + window.location.search);
+  window.location.assign(
+    location ?? window.location.pathname + window.location.search,
+  );
   return true;
 }
 
@@ -105,7 +110,9 @@ document.addEventListener('click', ({ target }) => {
 
 const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
 function applyColorScheme() {
-  document.documentElement.dataset.bsTheme = darkSchemeQuery.matches ? 'dark' : 'light';
+  document.documentElement.dataset.bsTheme = darkSchemeQuery.matches
+    ? 'dark'
+    : 'light';
 }
 darkSchemeQuery.addEventListener('change', applyColorScheme);
 applyColorScheme();

@@ -12,6 +12,7 @@ import {
 import { joinDetails } from '../../../utils/text';
 import { OwnPlayerProfile } from '../../reputation/components/OwnPlayerProfile';
 import { ProfileCard } from '../../reputation/components/ProfileCard';
+import { BackOfficeRow } from '../components/BackOfficeRow';
 import { useAccount, useAccountQuery } from '../useAccount';
 
 const ROLE_LABELS = { owner: 'Owner', admin: 'Admin' };
@@ -82,7 +83,13 @@ export function ProfileScreen({ navigation }) {
                 account.region.city,
               )}
             />
-            <Stack>{OWNER_LINKS.map(renderLink)}</Stack>
+            <Stack>
+              {account.role === 'admin' ? (
+                <BackOfficeRow />
+              ) : (
+                OWNER_LINKS.map(renderLink)
+              )}
+            </Stack>
           </>
         )}
         <SavedAtNote query={accountQuery} />

@@ -11,7 +11,11 @@ import { RegionStep } from './RegionStep';
 import { RoleStep } from './RoleStep';
 
 // The inputs that the server can refuse come last, where their errors are visible.
-export const ONBOARDING_STEPS = [RoleStep, RegionStep, ProfileStep];
+const ONBOARDING_STEPS = [RoleStep, RegionStep, ProfileStep];
+
+/** An admin's role is already set. */
+export const listOnboardingSteps = role =>
+  ONBOARDING_STEPS.filter(step => role !== 'admin' || step !== RoleStep);
 
 function useHardwareBack(stepIndex, onStepChange) {
   useEffect(() => {
@@ -29,7 +33,7 @@ function useHardwareBack(stepIndex, onStepChange) {
   }, [onStepChange, stepIndex]);
 }
 
-export function OnboardingForm({ regions, stepIndex, onStepChange }) {
+export function OnboardingForm({ regions, steps, stepIndex, onStepChange }) {
   const dispatch = useDispatch();
   const [completeOnboarding] = useCompleteOnboardingMutation();
   const form = useApiForm({
@@ -49,8 +53,8 @@ export function OnboardingForm({ regions, stepIndex, onStepChange }) {
     },
   });
   const regionId = useWatch({ control: form.control, name: 'regionId' });
-  const Step = ONBOARDING_STEPS[stepIndex];
-  const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
+  const Step = steps[stepIndex];
+  const isLastStep = stepIndex === steps.length - 1;
   useHardwareBack(stepIndex, onStepChange);
 
   return (

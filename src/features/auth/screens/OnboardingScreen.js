@@ -9,12 +9,17 @@ import {
   Screen,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { useAccount } from '../../account/useAccount';
 import { useSignOut } from '../../account/useSignOut';
-import { ONBOARDING_STEPS, OnboardingForm } from '../components/OnboardingForm';
+import {
+  OnboardingForm,
+  listOnboardingSteps,
+} from '../components/OnboardingForm';
 import { StepDots } from '../components/StepDots';
 
 export function OnboardingScreen() {
   const regionsQuery = useListRegionsQuery();
+  const steps = listOnboardingSteps(useAccount().role);
   const [stepIndex, setStepIndex] = useState(0);
   const [signOut, isSigningOut] = useSignOut();
   const hasRegions = regionsQuery.currentData?.items.length > 0;
@@ -23,10 +28,7 @@ export function OnboardingScreen() {
       <Row justify="space-between" style={styles.header}>
         <View>
           {hasRegions && (
-            <StepDots
-              stepIndex={stepIndex}
-              stepCount={ONBOARDING_STEPS.length}
-            />
+            <StepDots stepIndex={stepIndex} stepCount={steps.length} />
           )}
         </View>
         <Button
@@ -42,6 +44,7 @@ export function OnboardingScreen() {
           hasRegions ? (
             <OnboardingForm
               regions={items}
+              steps={steps}
               stepIndex={stepIndex}
               onStepChange={setStepIndex}
             />

@@ -1,6 +1,6 @@
 {% set deduction_button %}
   {% if is_running %}
-    {% call forms.dialog(path ~ "/deductions", "Deduct points", "Deduct points", "Everyone sees the reason under the table.", class="btn-sm", values={"id": deduction_id}) %}
+    {% call forms.dialog(path ~ "/deductions", "Deduct points", "Deduct points", "Everyone sees the reason under the table.", class="btn-sm") %}
       {{ forms.select("teamId", "Team", tournament.standings | map(attribute="team") | list, is_half=true) }}
       {{ forms.input("points", "Points", is_half=true, inputmode="numeric") }}
       {{ forms.input("reason", "Reason") }}

@@ -1,0 +1,77 @@
+import { API_URL } from '../support/addresses';
+import {
+  DESKTOP_SIZE,
+  openDialog,
+  openSection,
+  openSignInPage,
+  signInAdmin,
+} from '../support/backOffice';
+import { test } from '../support/fixtures';
+import { tapButton } from '../support/screens';
+
+const OUTPUT_DIRECTORY = `build/screenshots/${DESKTOP_SIZE.width}x${DESKTOP_SIZE.height}`;
+const TRANSITION_MS = 200;
+
+// The section, the link to follow in its list, and the dialog to open there.
+const PAGES = [
+  ['dispute', 'Disputes', / vs /],
+  ['report', 'Reports', 'Review', 'Hide message'],
+  ['payment', 'Payments', /^\w{5}-\w{5}$/],
+  ['user', 'Users', /^Carmen$/, 'Suspend user', '?tab=owners'],
+  ['complex', 'Complexes', /Arena/],
+  ['team', 'Teams', /Veteranos/, 'Hand over'],
+  ['tournament', 'Tournaments', /League/, 'Edit'],
+  ['region', 'Regions', null, 'Edit'],
+  ['audit-log', 'Audit log'],
+];
+
+async function capturePage(page, name) {
+  await page.waitForLoadState();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(TRANSITION_MS);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/admin-${name}-${colorScheme}.png`,
+    });
+  }
+}
+
+async function followLink(page, name) {
+  const link = page.locator('.page-body').getByRole('link', { name }).first();
+  await page.goto(API_URL + (await link.getAttribute('href')));
+}
+
+test('the back-office', async ({ openApp }) => {
+  const page = await openSignInPage(openApp);
+  await capturePage(page, 'sign-in');
+  await signInAdmin(page, 'admin@kickslot.test');
+  await capturePage(page, 'overview');
+
+  for (const [name, section, linkName, dialogName, query] of PAGES) {
+    await openSection(page, section);
+    await capturePage(page, `${name}-list`);
+    if (query) {
+      await page.goto(page.url() + query);
+    }
+    if (linkName) {
+      await followLink(page, linkName);
+      await capturePage(page, name);
+    }
+    if (dialogName) {
+      const dialog = await openDialog(page, dialogName);
+      await capturePage(page, `${name}-dialog`);
+      await tapButton(dialog, 'Cancel');
+    }
+  }
+
+  await page.goto(`${API_URL}/admin/payments?search=dani@kickslot.test`);
+  await capturePage(page, 'payment-search');
+  await followLink(page, /^\w{5}-\w{5}$/);
+  const dialog = await openDialog(page, 'Refund');
+  await tapButton(dialog, 'Send refund');
+  await dialog.getByRole('alert').waitFor();
+  await capturePage(page, 'refund-refused');
+
+  await page.goto(`${API_URL}/admin/missing`);
+  await capturePage(page, 'not-found');
+});
