@@ -90,6 +90,7 @@ test('three players book, reply, fill a vacancy, share the cost and are refunded
     await tapButton(booker, 'Back');
     await tapButton(booker, /Booking and payments/);
     await tapButton(booker, 'Cancel booking');
+    await expectText(booker, 'Your teammates get €91.00');
     await tapButton(booker, 'Yes, cancel it');
     await expectText(booker, /Booking cancelled/);
     await advanceClock(1);

@@ -1,5 +1,6 @@
 """A player's cancellation of a confirmed booking."""
 
+from collections import Counter
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -49,14 +50,16 @@ def quote_cancellation(
     booking: Booking, user_id: UUID, refund_amounts: dict[Payment, int]
 ) -> CancellationQuote:
     total_refund_amount = sum(refund_amounts.values())
-    opponent_refund_amount = sum(
-        amount
-        for payment, amount in refund_amounts.items()
-        if payment.kind == PaymentKind.HALF and payment.payer_id != user_id
-    )
+    other_amounts: Counter[PaymentKind] = Counter()
+    for payment, amount in refund_amounts.items():
+        if payment.payer_id != user_id:
+            other_amounts[payment.kind] += amount
+    opponent_refund_amount = other_amounts[PaymentKind.HALF]
+    teammate_refund_amount = other_amounts[PaymentKind.TEAMMATE_SHARE]
     return CancellationQuote(
-        refund_amount=total_refund_amount - opponent_refund_amount,
+        refund_amount=total_refund_amount - opponent_refund_amount - teammate_refund_amount,
         opponent_refund_amount=opponent_refund_amount,
+        teammate_refund_amount=teammate_refund_amount,
         kept_amount=booking.online_paid_amount - total_refund_amount,
         owed_by_venue_amount=booking.paid_amount - booking.online_paid_amount,
         currency=booking.currency,

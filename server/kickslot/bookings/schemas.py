@@ -50,6 +50,8 @@ class CancellationQuote(ResponseModel):
     refund_amount: int
     # For a challenge: what the other team gets back, which `refund_amount` excludes.
     opponent_refund_amount: int
+    # What other players get back of their shares, which `refund_amount` also excludes.
+    teammate_refund_amount: int
     kept_amount: int
     owed_by_venue_amount: int
     currency: str

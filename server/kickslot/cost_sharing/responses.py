@@ -1,3 +1,4 @@
+from unicodedata import normalize
 from uuid import UUID
 
 from kickslot.accounts.models import User
@@ -32,7 +33,7 @@ def list_teammate_shares(cost: SideCost) -> list[ShareResponse]:
     shares = [build_share_response(cost, share) for share in cost.teammate_shares]
     return sorted(
         (share for share in shares if share.amount or share.paid_amount or share.cash_amount),
-        key=lambda share: (share.user.nickname.casefold(), share.user.id),
+        key=lambda share: (normalize("NFKD", share.user.nickname).casefold(), share.user.id),
     )
 
 

@@ -14,7 +14,7 @@ def publish_vacancy_change(transaction: Transaction, vacancy: Vacancy) -> None:
     """Tell the line-up and every requester to refetch."""
     user_ids = list_line_up_ids(transaction, vacancy.match_id)
     user_ids.update(request.user_id for request in vacancy.requests)
-    publish_change(transaction, user_ids, "matches", "chat")
+    publish_change(transaction, user_ids, "matches")
 
 
 def notify_about_request(

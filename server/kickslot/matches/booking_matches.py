@@ -61,7 +61,11 @@ def set_away_team(transaction: Transaction, match: Match, team: Team) -> None:
     match.away_team = team
     # The away captain plays for the away side even if they are on both rosters.
     if team.captain_id:
-        add_match_player(transaction, match, team.captain_id, MatchSide.AWAY, PlayerOrigin.ROSTER)
+        has_paid = match.booking is not None and match.booking.co_booker_id == team.captain_id
+        reply = AttendanceReply.IN if has_paid else None
+        add_match_player(
+            transaction, match, team.captain_id, MatchSide.AWAY, PlayerOrigin.ROSTER, reply
+        )
 
 
 def get_or_create_match(

@@ -5,12 +5,12 @@ from tests.support.challenges import Captain, pay_both_halves
 from tests.support.client import read_json
 from tests.support.match_day import (
     add_guest,
+    get_attendance,
     get_share,
     get_split,
     publish_vacancy,
     request_cash_settlement,
     request_share_payment,
-    send_reply,
     split_cost,
 )
 
@@ -32,10 +32,13 @@ def match(player, captains, create_field, processor):
 def away_guest(other_player, create_client, match):
     """Owes the away captain 13.51."""
     guest = create_client()
-    send_reply(other_player, match)
     add_guest(other_player, publish_vacancy(other_player, match, cost="20"), guest)
     split_cost(other_player, match)
     return guest
+
+
+def test_accepting_captain_starts_as_in(other_player, match):
+    assert get_attendance(other_player, match)["reply"] == "in"
 
 
 def test_each_captain_splits_own_half(player, other_player, match):

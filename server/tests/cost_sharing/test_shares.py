@@ -200,6 +200,14 @@ def test_cancellation_refunds_each_payer(
     assert "Refund on its way" in list_notification_titles(teammates[0])
 
 
+def test_cancellation_quote_separates_teammates_refunds(player, other_player, match, processor):
+    pay_share(other_player, match, processor)
+
+    quote = read_json(player.get(f"/bookings/{match['bookingId']}/cancellation"))
+
+    assert (quote["refundAmount"], quote["teammateRefundAmount"]) == (4860, 2315)
+
+
 def test_cancellation_leaves_only_cash_to_return(player, teammates, match):
     request_cash_settlement(player, match, teammates[0], 2315)
 

@@ -231,3 +231,19 @@ def test_deleted_guest_reopens_place(player, other_player, vacancy, inbox):
 
     assert get_vacancy(player, vacancy)["playerCount"] == 1
     assert not any("Marta" in title for title in list_notification_titles(player))
+
+
+def test_guest_reads_match_chat_but_not_team_chat(player, other_player, team, match, vacancy):
+    add_guest(player, vacancy, other_player)
+
+    assert other_player.get(f"/chats/{match['id']}/messages").status_code == 200
+    assert other_player.get(f"/chats/{team.id}/messages").status_code == 404
+
+
+def test_guest_rates_match(player, other_player, match, vacancy, clock):
+    add_guest(player, vacancy, other_player)
+    clock.set_time(SATURDAY_EVENING + timedelta(hours=2))
+
+    rating = {"matchId": match["id"], "facilityStars": 5, "thumbsUp": [player.id]}
+
+    assert other_player.post("/ratings", rating).status_code == 201

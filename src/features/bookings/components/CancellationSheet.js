@@ -44,6 +44,12 @@ function RefundQuote({ quote }) {
           {formatMoney(quote.opponentRefundAmount, currency)} back.
         </Text>
       )}
+      {quote.teammateRefundAmount > 0 && (
+        <Text variant="detail" color="muted">
+          Your teammates get {formatMoney(quote.teammateRefundAmount, currency)}{' '}
+          of their shares back, each to their own card.
+        </Text>
+      )}
       {owedByVenueAmount > 0 && (
         <AmountRow
           label="Owed to you by the venue"

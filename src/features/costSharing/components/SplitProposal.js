@@ -13,6 +13,15 @@ import { formatCount } from '../../../utils/text';
 import { ProposalList } from './ProposalList';
 import { SplitHeader } from './SplitHeader';
 
+function explainProposal({ isRequested, balance }) {
+  if (isRequested) {
+    return 'What each player has already paid counts toward their new share.';
+  }
+  return balance > 0
+    ? "Shares are fixed when you ask for them. Players pay what's left on the booking in the app, and the rest to you."
+    : 'The booking is fully paid, so players pay you directly. Keep track of it here.';
+}
+
 /** The shares before the booker requests them. With `onClose`, they replace an earlier split. */
 export function SplitProposal({ matchId, split, onRefresh, onClose }) {
   const navigation = useNavigation();
@@ -47,11 +56,7 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
           caption={split.isHalf ? "Your team's half" : 'Total to split'}
           amount={split.amount}
         >
-          <Text color="muted">
-            {split.isRequested
-              ? 'What each player has already paid counts toward their new share.'
-              : "Shares are fixed when you ask for them. Players pay what's left on the booking in the app, and the rest to you."}
-          </Text>
+          <Text color="muted">{explainProposal(split)}</Text>
         </SplitHeader>
         <SectionHeader
           icon="account-group"

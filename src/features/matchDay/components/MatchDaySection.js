@@ -51,7 +51,7 @@ function GuestsRow({ matchId, vacancy }) {
     <ListRow
       icon="account-search"
       title="Guest players"
-      subtitle={describePlaces(vacancy)}
+      subtitle={`${vacancy.playerCount ? 'Wanted: ' : ''}${describePlaces(vacancy)}`}
       trailing={
         pendingCount > 0 ? (
           <Pill tone="warning" label={formatCount(pendingCount, 'request')} />

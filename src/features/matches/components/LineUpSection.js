@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Notice, Pill, SectionHeader, Stack, Tabs } from '../../../components';
+import { spacing } from '../../../theme';
 import { PlayerList } from '../../players/components/PlayerList';
 import { useAccount } from '../../account/useAccount';
 import { hasTwoTeams } from '../matchLabels';
@@ -14,7 +16,7 @@ function PlayerTags({ entry, team }) {
   const roleLabel =
     entry.user.id === team?.captainId ? 'Captain' : ORIGIN_LABELS[entry.origin];
   return (
-    <Stack gap="xs" align="flex-end">
+    <Stack gap="xs" align="flex-end" style={styles.tags}>
       {roleLabel && <Pill label={roleLabel} tone="accent" />}
       {entry.reply && <Pill {...REPLY_PILLS[entry.reply]} />}
     </Stack>
@@ -67,3 +69,5 @@ export function LineUpSection({ match }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ tags: { paddingVertical: spacing.sm } });
