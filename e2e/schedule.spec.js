@@ -185,3 +185,19 @@ test("today's schedule stays readable after an offline restart", async ({
   await expect(page.getByText(/^Saved /)).toBeVisible();
   await expect(getCell(page, 'Field 1 19:00')).toBeVisible();
 });
+
+test('a day that fails to load keeps the way back to today', async ({
+  openApp,
+  owner,
+  field,
+}) => {
+  const page = await openApp(owner, '/owner/schedule');
+  await expect(getCell(page, `${field.name} 19:00`)).toBeVisible();
+  await page.route(`${API_URL}/**`, route => route.abort());
+
+  await page.getByRole('radio').nth(1).click();
+
+  await expect(getVisibleText(page, 'No connection')).toBeVisible();
+  await page.getByRole('radio').first().click();
+  await expect(getCell(page, `${field.name} 19:00`)).toBeVisible();
+});

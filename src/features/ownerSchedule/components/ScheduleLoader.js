@@ -60,7 +60,8 @@ function DayChooser({ schedule: { days, today }, date, onChange }) {
 
 /**
  * The day strip, over `children(schedule, refetch)` for a day that has slots. An undefined `date`
- * is today. The previous day stays in place, inert, while the next one loads.
+ * is today. The previous day stays in place, inert, while the next one loads. If that fails,
+ * the strip stays, so that the owner can return to today.
  */
 export function ScheduleLoader({ complexId, date, onDateChange, children }) {
   const navigation = useNavigation();
@@ -95,7 +96,7 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
 
   return (
     <QueryState
-      query={isStale ? { ...query, currentData: query.previousData } : query}
+      query={{ ...query, currentData: query.currentData ?? query.previousData }}
       skeleton={<ScheduleSkeleton />}
     >
       {schedule => (
@@ -107,7 +108,9 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
             onChange={onDateChange}
           />
           <Stack fill aria-busy={isStale} style={isStale && styles.stale}>
-            {renderDay(schedule)}
+            <QueryState query={isStale ? { currentData: schedule } : query}>
+              {renderDay}
+            </QueryState>
           </Stack>
         </>
       )}
