@@ -10,7 +10,6 @@ from kickslot.campaigns.models import Campaign
 from kickslot.campaigns.responses import build_campaign_responses
 from kickslot.campaigns.schemas import (
     BannerEventRequest,
-    BannerListResponse,
     CampaignOptionsResponse,
     CampaignRequest,
     CampaignResponse,
@@ -75,12 +74,6 @@ def set_campaign_status(
         campaign = service.lock_own_campaign(transaction, owner.id, campaign_id)
         service.change_status(transaction, campaign, request.status)
         return build_campaign_responses(transaction, [campaign])[0]
-
-
-@router.get("/banners", tags=["banners"])
-def list_banners(user: CurrentUser, runtime: AppRuntime) -> BannerListResponse:
-    with runtime.begin_read() as transaction:
-        return BannerListResponse(items=banners.list_live_banners(transaction, user))
 
 
 @router.post("/banners/{campaign_id}/events", status_code=204)

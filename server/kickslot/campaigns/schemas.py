@@ -70,10 +70,6 @@ class BannerResponse(ResponseModel):
     target: CampaignTargetResponse
 
 
-class BannerListResponse(ResponseModel):
-    items: list[BannerResponse]
-
-
 class CampaignRegion(ResponseModel):
     id: UUID
     name: str

@@ -10,7 +10,6 @@ from kickslot.matches.service import get_visible_match
 from kickslot.reputation import profiles, rankings, ratings, team_records
 from kickslot.reputation.schemas import (
     OwnRankResponse,
-    PendingRating,
     PlayerProfileResponse,
     RankingEntry,
     RankingPeriod,
@@ -22,12 +21,6 @@ from kickslot.reputation.schemas import (
 from kickslot.teams.service import get_visible_team
 
 router = APIRouter(tags=["reputation"])
-
-
-@router.get("/ratings/pending", tags=["matches"])
-def list_pending_ratings(user: CurrentUser, runtime: AppRuntime) -> list[PendingRating]:
-    with runtime.begin_read() as transaction:
-        return ratings.list_pending_ratings(transaction, user.id)
 
 
 @router.get("/matches/{match_id}/rating", tags=["matches"])

@@ -16,7 +16,6 @@ from kickslot.tournaments.schemas import (
     FixtureListQuery,
     FixtureResponse,
     LeaderListResponse,
-    PendingCelebrationResponse,
     Statistic,
     TournamentListQuery,
     TournamentResponse,
@@ -116,10 +115,3 @@ def get_celebration(
 def mark_celebration_seen(tournament_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
     with runtime.begin_transaction() as transaction:
         finishing.delete_pending_celebration(transaction, user.id, tournament_id)
-
-
-@router.get("/me/pending-celebration")
-def get_pending_celebration(user: CurrentUser, runtime: AppRuntime) -> PendingCelebrationResponse:
-    with runtime.begin_read() as transaction:
-        tournament_id = finishing.find_unseen_tournament_id(transaction, user.id)
-        return PendingCelebrationResponse(tournament_id=tournament_id)

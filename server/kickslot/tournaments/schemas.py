@@ -208,7 +208,3 @@ class CelebrationResponse(ResponseModel):
     champions: list[StandingsRowResponse]
     runners_up: list[TeamSummary]
     top_scorers: list[LeaderResponse]
-
-
-class PendingCelebrationResponse(ResponseModel):
-    tournament_id: UUID | None

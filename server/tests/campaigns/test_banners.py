@@ -28,7 +28,7 @@ def get_event_counts(owner):
 
 
 def test_banner_links_to_its_field(campaign, player, field):
-    banner = read_json(player.get("/banners"))["items"][0]
+    banner = read_json(player.get("/home"))["banners"][0]
 
     assert banner["target"]["link"] == f"/fields/{field.id}"
 

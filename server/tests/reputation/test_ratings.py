@@ -56,7 +56,7 @@ def test_average_reaches_the_field_and_search(rivals, match, field, player):
 def test_rating_is_open_from_the_end_for_72_hours(rivals, match, clock, offset, is_open):
     clock.set_time(MATCH_END + offset)
 
-    pending_ratings = read_json(rivals.home_player.get("/ratings/pending"))
+    pending_ratings = read_json(rivals.home_player.get("/home"))["pendingRatings"]
     response = rate_match(rivals.home_player, match, stars=3)
 
     assert (bool(pending_ratings), response.is_success) == (is_open, is_open)
@@ -65,7 +65,7 @@ def test_rating_is_open_from_the_end_for_72_hours(rivals, match, clock, offset, 
 def test_rated_match_is_no_longer_pending(rivals, match):
     rate_match(rivals.home_player, match, stars=3)
 
-    assert read_json(rivals.home_player.get("/ratings/pending")) == []
+    assert read_json(rivals.home_player.get("/home"))["pendingRatings"] == []
 
 
 def test_outsider_cannot_rate(match, player):

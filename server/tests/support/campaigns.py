@@ -35,7 +35,7 @@ def set_status(owner, campaign, status):
 
 
 def list_headlines(player):
-    return [banner["headline"] for banner in read_json(player.get("/banners"))["items"]]
+    return [banner["headline"] for banner in read_json(player.get("/home"))["banners"]]
 
 
 def record_event(player, campaign, kind):

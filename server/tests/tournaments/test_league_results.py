@@ -12,7 +12,7 @@ def play_duel(duel, home_score, away_score, goals_by_client=None):
 
 
 def get_pending_celebration_id(client):
-    return read_json(client.get("/me/pending-celebration"))["tournamentId"]
+    return read_json(client.get("/home"))["celebrationTournamentId"]
 
 
 def test_result_updates_the_table(duel):

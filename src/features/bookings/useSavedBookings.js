@@ -1,11 +1,15 @@
-import { shallowEqual, useSelector } from 'react-redux';
+import { useEffect } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import {
   listPageItems,
   useGetBookingQuery,
   useListBookingsInfiniteQuery,
 } from '../../api';
 import { isAccessError, useSavedQuery } from '../../hooks/useSavedQuery';
-import { selectSavedResponse } from '../../store/offlineCacheSlice';
+import {
+  saveResponse,
+  selectSavedResponse,
+} from '../../store/offlineCacheSlice';
 
 const GROUPS = ['upcoming', 'past', 'cancelled'];
 const getListKey = group => `bookings:${group}`;
@@ -13,6 +17,17 @@ const getListKey = group => `bookings:${group}`;
 /** @param {'upcoming'|'past'|'cancelled'} group */
 export const useSavedBookings = group =>
   useSavedQuery(getListKey(group), useListBookingsInfiniteQuery({ group }));
+
+/** Saves a first `page` that another response carried, so that the list is readable offline. */
+export function useSaveUpcomingBookings(page, savedAt) {
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (page) {
+      const data = { pages: [page] };
+      dispatch(saveResponse({ key: getListKey('upcoming'), data, savedAt }));
+    }
+  }, [dispatch, page, savedAt]);
+}
 
 /** The newest copy of a booking in the saved lists, as `{currentData, savedAt}`. */
 function selectListedCopy(state, bookingId) {

@@ -1,12 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useGetPendingCelebrationQuery } from '../../api';
 
 /** Opens an unseen celebration once the calling screen has focus, so it interrupts no task. */
-export function usePendingCelebration() {
+export function usePendingCelebration(tournamentId) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const tournamentId = useGetPendingCelebrationQuery().data?.tournamentId;
   const openedIdRef = useRef(null);
 
   useEffect(() => {

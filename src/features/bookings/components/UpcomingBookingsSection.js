@@ -1,13 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listPageItems } from '../../../api';
-import {
-  Card,
-  CardSkeleton,
-  QueryState,
-  SectionHeader,
-} from '../../../components';
-import { useNextMatch } from '../../matches/useNextMatch';
-import { useSavedBookings } from '../useSavedBookings';
+import { Card, SectionHeader } from '../../../components';
 import { BookingCard } from './BookingCard';
 import { NoBookings } from './NoBookings';
 
@@ -22,14 +14,14 @@ function selectShownBookings(bookings) {
   ].slice(0, MAX_CARD_COUNT);
 }
 
-export function UpcomingBookingsSection() {
+export function UpcomingBookingsSection({
+  upcomingBookings,
+  nextMatchBookingId,
+}) {
   const navigation = useNavigation();
-  const query = useSavedBookings('upcoming');
-  const { match } = useNextMatch();
-  const upcomingBookings = listPageItems(query.currentData);
   // Home already shows the next match's booking as that match.
   const bookings = selectShownBookings(
-    upcomingBookings.filter(({ id }) => id !== match?.bookingId),
+    upcomingBookings.filter(({ id }) => id !== nextMatchBookingId),
   );
   if (upcomingBookings.length > 0 && bookings.length === 0) {
     return null;
@@ -42,19 +34,15 @@ export function UpcomingBookingsSection() {
         actionLabel="See all"
         onAction={() => navigation.navigate('Bookings')}
       />
-      <QueryState query={query} skeleton={<CardSkeleton count={1} />}>
-        {() =>
-          bookings.length ? (
-            bookings.map(booking => (
-              <BookingCard key={booking.id} booking={booking} />
-            ))
-          ) : (
-            <Card isFlush>
-              <NoBookings />
-            </Card>
-          )
-        }
-      </QueryState>
+      {bookings.length ? (
+        bookings.map(booking => (
+          <BookingCard key={booking.id} booking={booking} />
+        ))
+      ) : (
+        <Card isFlush>
+          <NoBookings />
+        </Card>
+      )}
     </>
   );
 }

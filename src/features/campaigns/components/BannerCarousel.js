@@ -1,13 +1,9 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
-import {
-  useListBannersQuery,
-  useRecordBannerEventMutation,
-} from '../../../api';
+import { useRecordBannerEventMutation } from '../../../api';
 import { Row, Touchable } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
-import { useAccount } from '../../account/useAccount';
 import { ReportButton } from '../../safety/components/ReportButton';
 import { useImpression } from '../useImpression';
 import { Banner } from './Banner';
@@ -26,7 +22,8 @@ function PageDots({ count, activeIndex }) {
   );
 }
 
-function BannerPager({ banners }) {
+/** `banners` must not be empty. */
+export function BannerCarousel({ banners }) {
   const styles = useStyles();
   const openLink = useLinkTo();
   const viewRef = useRef(null);
@@ -84,15 +81,6 @@ function BannerPager({ banners }) {
       )}
     </View>
   );
-}
-
-/** Renders nothing while loading, after a failure, or without a live campaign in the region. */
-export function BannerCarousel() {
-  // The server reads the region from the account: the argument is only the cache key.
-  const { currentData } = useListBannersQuery(useAccount().region.id);
-  return currentData?.items.length ? (
-    <BannerPager banners={currentData.items} />
-  ) : null;
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -1,17 +1,17 @@
-import { useDispatch } from 'react-redux';
-import { allTagTypes, api } from '../../../api';
-import { Screen, ScreenBody, TabHeader } from '../../../components';
+import {
+  CardSkeleton,
+  QueryState,
+  Screen,
+  ScreenBody,
+  TabHeader,
+} from '../../../components';
 import { useAccount } from '../../account/useAccount';
-import { UpcomingBookingsSection } from '../../bookings/components/UpcomingBookingsSection';
-import { BannerCarousel } from '../../campaigns/components/BannerCarousel';
-import { NearbyChallengesSection } from '../../challenges/components/NearbyChallengesSection';
-import { VacanciesSection } from '../../matchDay/components/VacanciesSection';
-import { NextMatchSection } from '../../matches/components/NextMatchSection';
 import { NotificationsButton } from '../../notifications/components/NotificationsButton';
-import { PendingRatingCard } from '../../reputation/components/PendingRatingCard';
 import { TeamsButton } from '../../teams/components/TeamsButton';
 import { usePendingCelebration } from '../../tournaments/usePendingCelebration';
+import { HomeSections } from '../components/HomeSections';
 import { ShortcutGrid } from '../components/ShortcutGrid';
+import { useHome } from '../useHome';
 
 function getGreeting(hour) {
   if (hour >= 5 && hour < 12) {
@@ -21,14 +21,10 @@ function getGreeting(hour) {
 }
 
 export function HomeScreen() {
-  const dispatch = useDispatch();
   const { nickname, region } = useAccount();
-  usePendingCelebration();
-
-  function refreshSections() {
-    dispatch(api.util.invalidateTags(allTagTypes));
-    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-  }
+  const query = useHome();
+  const home = query.currentData;
+  usePendingCelebration(query.data?.celebrationTournamentId);
 
   return (
     <Screen>
@@ -37,16 +33,16 @@ export function HomeScreen() {
         eyebrowIcon="map-marker"
         title={`${getGreeting(new Date().getHours())}, ${nickname.split(' ')[0]}`}
       >
-        <TeamsButton />
-        <NotificationsButton />
+        <TeamsButton
+          inboxCount={home?.teamInboxCount}
+          unreadCount={home?.unreadMessageCount}
+        />
+        <NotificationsButton unreadCount={home?.unreadNotificationCount} />
       </TabHeader>
-      <ScreenBody onRefresh={refreshSections}>
-        <BannerCarousel />
-        <PendingRatingCard />
-        <NextMatchSection />
-        <UpcomingBookingsSection />
-        <NearbyChallengesSection />
-        <VacanciesSection />
+      <ScreenBody onRefresh={query.refetch}>
+        <QueryState query={query} skeleton={<CardSkeleton count={2} />}>
+          {() => <HomeSections home={home} />}
+        </QueryState>
         <ShortcutGrid />
       </ScreenBody>
     </Screen>

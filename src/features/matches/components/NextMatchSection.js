@@ -1,15 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { SectionHeader } from '../../../components';
 import { AttendanceRow } from '../../matchDay/components/AttendanceRow';
-import { useNextMatch } from '../useNextMatch';
 import { MatchCard } from './MatchCard';
 
-export function NextMatchSection() {
+export function NextMatchSection({ match, attendance }) {
   const navigation = useNavigation();
-  const { match } = useNextMatch();
-  if (!match) {
-    return null;
-  }
   return (
     <>
       <SectionHeader
@@ -19,7 +14,7 @@ export function NextMatchSection() {
         onAction={() => navigation.navigate('Matches')}
       />
       <MatchCard match={match}>
-        <AttendanceRow matchId={match.id} />
+        <AttendanceRow matchId={match.id} attendance={attendance} />
       </MatchCard>
     </>
   );

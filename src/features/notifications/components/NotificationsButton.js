@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useGetUnreadCountQuery } from '../../../api';
 import { IconButton } from '../../../components';
 
-export function NotificationsButton() {
+export function NotificationsButton({ unreadCount }) {
   const navigation = useNavigation();
-  const { data } = useGetUnreadCountQuery();
   return (
     <IconButton
       icon="bell-outline"
       label="Notifications"
-      badgeCount={data?.unreadCount}
+      badgeCount={unreadCount}
       onPress={() => navigation.navigate('Notifications')}
     />
   );

@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useGetTeamInboxQuery } from '../../../api';
 import { IconButton } from '../../../components';
-import { useUnreadMessageCount } from '../../chat/useUnreadMessageCount';
 
-export function TeamsButton() {
+export function TeamsButton({ inboxCount = 0, unreadCount = 0 }) {
   const navigation = useNavigation();
-  const { data: inbox } = useGetTeamInboxQuery();
-  const pendingCount = inbox?.items.length ?? 0;
-  const unreadCount = useUnreadMessageCount();
   const tab = unreadCount > 0 ? 'chats' : 'teams';
   return (
     <IconButton
       icon="forum-outline"
       label="Teams and chats"
-      badgeCount={pendingCount + unreadCount}
+      badgeCount={inboxCount + unreadCount}
       onPress={() => navigation.navigate('Teams', { tab })}
     />
   );
