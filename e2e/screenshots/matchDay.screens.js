@@ -94,4 +94,13 @@ test('a booking without a team', async ({ openApp, region, player, field }) => {
 
   await tapButton(friendPage, "I'm in");
   await captureAtText(page, 'Request payment', 'cost-split-proposal');
+
+  await page.goto(`/matches/${match.id}`);
+  await captureAtText(page, 'Invited', 'match-line-up-replies');
+
+  await tapButton(page, /^Invite friends/);
+  await captureAtText(page, 'Joined by link', 'match-invitees');
+
+  await tapButton(page, /^Remove Maximiliana/);
+  await expect(getVisibleText(page, '1 of 7 in')).toBeVisible();
 });

@@ -21,9 +21,9 @@ from kickslot.core.errors import ConflictError, ForbiddenError, NotFoundError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import describe_match, get_match_link, publish_match_change
 from kickslot.matches.line_ups import list_line_up_ids
-from kickslot.matches.models import AttendanceReply, Match, MatchSide, PlayerOrigin
+from kickslot.matches.models import AttendanceReply, Match, MatchPlayer, MatchSide, PlayerOrigin
 from kickslot.matches.results import lock_match
-from kickslot.matches.service import select_matches
+from kickslot.matches.service import get_visible_match, select_matches
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.safety.service import has_block_between
@@ -41,10 +41,12 @@ def get_booker(transaction: Transaction, match: Match) -> User:
     return transaction.session.get_one(User, get_side_booker_id(match, MatchSide.HOME))
 
 
-def require_inviter(match: Match, user_id: UUID, now: datetime) -> None:
-    require_upcoming(match, now)
-    if not can_invite(match, user_id, now):
+def lock_invitable_match(transaction: Transaction, user_id: UUID, match_id: UUID) -> Match:
+    match = lock_match(transaction, get_visible_match(transaction, user_id, match_id).id)
+    require_upcoming(match, transaction.now)
+    if not can_invite(match, user_id, transaction.now):
         raise ForbiddenError("booker_required", "Only the player who booked can invite by link.")
+    return match
 
 
 def find_invite_url(transaction: Transaction, match: Match) -> str | None:
@@ -105,3 +107,21 @@ def join_with_code(transaction: Transaction, user_id: UUID, code: str) -> Match:
         named_user_id=user_id,
     )
     return match
+
+
+def remove_invitee(transaction: Transaction, match: Match, user_id: UUID) -> None:
+    """Does nothing unless `user_id` joined by link. The caller holds the lock of `match`."""
+    publish_match_change(transaction, match)
+    removed_id = transaction.session.scalar(
+        delete(MatchPlayer)
+        .filter_by(match_id=match.id, user_id=user_id, origin=PlayerOrigin.INVITEE)
+        .returning(MatchPlayer.user_id)
+    )
+    notify_users(
+        transaction,
+        [removed_id],
+        NotificationKind.MATCH,
+        title="You were removed from the line-up",
+        body=describe_match(match),
+        link="/matches",
+    )

@@ -45,17 +45,24 @@ def reply_to_match(
 def create_match_invite_link(match_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
     """An existing link is kept."""
     with runtime.begin_transaction() as transaction:
-        match = get_visible_match(transaction, user.id, match_id)
-        invite_links.require_inviter(match, user.id, transaction.now)
+        match = invite_links.lock_invitable_match(transaction, user.id, match_id)
         invite_links.ensure_invite_link(transaction, match)
 
 
 @router.delete("/matches/{match_id}/invite-link", status_code=204)
 def revoke_match_invite_link(match_id: UUID, user: CurrentUser, runtime: AppRuntime) -> None:
     with runtime.begin_transaction() as transaction:
-        match = lock_match(transaction, get_visible_match(transaction, user.id, match_id).id)
-        invite_links.require_inviter(match, user.id, transaction.now)
+        match = invite_links.lock_invitable_match(transaction, user.id, match_id)
         invite_links.revoke_invite_link(transaction, match)
+
+
+@router.delete("/matches/{match_id}/invitees/{user_id}", status_code=204)
+def remove_match_invitee(
+    match_id: UUID, user_id: UUID, user: CurrentUser, runtime: AppRuntime
+) -> None:
+    with runtime.begin_transaction() as transaction:
+        match = invite_links.lock_invitable_match(transaction, user.id, match_id)
+        invite_links.remove_invitee(transaction, match, user_id)
 
 
 @router.get("/match-invitations/{code}")

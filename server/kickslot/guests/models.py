@@ -43,11 +43,11 @@ class Vacancy(Entity):
         """The sort key that `fetch_page` reads for `Match.start`."""
         return self.match.start
 
-    def has_place(self, is_goalkeeper: bool) -> bool:
+    def has_opening(self, is_goalkeeper: bool) -> bool:
         outfield_count = self.player_count - self.goalkeeper_count
         return (self.goalkeeper_count if is_goalkeeper else outfield_count) > 0
 
-    def add_places(self, count: int, is_goalkeeper: bool) -> None:
+    def add_openings(self, count: int, is_goalkeeper: bool) -> None:
         self.player_count += count
         self.goalkeeper_count += count if is_goalkeeper else 0
 

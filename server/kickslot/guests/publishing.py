@@ -18,7 +18,7 @@ from kickslot.guests.events import publish_vacancy_change
 from kickslot.guests.models import GuestRequestStatus, Vacancy
 from kickslot.guests.requests import discard_request, expire_unfillable_requests
 from kickslot.guests.schemas import (
-    MAX_PLACE_COUNT,
+    MAX_OPENING_COUNT,
     MatchVacancyResponse,
     VacancyDefaults,
     VacancyRequest,
@@ -53,7 +53,7 @@ def build_vacancy_defaults(
     total = match.booking.total if match.booking and not match.tournament_id else 0
     return VacancyDefaults(
         player_count=player_count,
-        max_player_count=MAX_PLACE_COUNT,
+        max_player_count=MAX_OPENING_COUNT,
         cost=split_amount(total, side_count * (counts.in_count + player_count))[0],
         currency=get_match_currency(transaction, match, side),
     )

@@ -23,13 +23,13 @@ def require_manager(vacancy: Vacancy, user_id: UUID) -> None:
         raise ForbiddenError("manager_required", "Only the booker or the captain can do that.")
 
 
-def require_place(
+def require_opening(
     transaction: Transaction, vacancy: Vacancy, user_id: UUID, is_goalkeeper: bool
 ) -> None:
     require_upcoming(vacancy.match, transaction.now)
     if user_id in list_line_up_ids(transaction, vacancy.match_id):
         raise ConflictError("already_in_line_up", "This player is already in the line-up.")
-    if not vacancy.has_place(is_goalkeeper):
+    if not vacancy.has_opening(is_goalkeeper):
         position = "goalkeeper" if is_goalkeeper else "outfield"
         raise ConflictError("vacancy_filled", f"No {position} place is open in this match.")
 
@@ -45,13 +45,13 @@ def notify_managers(
 def expire_unfillable_requests(transaction: Transaction, vacancy: Vacancy) -> None:
     for request in vacancy.requests:
         is_pending = request.status == GuestRequestStatus.PENDING
-        if is_pending and not vacancy.has_place(request.is_goalkeeper):
+        if is_pending and not vacancy.has_opening(request.is_goalkeeper):
             request.status = GuestRequestStatus.EXPIRED
             title = "That place is no longer open"
             notify_about_request(transaction, vacancy, request, [request.user_id], title)
 
 
-def request_place(
+def request_opening(
     transaction: Transaction, vacancy: Vacancy, user_id: UUID, join_request: GuestJoinRequest
 ) -> None:
     """A repeated request changes nothing."""
@@ -60,7 +60,7 @@ def request_place(
         return
     if request and request.status == GuestRequestStatus.DECLINED:
         raise ForbiddenError("request_declined", "Your request for this match was declined.")
-    require_place(transaction, vacancy, user_id, join_request.is_goalkeeper)
+    require_opening(transaction, vacancy, user_id, join_request.is_goalkeeper)
     if join_request.expected_cost is not None and join_request.expected_cost < vacancy.cost:
         raise ConflictError("cost_changed", "The cost has gone up. Check it before you ask.")
     if request is None:
@@ -79,11 +79,11 @@ def accept_request(
     request = require_found(vacancy.find_request(user_id), "request")
     if request.status == GuestRequestStatus.ACCEPTED:
         return
-    require_place(transaction, vacancy, user_id, request.is_goalkeeper)
+    require_opening(transaction, vacancy, user_id, request.is_goalkeeper)
     if request not in list_active_requests(transaction, vacancy, manager_id):
         raise NotFoundError("request")
     request.status = GuestRequestStatus.ACCEPTED
-    vacancy.add_places(-1, request.is_goalkeeper)
+    vacancy.add_openings(-1, request.is_goalkeeper)
     upsert_match_player(
         transaction, vacancy.match, user_id, vacancy.side, PlayerOrigin.GUEST, AttendanceReply.IN
     )
@@ -93,19 +93,19 @@ def accept_request(
     publish_vacancy_change(transaction, vacancy)
 
 
-def release_place(transaction: Transaction, vacancy: Vacancy, request: GuestRequest) -> None:
+def release_opening(transaction: Transaction, vacancy: Vacancy, request: GuestRequest) -> None:
     """Take an accepted guest out of the line-up, and reopen their place."""
     require_upcoming(vacancy.match, transaction.now)
     transaction.session.execute(
         delete(MatchPlayer).filter_by(match_id=vacancy.match_id, user_id=request.user_id)
     )
     if not vacancy.is_closed:
-        vacancy.add_places(1, request.is_goalkeeper)
+        vacancy.add_openings(1, request.is_goalkeeper)
 
 
 def withdraw_request(transaction: Transaction, vacancy: Vacancy, request: GuestRequest) -> None:
     if request.status == GuestRequestStatus.ACCEPTED:
-        release_place(transaction, vacancy, request)
+        release_opening(transaction, vacancy, request)
         notify_managers(transaction, vacancy, request, "left the match")
     publish_vacancy_change(transaction, vacancy)
     vacancy.requests.remove(request)
@@ -114,7 +114,7 @@ def withdraw_request(transaction: Transaction, vacancy: Vacancy, request: GuestR
 def decline_request(transaction: Transaction, vacancy: Vacancy, request: GuestRequest) -> None:
     title = "Your request wasn't accepted"
     if request.status == GuestRequestStatus.ACCEPTED:
-        release_place(transaction, vacancy, request)
+        release_opening(transaction, vacancy, request)
         title = "You were removed from the line-up"
     request.status = GuestRequestStatus.DECLINED
     notify_about_request(transaction, vacancy, request, [request.user_id], title)

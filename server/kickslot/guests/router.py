@@ -78,7 +78,7 @@ def close_vacancy(vacancy_id: UUID, user: CurrentUser, runtime: AppRuntime) -> N
 
 
 @router.post("/vacancies/{vacancy_id}/requests", status_code=204)
-def request_guest_place(
+def create_guest_request(
     vacancy_id: UUID, request: GuestJoinRequest, user: CurrentUser, runtime: AppRuntime
 ) -> None:
     require_player_role(user)
@@ -86,7 +86,7 @@ def request_guest_place(
     enforce_rate_limit(runtime, REQUEST_LIMIT, f"guest-request:{user.id}", message)
     with runtime.begin_transaction() as transaction:
         vacancy = service.lock_visible_vacancy(transaction, user.id, vacancy_id)
-        requests.request_place(transaction, vacancy, user.id, request)
+        requests.request_opening(transaction, vacancy, user.id, request)
 
 
 @router.post("/vacancies/{vacancy_id}/requests/{user_id}/accept", status_code=204)

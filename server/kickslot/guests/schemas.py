@@ -9,11 +9,11 @@ from kickslot.guests.models import GuestRequestStatus
 from kickslot.matches.schemas import MatchSummary
 from kickslot.teams.schemas import TeamSummary
 
-MAX_PLACE_COUNT = 13
+MAX_OPENING_COUNT = 13
 
 
 class VacancyRequest(RequestModel):
-    player_count: int = Field(ge=1, le=MAX_PLACE_COUNT)
+    player_count: int = Field(ge=1, le=MAX_OPENING_COUNT)
     goalkeeper_count: int = Field(default=0, ge=0, le=2)
     # As typed, such as "12,50".
     cost: str = Field(max_length=30)

@@ -54,6 +54,20 @@ def test_invitee_neither_sees_nor_revokes_link(player, other_player, match):
     assert other_player.delete(f"/matches/{match['id']}/invite-link").status_code == 403
 
 
+def test_removed_invitee_loses_match(player, other_player, match):
+    invite_players(player, match, other_player)
+
+    player.delete(f"/matches/{match['id']}/invitees/{other_player.id}")
+
+    assert other_player.get(f"/matches/{match['id']}").status_code == 404
+
+
+def test_invitee_removes_nobody(player, other_player, match):
+    invite_players(player, match, other_player)
+
+    assert other_player.delete(f"/matches/{match['id']}/invitees/{player.id}").status_code == 403
+
+
 def test_blocked_player_cannot_join(runtime, player, other_player, code):
     with runtime.begin_transaction() as transaction:
         values = {"blocker_id": player.user.id, "blocked_id": other_player.user.id}

@@ -78,5 +78,5 @@ def test_reply_to_cancelled_match_is_refused(player, other_player, match):
     assert send_reply(other_player, match).json()["message"] == "This match was cancelled."
 
 
-def test_stranger_cannot_reply(create_client, match):
+def test_non_member_cannot_reply(create_client, match):
     assert send_reply(create_client(), match).status_code == 404

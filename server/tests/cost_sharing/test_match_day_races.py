@@ -11,7 +11,7 @@ from tests.support.match_day import (
     invite_players,
     publish_vacancy,
     request_acceptance,
-    request_place,
+    request_opening,
     request_share_payment,
     split_cost,
 )
@@ -30,7 +30,7 @@ def test_last_vacancy_is_filled_once(player, create_client, match):
     vacancy = publish_vacancy(player, match)
     guests = [create_client() for _ in range(8)]
     for guest in guests:
-        read_json(request_place(guest, vacancy))
+        read_json(request_opening(guest, vacancy))
 
     responses = run_concurrently(
         [partial(request_acceptance, player, vacancy, guest) for guest in guests]

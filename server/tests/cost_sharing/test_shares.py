@@ -233,5 +233,5 @@ def test_teammate_neither_sees_nor_manages_list(other_player, match):
     assert send_reminder(other_player, match).status_code == 403
 
 
-def test_stranger_sees_no_split(create_client, match):
+def test_non_member_sees_no_split(create_client, match):
     assert create_client().get(get_split_path(match)).status_code == 404

@@ -12,7 +12,7 @@ from tests.support.match_day import (
     get_vacancy,
     publish_vacancy,
     request_acceptance,
-    request_place,
+    request_opening,
     request_publication,
 )
 from tests.support.privacy import delete_account
@@ -63,11 +63,11 @@ def test_cancelled_match_lists_no_vacancy(player, other_player, match, vacancy):
     player.post(f"/bookings/{match['bookingId']}/cancel")
 
     assert list_vacancy_ids(other_player) == []
-    assert request_place(other_player, vacancy).status_code == 409
+    assert request_opening(other_player, vacancy).status_code == 409
 
 
 def test_request_cannot_be_accepted_from_kick_off(player, other_player, vacancy, clock):
-    request_place(other_player, vacancy)
+    request_opening(other_player, vacancy)
     clock.set_time(SATURDAY_EVENING)
 
     assert request_acceptance(player, vacancy, other_player).status_code == 409
@@ -102,7 +102,7 @@ def test_guest_joins_line_up_but_not_team(player, other_player, team, match, vac
     assert list_member_ids(player, team) == [player.id]
 
 
-def test_repeated_acceptance_fills_one_place(player, other_player, match):
+def test_repeated_acceptance_fills_one_opening(player, other_player, match):
     vacancy = publish_vacancy(player, match, player_count=2)
     add_guest(player, vacancy, other_player)
 
@@ -111,16 +111,16 @@ def test_repeated_acceptance_fills_one_place(player, other_player, match):
     assert get_vacancy(player, vacancy)["playerCount"] == 1
 
 
-def test_goalkeeper_place_is_kept_for_goalkeeper(player, other_player, create_client, match):
+def test_goalkeeper_opening_is_kept_for_goalkeeper(player, other_player, create_client, match):
     vacancy = publish_vacancy(player, match, player_count=2, goalkeeper_count=1)
     add_guest(player, vacancy, other_player)
 
-    assert request_place(create_client(), vacancy).status_code == 409
-    assert request_place(create_client(), vacancy, isGoalkeeper=True).status_code == 204
+    assert request_opening(create_client(), vacancy).status_code == 409
+    assert request_opening(create_client(), vacancy, isGoalkeeper=True).status_code == 204
 
 
 def test_last_acceptance_expires_other_requests(player, other_player, create_client, vacancy):
-    request_place(other_player, vacancy)
+    request_opening(other_player, vacancy)
 
     add_guest(player, vacancy, create_client())
 
@@ -128,7 +128,7 @@ def test_last_acceptance_expires_other_requests(player, other_player, create_cli
     assert request_acceptance(player, vacancy, other_player).json()["code"] == "vacancy_filled"
 
 
-def test_guest_who_leaves_reopens_place(player, other_player, match, vacancy):
+def test_guest_who_leaves_reopens_opening(player, other_player, match, vacancy):
     add_guest(player, vacancy, other_player)
 
     discard_request(other_player, vacancy, other_player)
@@ -147,27 +147,29 @@ def test_closed_vacancy_stays_closed_when_guest_leaves(player, other_player, vac
 
 
 def test_declined_player_cannot_ask_again(player, other_player, vacancy):
-    request_place(other_player, vacancy)
+    request_opening(other_player, vacancy)
     discard_request(player, vacancy, other_player)
     discard_request(other_player, vacancy, other_player)
 
-    assert request_place(other_player, vacancy).status_code == 403
+    assert request_opening(other_player, vacancy).status_code == 403
 
 
 def test_request_at_outdated_cost_is_refused(player, other_player, match, vacancy):
     publish_vacancy(player, match, cost="15")
 
-    assert request_place(other_player, vacancy, expectedCost=1000).json()["code"] == "cost_changed"
+    assert (
+        request_opening(other_player, vacancy, expectedCost=1000).json()["code"] == "cost_changed"
+    )
 
 
 def test_only_manager_sees_and_answers_requests(other_player, create_client, vacancy):
-    stranger = create_client()
-    request_place(other_player, vacancy)
+    non_member = create_client()
+    request_opening(other_player, vacancy)
 
-    assert get_vacancy(stranger, vacancy)["requests"] == []
+    assert get_vacancy(non_member, vacancy)["requests"] == []
     assert request_acceptance(other_player, vacancy, other_player).status_code == 403
-    assert discard_request(stranger, vacancy, other_player).status_code == 403
-    assert stranger.post(f"/vacancies/{vacancy['id']}/close").status_code == 403
+    assert discard_request(non_member, vacancy, other_player).status_code == 403
+    assert non_member.post(f"/vacancies/{vacancy['id']}/close").status_code == 403
 
 
 def test_away_captain_fills_away_side(player, other_player, create_client, processor, field, team):
@@ -184,11 +186,11 @@ def test_block_hides_vacancy(runtime, player, other_player, vacancy):
     insert_user_block(runtime, player, other_player)
 
     assert list_vacancy_ids(other_player) == []
-    assert request_place(other_player, vacancy).status_code == 404
+    assert request_opening(other_player, vacancy).status_code == 404
 
 
 def test_block_voids_pending_request(runtime, player, other_player, vacancy):
-    request_place(other_player, vacancy)
+    request_opening(other_player, vacancy)
 
     insert_user_block(runtime, other_player, player)
 
@@ -205,7 +207,7 @@ def test_list_statement_count_is_constant(
     for _ in range(3):
         booker = create_client()
         match = create_match(booker, processor, create_field(), create_team(booker))
-        request_place(other_player, publish_vacancy(booker, match))
+        request_opening(other_player, publish_vacancy(booker, match))
 
     with record_statements(runtime) as statements:
         assert len(list_vacancy_ids(other_player)) == 4
@@ -224,7 +226,7 @@ def test_list_pages_in_kick_off_order(player, other_player, processor, field, va
     assert [item["id"] for item in items] == [earlier_vacancy["id"], vacancy["id"]]
 
 
-def test_deleted_guest_reopens_place(player, other_player, vacancy, inbox):
+def test_deleted_guest_reopens_opening(player, other_player, vacancy, inbox):
     add_guest(player, vacancy, other_player)
 
     delete_account(other_player, inbox)

@@ -34,7 +34,7 @@ def get_vacancy(client, vacancy):
     return read_json(client.get(f"/vacancies/{vacancy['id']}"))
 
 
-def request_place(client, vacancy, **body):
+def request_opening(client, vacancy, **body):
     return client.post(f"/vacancies/{vacancy['id']}/requests", body)
 
 
@@ -43,7 +43,7 @@ def request_acceptance(manager, vacancy, guest):
 
 
 def add_guest(manager, vacancy, guest):
-    read_json(request_place(guest, vacancy))
+    read_json(request_opening(guest, vacancy))
     read_json(request_acceptance(manager, vacancy, guest))
 
 

@@ -14,7 +14,7 @@ export const describeReplies = ({ outCount, unansweredCount, missingCount }) =>
   ) || 'Everyone has replied';
 
 /** "2 players, one goalkeeper" */
-export function describePlaces({ playerCount, goalkeeperCount }) {
+export function describeOpenings({ playerCount, goalkeeperCount }) {
   if (playerCount === 0) {
     return 'No places open';
   }

@@ -1,5 +1,5 @@
 import {
-  describePlaces,
+  describeOpenings,
   describeReplies,
   listOpenPositions,
 } from './matchDayLabels';
@@ -14,7 +14,7 @@ test.each([
   (playerCount, goalkeeperCount, expectedText, expectedPositions) => {
     const vacancy = { playerCount, goalkeeperCount };
 
-    expect(describePlaces(vacancy)).toBe(expectedText);
+    expect(describeOpenings(vacancy)).toBe(expectedText);
     expect(listOpenPositions(vacancy)).toEqual(expectedPositions);
   },
 );

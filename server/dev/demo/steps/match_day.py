@@ -17,7 +17,7 @@ from kickslot.core.runtime import Transaction
 from kickslot.cost_sharing.service import request_shares, settle_in_cash
 from kickslot.cost_sharing.side_costs import SideCost, lock_side_cost
 from kickslot.guests.publishing import publish_vacancy
-from kickslot.guests.requests import accept_request, request_place
+from kickslot.guests.requests import accept_request, request_opening
 from kickslot.guests.schemas import GuestJoinRequest, VacancyRequest
 from kickslot.matches.booking_matches import get_or_create_match
 from kickslot.matches.line_ups import list_line_up
@@ -80,7 +80,9 @@ def add_guest_requests(transaction: Transaction, match: Match, manager: User) ->
     vacancy = publish_vacancy(transaction, match, manager.id, request)
     user_ids = sorted(list_member_ids(transaction, get_team(transaction, "Castilla Kings").id))
     for user_id, is_goalkeeper in zip(user_ids, (False, False, True), strict=False):
-        request_place(transaction, vacancy, user_id, GuestJoinRequest(is_goalkeeper=is_goalkeeper))
+        request_opening(
+            transaction, vacancy, user_id, GuestJoinRequest(is_goalkeeper=is_goalkeeper)
+        )
     accept_request(transaction, vacancy, manager.id, user_ids[0])
 
 

@@ -10,7 +10,7 @@ import {
   hasSplitToShow,
 } from '../../costSharing/components/CostSplitRow';
 import { useCostSplit } from '../../costSharing/useCostSplit';
-import { describePlaces, listRequests } from '../matchDayLabels';
+import { describeOpenings, listRequests } from '../matchDayLabels';
 import { useAttendance } from '../useAttendance';
 import { AttendanceCard } from './AttendanceCard';
 import { MatchInviteSheet } from './MatchInviteSheet';
@@ -51,7 +51,7 @@ function GuestsRow({ matchId, vacancy }) {
     <ListRow
       icon="account-search"
       title="Guest players"
-      subtitle={`${vacancy.playerCount ? 'Wanted: ' : ''}${describePlaces(vacancy)}`}
+      subtitle={`${vacancy.playerCount ? 'Wanted: ' : ''}${describeOpenings(vacancy)}`}
       trailing={
         pendingCount > 0 ? (
           <Pill tone="warning" label={formatCount(pendingCount, 'request')} />

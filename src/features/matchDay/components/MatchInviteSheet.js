@@ -2,15 +2,26 @@ import { useState } from 'react';
 import {
   getErrorMessage,
   useCreateMatchInviteLinkMutation,
+  useGetMatchQuery,
+  useRemoveMatchInviteeMutation,
   useRevokeMatchInviteLinkMutation,
 } from '../../../api';
-import { BottomSheet, Button, Card, Notice, Text } from '../../../components';
+import {
+  Avatar,
+  BottomSheet,
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  Stack,
+  Text,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import { formatDateTime } from '../../../utils/time';
 import { useAttendance } from '../useAttendance';
 
-function LinkButton({ action, onErrorChange, ...props }) {
+function SheetButton({ action, onErrorChange, ...props }) {
   const [runAction, isPending] = useAsyncAction(
     () => {
       onErrorChange(null);
@@ -19,6 +30,42 @@ function LinkButton({ action, onErrorChange, ...props }) {
     error => onErrorChange(getErrorMessage(error)),
   );
   return <Button isLoading={isPending} onPress={runAction} {...props} />;
+}
+
+function InviteeList({ matchId, onErrorChange }) {
+  const [removeInvitee] = useRemoveMatchInviteeMutation();
+  const lineUp = useGetMatchQuery({ matchId }).currentData?.lineUp ?? [];
+  const invitees = lineUp.filter(entry => entry.origin === 'invitee');
+  if (invitees.length === 0) {
+    return null;
+  }
+  return (
+    <Stack>
+      <Text variant="caption" color="muted" role="heading">
+        Joined by link
+      </Text>
+      {invitees.map(({ user }) => (
+        <ListRow
+          key={user.id}
+          leading={<Avatar user={user} />}
+          title={user.nickname}
+          trailing={
+            <SheetButton
+              isCompact
+              requiresNetwork
+              variant="secondary"
+              label="Remove"
+              aria-label={`Remove ${user.nickname}`}
+              action={() =>
+                removeInvitee({ matchId, userId: user.id }).unwrap()
+              }
+              onErrorChange={onErrorChange}
+            />
+          }
+        />
+      ))}
+    </Stack>
+  );
 }
 
 export function MatchInviteSheet({ match, isVisible, onClose }) {
@@ -35,13 +82,13 @@ export function MatchInviteSheet({ match, isVisible, onClose }) {
 
   const footer = inviteUrl ? (
     <>
-      <LinkButton
+      <SheetButton
         icon="share-variant"
         label="Share link"
         action={shareLink}
         onErrorChange={setErrorMessage}
       />
-      <LinkButton
+      <SheetButton
         requiresNetwork
         variant="danger"
         label="Revoke link"
@@ -50,7 +97,7 @@ export function MatchInviteSheet({ match, isVisible, onClose }) {
       />
     </>
   ) : (
-    <LinkButton
+    <SheetButton
       requiresNetwork
       icon="link-variant"
       label="Create a link"
@@ -79,6 +126,7 @@ export function MatchInviteSheet({ match, isVisible, onClose }) {
         </Card>
       )}
       <Notice message={errorMessage} />
+      <InviteeList matchId={matchId} onErrorChange={setErrorMessage} />
     </BottomSheet>
   );
 }

@@ -13,7 +13,7 @@ import { joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import { Crest } from '../../teams/components/Crest';
-import { describePlaces, formatGuestCost } from '../matchDayLabels';
+import { describeOpenings, formatGuestCost } from '../matchDayLabels';
 
 const REQUEST_PILLS = {
   pending: { label: 'Request sent', tone: 'warning' },
@@ -38,7 +38,7 @@ export function VacancyCard({ vacancy }) {
           <Text variant="row">
             {team?.name ?? `${publisher.nickname}'s match`}
           </Text>
-          <Pill tone="accent" label={describePlaces(vacancy)} />
+          <Pill tone="accent" label={describeOpenings(vacancy)} />
         </Stack>
       </Row>
       <InfoStrip

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { MatchCard } from '../../matches/components/MatchCard';
 import {
-  describePlaces,
+  describeOpenings,
   formatGuestCost,
   listRequests,
 } from '../matchDayLabels';
@@ -79,7 +79,7 @@ export function VacancyManagement({ vacancy, onRefresh }) {
         {isUpcoming && (
           <Stack gap="md">
             <Stack>
-              <Text variant="section">{describePlaces(vacancy)}</Text>
+              <Text variant="section">{describeOpenings(vacancy)}</Text>
               {isOpen && (
                 <Text variant="detail" color="muted">
                   {formatGuestCost(vacancy.cost, vacancy.currency)} per player

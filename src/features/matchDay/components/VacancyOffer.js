@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useRequestGuestPlaceMutation } from '../../../api';
+import { useCreateGuestRequestMutation } from '../../../api';
 import {
   ActionBar,
   Button,
@@ -15,7 +15,7 @@ import {
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import {
-  describePlaces,
+  describeOpenings,
   formatGuestCost,
   formatGuestPosition,
   listOpenPositions,
@@ -68,9 +68,9 @@ function getOfferState({ ownRequest, isInLineUp, match, playerCount }) {
 }
 
 function RequestBar({ vacancy, isGoalkeeper }) {
-  const [requestGuestPlace] = useRequestGuestPlaceMutation();
-  const [requestPlace, isRequesting] = useAsyncAction(() =>
-    requestGuestPlace({
+  const [createGuestRequest] = useCreateGuestRequestMutation();
+  const [sendRequest, isRequesting] = useAsyncAction(() =>
+    createGuestRequest({
       vacancyId: vacancy.id,
       guestJoinRequest: { isGoalkeeper, expectedCost: vacancy.cost },
     }).unwrap(),
@@ -84,7 +84,7 @@ function RequestBar({ vacancy, isGoalkeeper }) {
         requiresNetwork
         label="Ask to join"
         isLoading={isRequesting}
-        onPress={requestPlace}
+        onPress={sendRequest}
       />
     </ActionBar>
   );
@@ -129,7 +129,7 @@ export function VacancyOffer({ vacancy, onRefresh }) {
         <MatchOverview match={vacancy.match} organiser={vacancy.publisher}>
           <ListRow
             icon="account-search"
-            title={describePlaces(vacancy)}
+            title={describeOpenings(vacancy)}
             subtitle={FORMAT_LABELS[vacancy.format]}
           />
         </MatchOverview>
