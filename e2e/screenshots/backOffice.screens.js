@@ -71,6 +71,30 @@ test('the back-office', async ({ openApp }) => {
   await tapButton(dialog, 'Send refund');
   await dialog.getByRole('alert').waitFor();
   await capturePage(page, 'refund-refused');
+  await tapButton(dialog, 'Cancel');
+
+  await openSection(page, 'Tournaments');
+  await page
+    .getByRole('row', { name: 'Draft' })
+    .getByRole('link')
+    .first()
+    .click();
+  await capturePage(page, 'tournament-draft');
+
+  await openSection(page, 'Tournaments');
+  await followLink(page, /City League/);
+  await page.goto(`${page.url()}?round=1`);
+  await followLink(page, / vs /);
+  await capturePage(page, 'fixture');
+
+  for (const [index, kind] of [
+    [1, 'player'],
+    [2, 'banner'],
+  ]) {
+    await openSection(page, 'Reports');
+    await page.getByRole('link', { name: 'Review' }).nth(index).click();
+    await capturePage(page, `report-${kind}`);
+  }
 
   await page.goto(`${API_URL}/admin/missing`);
   await capturePage(page, 'not-found');

@@ -51,7 +51,7 @@ def set_message_hidden(transaction: Transaction, message_id: UUID, is_hidden: bo
                 Notification.created_at == message.created_at,
             )
         )
-    publish_change(transaction, reader_ids, "chat", "chats", "notifications")
+    publish_change(transaction, reader_ids, "chatMessages", "chats", "notifications")
 
 
 def set_team_hidden(transaction: Transaction, team_id: UUID, is_hidden: bool) -> None:

@@ -64,6 +64,17 @@ def test_hidden_message_leaves_the_chat_and_its_notification(admin, message, oth
     assert list_chat_notifications(other_player) == []
 
 
+def test_hiding_tells_an_open_chat_to_refetch(admin, message, other_player):
+    paths = other_player.test_client.app.openapi()["paths"]
+    list_tags = paths["/chats/{conversation_id}/messages"]["get"]["tags"]
+
+    with other_player.open_socket() as socket:
+        receive_reply(socket, "connected")
+        admin.submit(f"/reports/messages/{message.id}/visibility", isHidden="true")
+
+        assert set(list_tags) & set(receive_reply(socket, "resources.changed")["data"]["tags"])
+
+
 def test_hiding_upholds_the_report(admin, message, add_report):
     report_path = add_report("message", message.id)
 
