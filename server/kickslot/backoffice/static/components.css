@@ -68,7 +68,7 @@ dialog { width: min(520px, 100vw - 32px); padding: 24px; border: 1px solid var(-
 dialog::backdrop { background: rgb(0 0 0 / 55%); }
 dialog h2 { margin-bottom: 8px; font-size: 20px; font-weight: 800; }
 dialog p { color: var(--muted); }
-dialog .actions { justify-content: flex-end; margin-top: 20px; }
+dialog form > .actions { justify-content: flex-end; margin-top: 20px; }
 .fields { display: grid; grid-template-columns: 1fr 1fr; gap: 14px; }
 .fields > :not(.is-half) { grid-column: 1 / -1; }
 
