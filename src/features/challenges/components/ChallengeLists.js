@@ -8,7 +8,7 @@ import {
 import { EmptyState, PaginatedList, Stack } from '../../../components';
 import { spacing } from '../../../theme';
 import { hasActiveFilter } from '../../fields/searchFilters';
-import { VacanciesSection } from '../../matchDay/components/VacanciesSection';
+import { NearbyVacanciesSection } from '../../matchDay/components/VacanciesSection';
 import { ChallengeCard } from './ChallengeCard';
 import { ChallengeFilters } from './ChallengeFilters';
 
@@ -64,7 +64,7 @@ export function NearbyChallengeList() {
         {...(!query.hasNextPage && {
           ListFooterComponent: (
             <Stack gap="md">
-              <VacanciesSection />
+              <NearbyVacanciesSection />
             </Stack>
           ),
         })}

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Meter, Row, Stack, Text } from '../../../components';
 import { formatInCount } from '../matchDayLabels';
-import { useAttendance } from '../useAttendance';
 import { ReplyButtons } from './ReplyButtons';
 
 /** The footer of a MatchCard: how many are in, and the user's reply. */
-export function AttendanceRow({ matchId }) {
-  const { counts, canReply, reply } = useAttendance(matchId) ?? {};
+export function AttendanceRow({ matchId, attendance }) {
+  const { counts, canReply, reply } = attendance;
   if (!counts) {
     return null;
   }

@@ -6,10 +6,8 @@ import { VacancyCard } from './VacancyCard';
 const MAX_CARD_COUNT = 2;
 
 /** The region's next vacancies. Renders nothing without any. */
-export function VacanciesSection() {
+export function VacanciesSection({ vacancies }) {
   const navigation = useNavigation();
-  const query = useListVacanciesInfiniteQuery({ limit: MAX_CARD_COUNT });
-  const vacancies = listPageItems(query.currentData);
   if (vacancies.length === 0) {
     return null;
   }
@@ -26,4 +24,10 @@ export function VacanciesSection() {
       ))}
     </>
   );
+}
+
+/** For a screen that does not load the vacancies itself. */
+export function NearbyVacanciesSection() {
+  const query = useListVacanciesInfiniteQuery({ limit: MAX_CARD_COUNT });
+  return <VacanciesSection vacancies={listPageItems(query.currentData)} />;
 }
