@@ -28,20 +28,27 @@ def get_resource(session: Session, ref: str) -> FakeResource:
     return resource
 
 
+def build_ref(prefix: str, client_id: UUID) -> str:
+    return f"{prefix}_{client_id.hex}"
+
+
 class FakeGateway:
     def __init__(self, engine: Engine, public_url: str) -> None:
         self.sessions = sessionmaker(engine, expire_on_commit=False)
         self.public_url = public_url
 
+    def build_page(self, ref: str) -> HostedPage:
+        return HostedPage(f"{self.public_url}{PAGE_PATH}/{ref}", ref)
+
     def create_resource(self, prefix: str, client_id: UUID, **values: object) -> HostedPage:
-        ref = f"{prefix}_{client_id.hex}"
+        ref = build_ref(prefix, client_id)
         with self.sessions.begin() as session:
             session.execute(
                 insert(FakeResource)
                 .values(ref=ref, client_id=client_id, **values)
                 .on_conflict_do_nothing()
             )
-        return HostedPage(f"{self.public_url}{PAGE_PATH}/{ref}", ref)
+        return self.build_page(ref)
 
     def load_resource(self, ref: str) -> FakeResource:
         with self.sessions.begin() as session:
@@ -92,6 +99,11 @@ class FakeGateway:
                     for refund in payment.refunds
                 ),
             )
+
+    def find_checkout(self, payment_id: UUID) -> HostedPage | None:
+        with self.sessions() as session:
+            payment = session.get(FakeResource, build_ref("pay", payment_id))
+        return self.build_page(payment.ref) if payment else None
 
     def create_refund(self, refund_id: UUID | None, provider_ref: str, amount: int) -> str:
         """A `refund_id` of None simulates a refund made in the processor's dashboard."""

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.core.database import Entity
 from kickslot.payments.models import Payment
+from kickslot.teams.models import Team
 from kickslot.venues.models import Field
 
 
@@ -77,6 +78,8 @@ class Booking(Entity):
     # The accepting captain of a confirmed challenge, who also lists and cancels the booking.
     co_booker_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
+    # The accepting team of a confirmed challenge.
+    co_team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
     source: Mapped[BookingSource]
     status: Mapped[BookingStatus]
     start: Mapped[datetime] = mapped_column("start_at")
@@ -97,6 +100,8 @@ class Booking(Entity):
     release_reason: Mapped[ReleaseReason | None]
 
     field: Mapped[Field] = relationship()
+    team: Mapped[Team | None] = relationship(foreign_keys=[team_id])
+    co_team: Mapped[Team | None] = relationship(foreign_keys=[co_team_id])
     payments: Mapped[list[Payment]] = relationship(order_by=Payment.created_at)
 
     @property

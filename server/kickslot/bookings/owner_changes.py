@@ -14,6 +14,7 @@ from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
+from kickslot.payments.models import PaymentKind
 from kickslot.venues.models import Field
 
 # An outbox topic. The payload is `booking_id`.
@@ -31,9 +32,13 @@ def require_changeable(booking: Booking, now: datetime) -> None:
 
 
 def list_customer_ids(booking: Booking) -> set[UUID | None]:
-    """Return the booker, and the users with an approved payment."""
-    payer_ids = {payment.payer_id for payment in booking.payments if payment.approved_at}
-    return payer_ids | {booking.booker_id}
+    """Return the bookers and the payers. A half's payer can be a challenge's earlier opponent."""
+    payer_ids = {
+        payment.payer_id
+        for payment in booking.payments
+        if payment.approved_at and payment.kind != PaymentKind.HALF
+    }
+    return payer_ids | {booking.booker_id, booking.co_booker_id}
 
 
 def notify_customers(transaction: Transaction, booking: Booking, title: str, body: str) -> None:

@@ -27,11 +27,12 @@ router = APIRouter(prefix="/bookings")
 def create_booking(
     request: BookingRequest, user: CurrentUser, runtime: AppRuntime
 ) -> BookingResponse:
-    """A repeated request returns the caller's hold, with its team set to `teamId`."""
+    """A repeated request returns the caller's hold, and changes its team if `teamId` is sent."""
     with runtime.begin_transaction() as transaction:
         require_own_team(transaction, user.id, request.team_id)
         booking = holds.hold_for_checkout(transaction, user.id, request)
-        booking.team_id = request.team_id
+        if "team_id" in request.model_fields_set:
+            booking.team_id = request.team_id
         return service.build_booking_response(booking, user.id, transaction.now)
 
 
@@ -76,8 +77,9 @@ def get_cancellation_quote(
 ) -> CancellationQuote:
     with runtime.begin_read() as transaction:
         booking = service.get_visible_booking(transaction, user.id, booking_id)
-        refund_amounts = cancellation.plan_refunds(booking, user.id, transaction.now)
-        return cancellation.quote_cancellation(booking, user.id, refund_amounts)
+        principal_id = service.get_principal_id(booking, user.id)
+        refund_amounts = cancellation.plan_refunds(booking, principal_id, transaction.now)
+        return cancellation.quote_cancellation(booking, principal_id, refund_amounts)
 
 
 @router.post("/{booking_id}/cancel", tags=["bookings"])
@@ -91,5 +93,6 @@ def cancel_booking(
         service.get_visible_booking(transaction, user.id, booking_id)
         booking = lock_booking(transaction, booking_id)
         expected_refund_amount = request.expected_refund_amount if request else None
-        cancellation.cancel_as_player(transaction, booking, user.id, expected_refund_amount)
+        principal_id = service.get_principal_id(booking, user.id)
+        cancellation.cancel_as_player(transaction, booking, principal_id, expected_refund_amount)
         return service.build_booking_response(booking, user.id, transaction.now)

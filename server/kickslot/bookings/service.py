@@ -19,7 +19,8 @@ from kickslot.bookings.schemas import BookingGroup, BookingResponse
 from kickslot.core.clock import convert_to_local, count_seconds_until
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
-from kickslot.payments.models import Payment
+from kickslot.payments.models import Payment, PaymentKind, RefundReason
+from kickslot.payments.schemas import PaymentResponse
 from kickslot.payments.service import build_payment_response
 from kickslot.venues.service import build_field_response
 
@@ -31,11 +32,30 @@ def select_bookings() -> Select[Booking]:
     )
 
 
+def get_principal_id(booking: Booking, user_id: UUID) -> UUID:
+    """Return the user on whose behalf `user_id` reads and cancels `booking`.
+
+    That is `user_id`, unless they became the captain of a team in a confirmed challenge: then it
+    is the earlier captain who paid that team's half.
+    """
+    if booking.co_team_id and user_id not in (booking.booker_id, booking.co_booker_id):
+        sides = ((booking.team, booking.booker_id), (booking.co_team, booking.co_booker_id))
+        for team, payer_id in sides:
+            if team and payer_id and team.captain_id == user_id:
+                return payer_id
+    return user_id
+
+
+def can_view_booking(booking: Booking, user_id: UUID) -> bool:
+    """A booking is visible to its booker, its payers and the captains who act on their behalf."""
+    viewer_ids = (booking.booker_id, *(payment.payer_id for payment in booking.payments))
+    return get_principal_id(booking, user_id) in viewer_ids
+
+
 def get_visible_booking(transaction: Transaction, user_id: UUID, booking_id: UUID) -> Booking:
-    """A booking is visible to its booker and to whoever paid toward it."""
-    is_visible = or_(Booking.booker_id == user_id, Booking.payments.any(payer_id=user_id))
-    statement = select_bookings().where(Booking.id == booking_id, is_visible)
-    return require_found(transaction.session.scalar(statement), "booking")
+    booking = transaction.session.scalar(select_bookings().where(Booking.id == booking_id))
+    is_visible = booking is not None and can_view_booking(booking, user_id)
+    return require_found(booking if is_visible else None, "booking")
 
 
 def lock_own_booking(transaction: Transaction, user_id: UUID, booking_id: UUID) -> Booking:
@@ -90,6 +110,27 @@ def get_payment_deadline(booking: Booking, user_id: UUID) -> datetime | None:
     return booking.hold_expires_at and max(due_times, default=booking.hold_expires_at)
 
 
+def is_unused_half(payment: Payment) -> bool:
+    """Whether `payment` is a half that was refunded because it confirmed nothing."""
+    reasons = (RefundReason.ACCEPTANCE_ENDED, RefundReason.SLOT_UNAVAILABLE)
+    return payment.kind == PaymentKind.HALF and any(
+        refund.reason in reasons for refund in payment.refunds
+    )
+
+
+def build_payment_responses(booking: Booking, user_id: UUID) -> list[PaymentResponse]:
+    """Return the user's own payments, and other users' approved ones, except unused halves."""
+    principal_id = get_principal_id(booking, user_id)
+    responses = []
+    for payment in booking.payments:
+        is_payer, is_half = payment.payer_id == user_id, payment.kind == PaymentKind.HALF
+        if is_payer or (payment.approved_at and not is_unused_half(payment)):
+            response = build_payment_response(payment, booking.time_zone, is_payer=is_payer)
+            response.is_opponent_half = is_half and payment.payer_id != principal_id
+            responses.append(response)
+    return responses
+
+
 def build_booking_response(booking: Booking, user_id: UUID, now: datetime) -> BookingResponse:
     status = get_current_status(booking, now)
     is_cancelled = status == BookingStatus.CANCELLED
@@ -123,11 +164,7 @@ def build_booking_response(booking: Booking, user_id: UUID, now: datetime) -> Bo
         hold_seconds_left=hold_expires_at and count_seconds_until(hold_expires_at, now),
         refund_deadline=convert_to_local(refund_deadline, booking.time_zone),
         is_fully_refundable=now < refund_deadline,
-        can_cancel=can_cancel(booking, user_id, now),
+        can_cancel=can_cancel(booking, get_principal_id(booking, user_id), now),
         can_pay_balance=booking.booker_id == user_id and can_pay_online(booking),
-        payments=[
-            build_payment_response(payment, booking.time_zone, is_payer=payment.payer_id == user_id)
-            for payment in booking.payments
-            if payment.approved_at or payment.payer_id == user_id
-        ],
+        payments=build_payment_responses(booking, user_id),
     )

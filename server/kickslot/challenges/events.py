@@ -8,6 +8,7 @@ from sqlalchemy import select
 from kickslot.accounts.models import User
 from kickslot.bookings.descriptions import describe_booking
 from kickslot.bookings.events import get_field_channel
+from kickslot.bookings.owner_changes import list_customer_ids
 from kickslot.challenges.models import Acceptance, Challenge, ClosureReason
 from kickslot.core.clock import format_local_time
 from kickslot.core.money import format_amount
@@ -155,14 +156,12 @@ def announce_closure(
     reason: ClosureReason,
 ) -> None:
     """`acceptance` is the one that the closure affects."""
-    # The venue's own notification reaches the poster, who otherwise cancelled it themselves.
-    is_poster_informed = reason == ClosureReason.CANCELLED_BY_VENUE or (
-        reason == ClosureReason.CANCELLED_BY_CAPTAIN and not challenge.booking.confirmed_at
-    )
-    recipient_ids = [
-        None if is_poster_informed else challenge.captain_id,
-        acceptance.captain_id if acceptance else None,
-    ]
+    recipient_ids = {challenge.captain_id, acceptance.captain_id if acceptance else None}
+    if reason == ClosureReason.CANCELLED_BY_VENUE:
+        # These users receive the venue's own notification.
+        recipient_ids -= list_customer_ids(challenge.booking)
+    elif reason == ClosureReason.CANCELLED_BY_CAPTAIN and not challenge.booking.confirmed_at:
+        recipient_ids.remove(challenge.captain_id)
     title = "Challenge expired" if reason == ClosureReason.EXPIRED else "Challenge cancelled"
     body = f"{describe_booking(challenge.booking)}. {CLOSURE_EXPLANATIONS[reason]}"
     notify_captains(transaction, challenge, recipient_ids, title, body)

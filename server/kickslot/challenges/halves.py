@@ -60,6 +60,19 @@ def submit_half(runtime: Runtime, challenge_id: UUID, payment_id: UUID) -> str |
     return page.provider_ref
 
 
+def recover_lost_charge(runtime: Runtime, payment_id: UUID) -> str | None:
+    """Store and return the `provider_ref` of a charge whose response was lost, if there is one.
+
+    Repeating the charge instead would debit the poster for an acceptance that has ended.
+    """
+    page = runtime.adapters.payment_gateway.find_checkout(payment_id)
+    if page is None:
+        return None
+    with runtime.begin_transaction() as transaction:
+        store_checkout(transaction, payment_id, page)
+    return page.provider_ref
+
+
 def request_poster_payment(runtime: Runtime, challenge_id: UUID, payment_id: UUID) -> None:
     """Send the poster the checkout, once, if their half is still pending."""
     with runtime.begin_transaction() as transaction:

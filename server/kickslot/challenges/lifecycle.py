@@ -84,6 +84,7 @@ def confirm_challenge(
 ) -> None:
     acceptance.confirmed_at = transaction.now
     challenge.booking.co_booker_id = acceptance.captain_id
+    challenge.booking.co_team = acceptance.team
     confirm_booking(transaction, challenge.booking)
     get_or_create_match(transaction, challenge.booking, acceptance.team)
     events.announce_confirmation(transaction, challenge, acceptance)

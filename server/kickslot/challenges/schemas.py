@@ -105,7 +105,7 @@ class ChallengeSummary(ResponseModel):
     expires_at: datetime
     # Until an open challenge expires, or until an accepted one's halves are overdue.
     seconds_left: int | None
-    # The side whose half the caller pays.
+    # The side whose half the caller pays, or whose captain they have become since it was paid.
     own_side: ChallengeSide | None
     can_pay: bool
 

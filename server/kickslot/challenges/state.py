@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from kickslot.bookings.models import BookingStatus, ReleaseReason
-from kickslot.bookings.service import get_current_status
+from kickslot.bookings.service import get_current_status, get_principal_id
 from kickslot.challenges.models import Acceptance, Challenge, ClosureReason
 from kickslot.challenges.schemas import ChallengeSide, ChallengeStatus
 from kickslot.payments.models import Payment, PaymentStatus
@@ -102,10 +102,11 @@ def get_challenge_status(challenge: Challenge, now: datetime) -> ChallengeStatus
 
 
 def get_own_side(challenge: Challenge, user_id: UUID, now: datetime) -> ChallengeSide | None:
-    if user_id == challenge.captain_id:
+    principal_id = get_principal_id(challenge.booking, user_id)
+    if principal_id == challenge.captain_id:
         return ChallengeSide.POSTER
     acceptance = get_active_acceptance(challenge, now)
-    return ChallengeSide.OPPONENT if acceptance and acceptance.captain_id == user_id else None
+    return ChallengeSide.OPPONENT if acceptance and acceptance.captain_id == principal_id else None
 
 
 def find_own_half(challenge: Challenge, user_id: UUID, now: datetime) -> Payment | None:

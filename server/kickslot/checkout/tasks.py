@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from kickslot.bookings.checkouts import FIRST_POLL_DELAY
 from kickslot.challenges.events import CHALLENGE_ACCEPTED_TOPIC
-from kickslot.challenges.halves import request_poster_payment, submit_half
+from kickslot.challenges.halves import recover_lost_charge, request_poster_payment, submit_half
 from kickslot.checkout.reconciliation import reconcile_payment
 from kickslot.core.gateway import GatewayError
 from kickslot.core.jobs import run_periodically
@@ -52,6 +52,7 @@ def poll_unapproved_payments(runtime: Runtime) -> None:
 def collect_poster_half(runtime: Runtime, payload: Payload) -> None:
     """Charge the poster's mandate, or else send them the checkout."""
     challenge_id, payment_id = UUID(payload["challenge_id"]), UUID(payload["payment_id"])
-    if provider_ref := submit_half(runtime, challenge_id, payment_id):
+    provider_ref = submit_half(runtime, challenge_id, payment_id)
+    if provider_ref := provider_ref or recover_lost_charge(runtime, payment_id):
         reconcile_payment(runtime, provider_ref)
         request_poster_payment(runtime, challenge_id, payment_id)

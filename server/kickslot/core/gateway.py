@@ -71,6 +71,9 @@ class PaymentGateway(Protocol):
 
     def get_payment(self, provider_ref: str) -> ProcessorPayment: ...
 
+    def find_checkout(self, payment_id: UUID) -> HostedPage | None:
+        """Return what `create_checkout` or `charge_mandate` returned for `payment_id`, if any."""
+
     def create_refund(self, refund_id: UUID, provider_ref: str, amount: int) -> str:
         """Refund `amount` of the payment `provider_ref`, and return the refund's reference."""
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.service import build_user_summary
 from kickslot.bookings.models import Booking, BookingStatus
+from kickslot.bookings.service import can_view_booking
 from kickslot.core.clock import convert_to_local
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
@@ -85,10 +86,6 @@ def build_match_summary(match: Match, now: datetime) -> MatchSummary:
         away_shootout_score=match.away_shootout_score,
         result_status=match.result_status,
     )
-
-
-def can_view_booking(booking: Booking, user_id: UUID) -> bool:
-    return user_id in (booking.booker_id, *(payment.payer_id for payment in booking.payments))
 
 
 def build_match_response(transaction: Transaction, match: Match, user_id: UUID) -> MatchResponse:

@@ -27,3 +27,5 @@ class PaymentResponse(ResponseModel):
     created_at: datetime
     approved_at: datetime | None
     refunds: list[RefundResponse]
+    # In a challenge's booking: whether this is the half of the team that the caller plays against.
+    is_opponent_half: bool = False

@@ -869,6 +869,7 @@ def upgrade() -> None:
         sa.Column("booker_id", sa.Uuid(), nullable=True),
         sa.Column("co_booker_id", sa.Uuid(), nullable=True),
         sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("co_team_id", sa.Uuid(), nullable=True),
         sa.Column(
             "source",
             sa.Enum(
@@ -945,6 +946,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["co_booker_id"], ["users.id"], name=op.f("fk_bookings_co_booker_id")
         ),
+        sa.ForeignKeyConstraint(["co_team_id"], ["teams.id"], name=op.f("fk_bookings_co_team_id")),
         sa.ForeignKeyConstraint(["field_id"], ["fields.id"], name=op.f("fk_bookings_field_id")),
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),

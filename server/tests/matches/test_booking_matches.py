@@ -39,6 +39,18 @@ def test_repeated_hold_request_changes_its_team(player, field, team):
     assert (updated_hold["id"], updated_hold["teamId"]) == (hold["id"], str(team.id))
 
 
+def test_resumed_hold_keeps_its_team(player, field, team):
+    read_json(request_team_hold(player, field, team))
+
+    assert hold_slot(player, field)["teamId"] == str(team.id)
+
+
+def test_null_team_clears_the_team_of_a_hold(player, field, team):
+    read_json(request_team_hold(player, field, team))
+
+    assert read_json(request_team_hold(player, field, None))["teamId"] is None
+
+
 def test_non_member_cannot_book_for_team(create_client, field, team):
     response = request_team_hold(create_client(), field, team)
 

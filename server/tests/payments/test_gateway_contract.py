@@ -199,6 +199,16 @@ def test_authorized_mandate_is_charged_once(driver, gateway, mandate, charge):
     assert get_status(gateway, payment) == "approved"
 
 
+def test_mandate_charge_is_found_by_payment_id(gateway, mandate, charge):
+    payment = gateway.charge_mandate(mandate.provider_ref, charge)
+
+    assert gateway.find_checkout(charge.payment_id) == payment
+
+
+def test_unsent_payment_has_no_checkout(gateway):
+    assert gateway.find_checkout(uuid4()) is None
+
+
 def test_unauthorized_mandate_leaves_the_payment_pending(gateway, mandate, charge):
     payment = gateway.charge_mandate(mandate.provider_ref, charge)
 
