@@ -17,12 +17,7 @@ import {
   tapButton,
   tapTab,
 } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 test('field search and detail', async ({ openApp }) => {
   const player = await signInDemoUser('dani');

@@ -1,11 +1,6 @@
-import { expect, test } from '../support/fixtures';
-import { getVisibleText, tapButton, tapTab } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { test } from '../support/fixtures';
+import { tapButton, tapTab } from '../support/screens';
+import { captureWithText, signInDemoUser } from './capture';
 
 async function openPastMatch(openApp, username, resultStatus) {
   const user = await signInDemoUser(username);

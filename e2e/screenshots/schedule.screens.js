@@ -4,23 +4,18 @@ import {
   createPaidBooking,
   findSaturdaySlot,
 } from '../support/api';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import {
   createReservation,
   findScheduleRow,
   getCell,
   goToDate,
 } from '../support/schedule';
-import { getVisibleText, tapButton } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
+import { tapButton } from '../support/screens';
+import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 const FIELD_NAMES = ['Field 1', 'Field 2', 'Field 3', 'Field 4', 'Rooftop'];
 const LONG_NAME = 'Asociación de Veteranos de Chamartín Sur';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('schedule', async ({ openApp }) => {
   const owner = await signInDemoUser('carmen');

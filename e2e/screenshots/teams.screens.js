@@ -3,17 +3,12 @@ import {
   createUser,
   findSaturdaySlot,
 } from '../support/api';
-import { expect, test } from '../support/fixtures';
-import { getVisibleText, tapButton, tapTab } from '../support/screens';
+import { test } from '../support/fixtures';
+import { tapButton, tapTab } from '../support/screens';
 import { createTeam } from '../support/teams';
-import { captureScreen, signInDemoUser } from './capture';
+import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 const CREST_PATH = 'assets/illustrations/pitch-day.jpg';
-
-async function captureWithText(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('teams of a captain', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'), '/teams');
@@ -53,6 +48,11 @@ test('teams of a new player', async ({ openApp, player }) => {
   const { inviteLink } = await captain.get(`/teams/${team.id}`);
   await page.goto(`/join/${inviteLink.code}`);
   await captureWithText(page, 'Join team', 'team-join');
+
+  await page.goto(inviteLink.url);
+  await captureWithText(page, 'New to Kickslot?', 'team-invite-page');
+  await page.goto(`${inviteLink.url}X`);
+  await captureScreen(page, 'team-invite-page-invalid');
 });
 
 test('players nearby', async ({ openApp }) => {

@@ -1,12 +1,7 @@
 import { createRegion, createUser } from '../support/api';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
-
-async function captureOnceVisible(page, text, name) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 async function openTournament(openApp, username, name, contextOptions) {
   const user = await signInDemoUser(username);
@@ -17,47 +12,47 @@ async function openTournament(openApp, username, name, contextOptions) {
 
 test('league', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'), '/leagues');
-  await captureOnceVisible(page, 'Madrid City League', 'leagues');
+  await captureWithText(page, 'Madrid City League', 'leagues');
   await tapButton(page, /Madrid City League/);
-  await captureOnceVisible(page, 'Ties:', 'league-table');
+  await captureWithText(page, 'Ties:', 'league-table');
   await tapTab(page, 'Fixtures');
-  await captureOnceVisible(page, 'Round 10', 'league-fixtures');
+  await captureWithText(page, 'Round 10', 'league-fixtures');
   await tapTab(page, 'Results');
-  await captureOnceVisible(page, 'Round 8', 'league-results');
+  await captureWithText(page, 'Round 8', 'league-results');
   await tapTab(page, 'Scorers');
-  await captureOnceVisible(page, '8 matches', 'league-scorers');
+  await captureWithText(page, '8 matches', 'league-scorers');
   await page.getByRole('radio', { name: 'Cards' }).click();
-  await captureOnceVisible(page, 'yellow', 'league-cards');
+  await captureWithText(page, 'yellow', 'league-cards');
 });
 
 test('knockout', async ({ openApp }) => {
   const page = await openTournament(openApp, 'dani', 'Chamartín Cup');
-  await captureOnceVisible(page, 'Quarter-finals', 'knockout-bracket');
+  await captureWithText(page, 'Quarter-finals', 'knockout-bracket');
 });
 
 test('celebration', async ({ openApp }) => {
   const page = await openTournament(openApp, 'dani', 'Floodlight Series', {
     reducedMotion: 'no-preference',
   });
-  await captureOnceVisible(page, 'See the celebration', 'league-finished');
+  await captureWithText(page, 'See the celebration', 'league-finished');
   await tapButton(page, /See the celebration/);
-  await captureOnceVisible(page, 'Runners-up', 'celebration');
+  await captureWithText(page, 'Runners-up', 'celebration');
 });
 
 test('entry', async ({ openApp }) => {
   const page = await openTournament(openApp, 'dani', 'Five-a-side Open');
-  await captureOnceVisible(page, 'Ask to enter', 'tournament-entry');
+  await captureWithText(page, 'Ask to enter', 'tournament-entry');
 });
 
 test('organising a draft', async ({ openApp }) => {
   const page = await openTournament(openApp, 'carmen', 'Five-a-side Open');
-  await captureOnceVisible(page, 'Asking to enter', 'tournament-draft');
+  await captureWithText(page, 'Asking to enter', 'tournament-draft');
   await tapButton(page, /Add a team by name/);
-  await captureOnceVisible(page, 'Team name', 'tournament-ghost-team');
+  await captureWithText(page, 'Team name', 'tournament-ghost-team');
   await tapButton(page, 'Close');
   await tapButton(page, 'Manage tournament');
   await tapButton(page, /Details, cover and banner/);
-  await captureOnceVisible(page, 'Places for teams', 'tournament-form');
+  await captureWithText(page, 'Places for teams', 'tournament-form');
   await getVisibleText(page, 'Add a banner').scrollIntoViewIfNeeded();
   await captureScreen(page, 'tournament-form-pictures');
 });
@@ -65,26 +60,26 @@ test('organising a draft', async ({ openApp }) => {
 test('organising a league', async ({ openApp }) => {
   const page = await openTournament(openApp, 'carmen', 'Madrid City League');
   await tapButton(page, 'Manage tournament');
-  await captureOnceVisible(page, 'Details, cover', 'tournament-management');
+  await captureWithText(page, 'Details, cover', 'tournament-management');
   await tapButton(page, 'Deduct points: Río Rovers');
-  await captureOnceVisible(page, 'Reason', 'tournament-deduction');
+  await captureWithText(page, 'Reason', 'tournament-deduction');
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
   await tapTab(page, 'Fixtures');
   await tapButton(page, 'Schedule: Round 10');
-  await captureOnceVisible(page, 'Earliest kick-off', 'round-schedule');
+  await captureWithText(page, 'Earliest kick-off', 'round-schedule');
 });
 
 test('organising a fixture', async ({ openApp }) => {
   const page = await openTournament(openApp, 'carmen', 'Madrid City League');
   await tapTab(page, 'Fixtures');
   await getVisibleText(page, 'North Wolves').first().click();
-  await captureOnceVisible(page, 'Postpone', 'fixture-actions');
+  await captureWithText(page, 'Postpone', 'fixture-actions');
   await tapButton(page, 'Walkover');
-  await captureOnceVisible(page, 'Who was absent?', 'fixture-walkover');
+  await captureWithText(page, 'Who was absent?', 'fixture-walkover');
   await tapButton(page, 'Not now');
   await tapButton(page, 'Change time or venue');
-  await captureOnceVisible(page, 'Minutes of play', 'fixture-schedule');
+  await captureWithText(page, 'Minutes of play', 'fixture-schedule');
 });
 
 test('no tournament', async ({ openApp }) => {
@@ -93,5 +88,5 @@ test('no tournament', async ({ openApp }) => {
     await createUser(region, { role: 'owner' }),
     '/leagues',
   );
-  await captureOnceVisible(page, 'No leagues here yet', 'leagues-empty');
+  await captureWithText(page, 'No leagues here yet', 'leagues-empty');
 });

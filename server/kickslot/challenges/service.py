@@ -103,3 +103,8 @@ def get_visible_challenge(transaction: Transaction, user_id: UUID, challenge_id:
 def get_posted_challenge(transaction: Transaction, user_id: UUID, challenge_id: UUID) -> Challenge:
     statement = select(Challenge).filter_by(id=challenge_id, captain_id=user_id)
     return require_found(transaction.session.scalar(statement), "challenge")
+
+
+def get_booking_challenge(transaction: Transaction, user_id: UUID, booking_id: UUID) -> Challenge:
+    statement = select_challenges().where(Booking.id == booking_id, build_own_condition(user_id))
+    return require_found(transaction.session.scalar(statement), "challenge")

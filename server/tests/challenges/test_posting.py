@@ -149,3 +149,15 @@ def test_nearby_statement_count_is_constant(challenge, opponent, create_client, 
         challenge_ids = opponent.list_nearby_ids()
 
     assert (len(challenge_ids), len(statements_for_five)) == (5, len(statements_for_one))
+
+
+def test_booking_links_to_its_challenge(challenge, poster):
+    response = poster.client.get(f"/bookings/{challenge['bookingId']}/challenge")
+
+    assert read_json(response)["id"] == challenge["id"]
+
+
+def test_stranger_cannot_find_challenge_by_booking(challenge, opponent):
+    response = opponent.client.get(f"/bookings/{challenge['bookingId']}/challenge")
+
+    assert response.status_code == 404

@@ -1,5 +1,8 @@
+/** Excludes what the other team of a challenge got back. */
 export const getRefundedAmount = booking =>
-  booking.payments.reduce((sum, payment) => sum + payment.refundedAmount, 0);
+  booking.payments
+    .filter(payment => !payment.isOpponentHalf)
+    .reduce((sum, payment) => sum + payment.refundedAmount, 0);
 
 /** The user's latest unfinished payment. The API lists no pending payment of anyone else. */
 export const findPendingPayment = booking =>

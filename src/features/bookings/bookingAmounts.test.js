@@ -39,6 +39,21 @@ test('a cancelled booking shows the sum of its refunds', () => {
   expect(keyAmount).toEqual({ label: 'Refunded', amount: 16200 });
 });
 
+test("a cancelled challenge does not count the other team's refund", () => {
+  const payments = [
+    { refundedAmount: 3240 },
+    { refundedAmount: 8100, isOpponentHalf: true },
+  ];
+
+  const keyAmount = getKeyAmount({
+    ...confirmedBooking,
+    status: 'cancelled',
+    payments,
+  });
+
+  expect(keyAmount).toEqual({ label: 'Refunded', amount: 3240 });
+});
+
 test('a cancelled booking without a refund shows what was kept', () => {
   const keyAmount = getKeyAmount({ ...confirmedBooking, status: 'cancelled' });
 

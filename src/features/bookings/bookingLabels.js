@@ -11,7 +11,7 @@ export const PAYMENT_KIND_LABELS = {
   deposit: 'Deposit paid',
   full: 'Paid in full',
   balance: 'Rest paid',
-  half: "Team's half paid",
+  half: "Your team's half",
   teammate_share: "Player's share paid",
   paid_at_venue: 'Paid at the venue',
 };

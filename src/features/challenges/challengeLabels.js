@@ -27,7 +27,8 @@ const STATUS_PILLS = {
 };
 
 const CLOSURE_MESSAGES = {
-  expired: 'No match was agreed in time, so the slot went back on sale.',
+  expired:
+    'No match was agreed in time, so the slot went back on sale. Anything paid is refunded.',
   cancelled_by_captain: 'A captain cancelled this challenge.',
   cancelled_by_venue: 'The venue closed this slot. Anything paid is refunded.',
   captain_unavailable:
@@ -73,6 +74,25 @@ export function getStatusNotice(challenge) {
       ? "Your team's half wasn't paid, so this challenge is open again."
       : 'The match fell through, so this challenge is open again. Anything you paid is refunded.',
   };
+}
+
+/** Where a captain who has posted or accepted the challenge stands. */
+export function describeParticipation(challenge) {
+  if (challenge.closureReason) {
+    return getStatusPill(challenge).label;
+  }
+  if (!challenge.ownSide) {
+    return 'Your team is no longer in it. Anything you paid is refunded.';
+  }
+  if (challenge.isConfirmed) {
+    return getStatusPill(challenge).label;
+  }
+  if (challenge.status === 'open') {
+    return 'Waiting for a team to accept';
+  }
+  return challenge.canPay
+    ? "Your team's half is due"
+    : "Waiting for the other team's half";
 }
 
 /** The `{label, amount}` that matters most to the user. */

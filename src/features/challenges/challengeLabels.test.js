@@ -1,4 +1,9 @@
-import { getKeyHalf, getStatusNotice, getStatusPill } from './challengeLabels';
+import {
+  describeParticipation,
+  getKeyHalf,
+  getStatusNotice,
+  getStatusPill,
+} from './challengeLabels';
 
 const challenge = {
   status: 'open',
@@ -37,4 +42,17 @@ test('a reopening is explained only to the captains that it affected', () => {
     expect.stringContaining("Your team's half wasn't paid"),
     expect.stringContaining('refunded'),
   ]);
+});
+
+test.each([
+  [{ status: 'accepted', ownSide: null }, /no longer in it/],
+  [{ status: 'accepted', ownSide: 'poster', canPay: true }, /half is due/],
+  [{ status: 'accepted', ownSide: 'poster' }, /other team's half/],
+  [{ status: 'open', ownSide: 'poster' }, /team to accept/],
+  [
+    { status: 'accepted', ownSide: 'opponent', isConfirmed: true },
+    /^Match on$/,
+  ],
+])('the participation in %j is described as %s', (challenge, expected) => {
+  expect(describeParticipation(challenge)).toMatch(expected);
 });

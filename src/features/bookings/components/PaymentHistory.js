@@ -27,7 +27,11 @@ function ApprovedPaymentRow({ payment }) {
     <ListRow
       icon={hasReceipt ? 'receipt-text-outline' : 'check'}
       tone="success"
-      title={PAYMENT_KIND_LABELS[payment.kind]}
+      title={
+        payment.isOpponentHalf
+          ? "Other team's half"
+          : PAYMENT_KIND_LABELS[payment.kind]
+      }
       subtitle={joinDetails(
         formatDate(payment.approvedAt),
         hasReceipt && 'View receipt',

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
+import { BookingChallengeCard } from '../../challenges/components/BookingChallengeCard';
 import { usePaymentRefresh } from '../../checkout/usePayment';
 import { BookingSplitCard } from '../../costSharing/components/CostSplitRow';
 import { VenueCard } from '../../fields/components/VenueCard';
@@ -126,6 +127,7 @@ export function BookingDetailScreen({ route }) {
             booking={booking}
             variant={getPaymentAction(booking) ? 'secondary' : 'primary'}
           />
+          <BookingChallengeCard booking={booking} />
           <BookingMatchCard booking={booking} />
           <BookingSplitCard booking={booking} />
           <PriceCard booking={booking} />

@@ -12,8 +12,9 @@ import {
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
-import { joinDetails } from '../../../utils/text';
+import { formatDistance, joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
+import { useDistanceKm } from '../../account/useDistanceKm';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import { RecentForm } from '../../results/components/RecentForm';
 import { Crest } from '../../teams/components/Crest';
@@ -52,6 +53,7 @@ export function ChallengeCard({ challenge, isNearby }) {
   const navigation = useNavigation();
   const { team, opponentTeam, field, currency } = challenge;
   const half = getKeyHalf(challenge);
+  const distanceKm = useDistanceKm(field.complex.location);
   return (
     <Card>
       <Touchable
@@ -86,7 +88,13 @@ export function ChallengeCard({ challenge, isNearby }) {
               icon: 'calendar-blank-outline',
               label: formatDateTime(challenge.start),
             },
-            { icon: 'map-marker', label: field.complex.name },
+            {
+              icon: 'map-marker',
+              label: joinDetails(
+                field.complex.name,
+                formatDistance(distanceKm),
+              ),
+            },
           ]}
         />
       </Touchable>

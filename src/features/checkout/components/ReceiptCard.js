@@ -3,8 +3,8 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import { createStylesHook, spacing } from '../../../theme';
 import { formatDate, formatTime } from '../../../utils/time';
-import { PAYMENT_KIND_LABELS } from '../../bookings/bookingLabels';
 import { BookingTitle } from '../../bookings/components/BookingTitle';
+import { listReceiptRows } from '../receiptRows';
 
 export function ReceiptCard({ booking, payment }) {
   const styles = useStyles();
@@ -13,19 +13,6 @@ export function ReceiptCard({ booking, payment }) {
     links.openUrl(payment.receiptUrl),
   );
   const { currency } = booking;
-  const otherPaidAmount =
-    booking.paidAmount - (payment.amount - payment.refundedAmount);
-  const rows = [
-    { label: 'Field price', amount: booking.price },
-    { label: 'Management fee', amount: booking.fee },
-    { label: 'Other payments', amount: -otherPaidAmount },
-    {
-      label: PAYMENT_KIND_LABELS[payment.kind],
-      amount: -payment.amount,
-      color: 'success',
-    },
-    { label: 'Refunded', amount: payment.refundedAmount, isSigned: true },
-  ];
   return (
     <Card isFlush>
       <Stack gap="xs" style={styles.band}>
@@ -35,17 +22,9 @@ export function ReceiptCard({ booking, payment }) {
         <BookingTitle booking={booking} />
       </Stack>
       <Stack gap="md" style={styles.body}>
-        {rows
-          .filter(row => row.amount !== 0)
-          .map(row => (
-            <AmountRow key={row.label} currency={currency} {...row} />
-          ))}
-        <AmountRow
-          isTotal
-          label="Left to pay"
-          amount={booking.balance}
-          currency={currency}
-        />
+        {listReceiptRows(booking, payment).map(row => (
+          <AmountRow key={row.label} currency={currency} {...row} />
+        ))}
         <Text variant="detail" color="muted">
           Paid on {formatDate(payment.approvedAt, 'd MMM yyyy')} at{' '}
           {formatTime(payment.approvedAt)}

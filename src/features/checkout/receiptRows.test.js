@@ -1,0 +1,32 @@
+import { listReceiptRows } from './receiptRows';
+
+const PRICES = { price: 5005, fee: 400, total: 5405 };
+
+const listAmounts = (booking, payment) =>
+  listReceiptRows({ ...PRICES, ...booking }, { refundedAmount: 0, ...payment })
+    .slice(2)
+    .map(({ label, amount }) => [label, amount]);
+
+test('a full payment leaves nothing to pay', () => {
+  const amounts = listAmounts(
+    { paidAmount: 5405, balance: 0 },
+    { kind: 'full', amount: 5405 },
+  );
+
+  expect(amounts).toEqual([
+    ['Paid in full', -5405],
+    ['Left to pay', 0],
+  ]);
+});
+
+test("a half does not show the other team's half as left to pay", () => {
+  const amounts = listAmounts(
+    { paidAmount: 2703, balance: 2702 },
+    { kind: 'half', amount: 2703 },
+  );
+
+  expect(amounts).toEqual([
+    ["Other team's half", -2702],
+    ["Your team's half", 2703],
+  ]);
+});
