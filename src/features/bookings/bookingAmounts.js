@@ -1,5 +1,5 @@
 /** Excludes what the other team of a challenge got back. */
-export const getRefundedAmount = booking =>
+const getRefundedAmount = booking =>
   booking.payments
     .filter(payment => !payment.isOpponentHalf)
     .reduce((sum, payment) => sum + payment.refundedAmount, 0);

@@ -53,6 +53,6 @@ test.each([
     { status: 'accepted', ownSide: 'opponent', isConfirmed: true },
     /^Match on$/,
   ],
-])('the participation in %j is described as %s', (challenge, expected) => {
-  expect(describeParticipation(challenge)).toMatch(expected);
+])('the participation in %j is described as %s', (values, expected) => {
+  expect(describeParticipation(values)).toMatch(expected);
 });
