@@ -39,3 +39,9 @@ export function getPaymentAction(booking) {
 
 export const isCheckoutHold = ({ source, status }) =>
   source === 'checkout' && ['held', 'pending_payment'].includes(status);
+
+/** False for an unconfirmed challenge, whose remainder is not one user's to pay. */
+export const hasBalance = ({ source, status }) =>
+  source === 'challenge'
+    ? ['confirmed', 'completed'].includes(status)
+    : status !== 'cancelled';

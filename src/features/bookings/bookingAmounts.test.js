@@ -1,4 +1,4 @@
-import { getKeyAmount, getPaymentAction } from './bookingAmounts';
+import { getKeyAmount, getPaymentAction, hasBalance } from './bookingAmounts';
 
 const confirmedBooking = {
   source: 'checkout',
@@ -81,4 +81,13 @@ test.each([
     label,
     kind: 'balance',
   });
+});
+
+test.each([
+  ['challenge', 'pending_payment', false],
+  ['challenge', 'confirmed', true],
+  ['checkout', 'pending_payment', true],
+  ['checkout', 'cancelled', false],
+])('a %s booking that is %s has a balance: %s', (source, status, expected) => {
+  expect(hasBalance({ source, status })).toBe(expected);
 });

@@ -27,6 +27,7 @@ import {
   findPendingPayment,
   getKeyAmount,
   getPaymentAction,
+  hasBalance,
 } from '../bookingAmounts';
 import { BOOKING_STATUS_PILLS, getBookingNote } from '../bookingLabels';
 import { BookingCancellation } from '../components/BookingCancellation';
@@ -67,7 +68,7 @@ function PriceCard({ booking }) {
         Booking {booking.reference}
       </Text>
       <PriceBreakdown booking={booking} />
-      {booking.status !== 'cancelled' && (
+      {hasBalance(booking) && (
         <>
           <AmountRow
             label="Paid so far"
