@@ -47,6 +47,8 @@ module.exports = defineConfig({
     command: 'node scripts/startTestStack.mjs',
     env: {
       API_PORT: String(API_PORT),
+      // Node's fetch fails when it reuses a connection that the server is closing.
+      UVICORN_TIMEOUT_KEEP_ALIVE: '3600',
       PREVIEW_PORT: new URL(PREVIEW_URL).port,
     },
     url: PREVIEW_URL,

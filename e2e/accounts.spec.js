@@ -128,7 +128,7 @@ test('the region follows the device at launch, and can be changed by hand', asyn
   region,
   player,
 }) => {
-  const deviceRegion = await createRegion({ lat: 37.39, lng: -5.99 });
+  const deviceRegion = await createRegion({ lat: 41.65, lng: -0.88 });
   const page = await openApp(
     player,
     '/settings',
