@@ -1,3 +1,5 @@
+from sqlalchemy import select
+
 from kickslot.accounts.authentication import Caller
 from kickslot.accounts.models import Role
 from kickslot.core.clock import count_seconds_until
@@ -6,6 +8,7 @@ from kickslot.matches.models import Match
 from kickslot.matches.results import get_confirmed_result, get_duration_minutes
 from kickslot.results.reports import find_captain_error, get_captain_side, list_pending_reports
 from kickslot.results.schemas import MatchResultResponse, ResultReportResponse, ResultResponse
+from kickslot.tournaments.models import Fixture
 from kickslot.tournaments.result_rules import get_result_rules
 
 
@@ -23,6 +26,7 @@ def build_result_response(
     return MatchResultResponse(
         status=match.result_status,
         result=ResultResponse.model_validate(result) if result else None,
+        absence=transaction.session.scalar(select(Fixture.absence).filter_by(match_id=match.id)),
         reports=list(map(ResultReportResponse.model_validate, reports)) if can_see_reports else [],
         seconds_until_confirmation=(
             count_seconds_until(confirms_at, transaction.now) if confirms_at else None

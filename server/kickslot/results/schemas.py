@@ -5,6 +5,7 @@ from pydantic import Field
 from kickslot.core.schemas import RequestModel, ResponseModel
 from kickslot.matches.models import MatchSide, ResultStatus
 from kickslot.matches.result_schemas import PlayerStatRequests, ResultRequest
+from kickslot.tournaments.models import Absence
 
 
 class AgreementRequest(RequestModel):
@@ -47,6 +48,8 @@ class MatchResultResponse(ResponseModel):
     status: ResultStatus
     # The confirmed result, or else the first version that was reported.
     result: ResultResponse | None
+    # Who did not play, if the result is a walkover.
+    absence: Absence | None
     # The pending versions, oldest first. Only for the captains, the organiser and admins.
     reports: list[ResultReportResponse]
     seconds_until_confirmation: int | None

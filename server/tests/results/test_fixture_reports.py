@@ -107,3 +107,11 @@ def test_finishing_awards_every_tied_top_scorer(owner, rivals, run_jobs):
 
     assert (progress["progress"], progress["target"]) == (1, 2)
     assert [get_medal(client, "top_scorer")["count"] for client in goals] == [1, 1, 0]
+
+
+def test_walkover_result_names_the_absent_side(owner, rivals):
+    _, match = start_tournament(owner, rivals)
+
+    read_json(owner.put(f"/fixtures/{match['id']}/walkover", {"absence": "away"}))
+
+    assert get_result(rivals.home_captain, match)["absence"] == "away"

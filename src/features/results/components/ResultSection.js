@@ -42,6 +42,12 @@ function describeNextStep(match, resultState) {
   return `It counts unless ${objector}. ${formatTimeLeft(resultState.secondsUntilConfirmation)}.`;
 }
 
+function describeWalkover(match, absence) {
+  return absence === 'both'
+    ? 'Walkover: both teams were absent, so both lose.'
+    : `Walkover: ${getTeam(match, absence).name} didn't play.`;
+}
+
 function DisputedVersions({ match, reports }) {
   return reports.map(({ id, side, result, reason }) => (
     <Fragment key={id}>
@@ -55,7 +61,7 @@ function DisputedVersions({ match, reports }) {
 }
 
 function ResultCard({ match, resultState }) {
-  const { status, result, reports } = resultState;
+  const { status, result, reports, absence } = resultState;
   return (
     <Card>
       <Row justify="space-between">
@@ -69,6 +75,7 @@ function ResultCard({ match, resultState }) {
       ) : (
         result && <ResultSummary match={match} result={result} />
       )}
+      {absence && <Text color="muted">{describeWalkover(match, absence)}</Text>}
       {status !== 'confirmed' && (
         <Text color="muted">{describeNextStep(match, resultState)}</Text>
       )}
