@@ -13,31 +13,10 @@ import { joinDetails } from '../../../utils/text';
 import { OwnPlayerProfile } from '../../reputation/components/OwnPlayerProfile';
 import { ProfileCard } from '../../reputation/components/ProfileCard';
 import { BackOfficeRow } from '../components/BackOfficeRow';
+import { PlayerLinks } from '../components/PlayerLinks';
 import { useAccount, useAccountQuery } from '../useAccount';
 
 const ROLE_LABELS = { owner: 'Owner', admin: 'Admin' };
-const PLAYER_LINKS = [
-  {
-    routeName: 'Bookings',
-    icon: 'calendar-check',
-    title: 'My bookings',
-    subtitle: 'Upcoming matches and receipts',
-  },
-  {
-    routeName: 'Teams',
-    icon: 'shield-account',
-    title: 'My teams',
-    subtitle: 'Rosters and invitations',
-  },
-];
-const OWNER_LINKS = [
-  {
-    routeName: 'Campaigns',
-    icon: 'bullhorn',
-    title: 'Banner campaigns',
-    subtitle: "Promote your fields on players' home screens",
-  },
-];
 
 export function ProfileScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -48,14 +27,6 @@ export function ProfileScreen({ navigation }) {
     dispatch(api.util.invalidateTags(['account']));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
-
-  const renderLink = ({ routeName, ...row }) => (
-    <ListRow
-      key={routeName}
-      {...row}
-      onPress={() => navigation.navigate(routeName)}
-    />
-  );
 
   return (
     <Screen>
@@ -73,7 +44,9 @@ export function ProfileScreen({ navigation }) {
       </TabHeader>
       <ScreenBody onRefresh={refreshProfile}>
         {account.role === 'player' ? (
-          <OwnPlayerProfile>{PLAYER_LINKS.map(renderLink)}</OwnPlayerProfile>
+          <OwnPlayerProfile>
+            <PlayerLinks />
+          </OwnPlayerProfile>
         ) : (
           <>
             <ProfileCard
@@ -87,7 +60,12 @@ export function ProfileScreen({ navigation }) {
               {account.role === 'admin' ? (
                 <BackOfficeRow />
               ) : (
-                OWNER_LINKS.map(renderLink)
+                <ListRow
+                  icon="bullhorn"
+                  title="Banner campaigns"
+                  subtitle="Promote your fields and tournaments"
+                  onPress={() => navigation.navigate('Campaigns')}
+                />
               )}
             </Stack>
           </>
