@@ -14,6 +14,8 @@ import { formatCount, joinDetails } from '../../../utils/text';
 import { Crest } from '../../teams/components/Crest';
 import { joinTeamNames } from '../tournamentLabels';
 
+const MAX_DISPLAY_NAME_LENGTH = 20;
+
 function Glow() {
   const { primary } = useColors();
   return (
@@ -72,13 +74,19 @@ function Honours({ runnersUp, topScorers }) {
   );
 }
 
-const listStats = (row, format) => [
+/** A knockout's champion won every tie, but `winCount` leaves out shoot-outs. */
+const listStats = (row, format) =>
   format === 'league'
-    ? { label: 'Points', value: row.points }
-    : { label: 'Played', value: row.matchCount },
-  { label: 'Wins', value: row.winCount },
-  { label: 'Goals', value: row.goalsFor },
-];
+    ? [
+        { label: 'Points', value: row.points },
+        { label: 'Wins', value: row.winCount },
+        { label: 'Goals', value: row.goalsFor },
+      ]
+    : [
+        { label: 'Wins', value: row.matchCount },
+        { label: 'Goals', value: row.goalsFor },
+        { label: 'Conceded', value: row.goalsAgainst },
+      ];
 
 /** The picture that is shared. Android captures only an opaque view that is not collapsable. */
 export function CelebrationPoster({ celebration, ref }) {
@@ -96,7 +104,15 @@ export function CelebrationPoster({ celebration, ref }) {
           {champions.map(({ team }) => (
             <Row key={team.id} gap="md">
               <Crest team={team} size={48} />
-              <Text variant="display" role="heading" style={styles.teamName}>
+              <Text
+                variant={
+                  team.name.length > MAX_DISPLAY_NAME_LENGTH
+                    ? 'title'
+                    : 'display'
+                }
+                role="heading"
+                style={styles.teamName}
+              >
                 {team.name}
               </Text>
             </Row>
