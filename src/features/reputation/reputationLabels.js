@@ -60,8 +60,13 @@ export const MEDALS = {
   },
 };
 
-export const describeMedalProgress = ({ type, progress, target }) =>
-  `${progress} of ${target} ${MEDALS[type].unit}`;
+export function describeMedalProgress({ type, progress, target }) {
+  const isLeading =
+    type === 'top_scorer' && progress > 0 && progress === target;
+  return isLeading
+    ? 'Leading'
+    : `${progress} of ${target} ${MEDALS[type].unit}`;
+}
 
 export function describeMedalStatus(medal) {
   if (medal.count > 0) {

@@ -23,6 +23,7 @@ test('the own rank names the gap to the next better one', () => {
 test.each([
   [{ count: 0, progress: 0 }, 'Not yet'],
   [{ count: 0, progress: 3 }, '3 of 5 weeks'],
+  [{ type: 'top_scorer', count: 0, progress: 5 }, 'Leading'],
   [{ count: 1, progress: 3 }, 'Earned'],
   [{ count: 3, progress: 0 }, '×3'],
 ])('a medal with %o reads %s', (values, expectedText) => {

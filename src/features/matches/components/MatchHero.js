@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, Photo, Row, Text, Touchable } from '../../../components';
-import { spacing } from '../../../theme';
+import { Card, Photo, Row, Stack, Text, Touchable } from '../../../components';
+import { createStylesHook, radii, spacing } from '../../../theme';
 import { Crest } from '../../teams/components/Crest';
 import { formatScore, hasTwoTeams } from '../matchLabels';
 import { MatchBand } from './MatchBand';
 
 function TeamLink({ team }) {
   const navigation = useNavigation();
+  const styles = useStyles();
   return (
     <Touchable
       onPress={() => navigation.push('Team', { teamId: team.id })}
       style={styles.team}
     >
       <Crest team={team} size={68} />
-      <Text variant="section" color="onDark" align="center">
+      <Text variant="row" color="onDark" align="center" style={styles.teamName}>
         {team.name}
       </Text>
     </Touchable>
@@ -22,6 +22,7 @@ function TeamLink({ team }) {
 }
 
 export function MatchHero({ match }) {
+  const styles = useStyles();
   const { homeTeam, awayTeam, field } = match;
   return (
     <Card isFlush>
@@ -35,9 +36,11 @@ export function MatchHero({ match }) {
         <Row justify="center" align="flex-start" style={styles.teams}>
           {homeTeam && <TeamLink team={homeTeam} />}
           {hasTwoTeams(match) && (
-            <Text variant="title" color="primary" style={styles.score}>
-              {formatScore(match)}
-            </Text>
+            <Stack style={styles.score}>
+              <Text variant="title" color="primary">
+                {formatScore(match)}
+              </Text>
+            </Stack>
           )}
           {awayTeam && <TeamLink team={awayTeam} />}
           {!homeTeam && !awayTeam && (
@@ -51,9 +54,15 @@ export function MatchHero({ match }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   teams: { padding: spacing.lg, paddingTop: 48 },
   team: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  score: { marginTop: spacing.xl },
+  teamName: { alignSelf: 'stretch' },
+  score: {
+    marginTop: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.overlay,
+  },
   title: { marginTop: 56 },
-});
+}));

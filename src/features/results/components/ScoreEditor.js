@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Card, Row, Stack, Stepper, Text } from '../../../components';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getMinScore, getScore, getTeam } from '../resultDraft';
@@ -6,11 +7,13 @@ export const MAX_SCORE = 99;
 
 function SideScore({ team, children }) {
   return (
-    <Row gap="md">
-      <Crest team={team} size={36} />
-      <Stack fill>
-        <Text variant="row">{team.name}</Text>
-      </Stack>
+    <Row wrap justify="flex-end">
+      <Row style={styles.team}>
+        <Crest team={team} size={36} />
+        <Stack fill>
+          <Text variant="row">{team.name}</Text>
+        </Stack>
+      </Row>
       {children}
     </Row>
   );
@@ -76,3 +79,6 @@ export function ShootoutEditor({ match, draft, onChange }) {
     </Card>
   );
 }
+
+// On a narrow phone the stepper wraps below the team, so that its name keeps whole words.
+const styles = StyleSheet.create({ team: { flexGrow: 1, flexBasis: 140 } });

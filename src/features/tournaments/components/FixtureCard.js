@@ -96,4 +96,4 @@ export function FixtureCard({ tournament, fixture, isCompact }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, minWidth: 0 } });

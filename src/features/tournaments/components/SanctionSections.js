@@ -11,6 +11,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { formatCount } from '../../../utils/text';
 import { describeDeduction, listEntries } from '../tournamentLabels';
 import { useSheetSelection } from '../useSheetSelection';
 import { DeductionSheet } from './DeductionSheet';
@@ -22,6 +23,11 @@ const WITHDRAWAL_MESSAGES = {
     "Their results leave the table, and their remaining matches are cancelled. You can't undo this.",
   knockout: "Their next opponent wins by walkover. You can't undo this.",
 };
+
+function describeDeductedPoints({ standings }, team) {
+  const points = standings.find(row => row.team.id === team.id)?.deductedPoints;
+  return points > 0 && `${formatCount(points, 'point')} deducted`;
+}
 
 function DeductionRow({ tournament, deduction }) {
   const [restorePoints] = useRestorePointsMutation();
@@ -82,7 +88,10 @@ export function SanctionSections({ tournament }) {
       <SectionHeader title="Teams" />
       {listEntries(tournament, 'admitted').map(({ team }) => (
         <Card key={team.id}>
-          <EntryRow team={team} />
+          <EntryRow
+            team={team}
+            note={describeDeductedPoints(tournament, team)}
+          />
           <Row wrap>
             {tournament.format === 'league' && (
               <TeamAction

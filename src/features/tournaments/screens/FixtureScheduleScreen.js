@@ -1,4 +1,5 @@
 import { differenceInMinutes } from 'date-fns';
+import { useWatch } from 'react-hook-form';
 import { useScheduleFixtureMutation } from '../../../api';
 import {
   FormDateField,
@@ -8,7 +9,7 @@ import {
   ScreenHeader,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
-import { formatHour, formatTime, getDatePart } from '../../../utils/time';
+import { formatTime, getDatePart } from '../../../utils/time';
 import { FormBody } from '../components/FormBody';
 import { StepperField } from '../components/StepperField';
 
@@ -20,22 +21,23 @@ const getDefaultValues = ({ start, end, venueName }, today) => ({
   venueName: venueName ?? '',
 });
 
+const joinTime = (hour, minute) =>
+  [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
+
 export function FixtureScheduleScreen({ navigation, route }) {
   const { match, today } = route.params;
   const [scheduleFixture] = useScheduleFixtureMutation();
   const form = useApiForm({
     defaultValues: getDefaultValues(match, today),
     async onSubmit({ hour, minute, ...values }) {
-      const time = [hour, minute]
-        .map(part => String(part).padStart(2, '0'))
-        .join(':');
       await scheduleFixture({
         matchId: match.id,
-        fixtureScheduleRequest: { ...values, time },
+        fixtureScheduleRequest: { ...values, time: joinTime(hour, minute) },
       }).unwrap();
       navigation.goBack();
     },
   });
+  const chosenMinute = useWatch({ control: form.control, name: 'minute' });
   return (
     <Screen>
       <ScreenHeader title="Time and venue" subtitle={match.title} />
@@ -49,9 +51,9 @@ export function FixtureScheduleScreen({ navigation, route }) {
         <StepperField
           form={form}
           name="hour"
-          label="Kick-off hour"
+          label="Kick-off"
           max={23}
-          formatValue={formatHour}
+          formatValue={hour => joinTime(hour, chosenMinute)}
         />
         <StepperField
           form={form}
