@@ -1,19 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Card, Row, Stack, Stepper, Text } from '../../../components';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getMinScore, getScore, getTeam } from '../resultDraft';
 
 export const MAX_SCORE = 99;
+// Below this width, at the standard font size, the team's name needs the crest's space.
+const CREST_MIN_WIDTH = 360;
 
 function SideScore({ team, children }) {
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Row wrap justify="flex-end">
-      <Row style={styles.team}>
-        <Crest team={team} size={36} />
-        <Stack fill>
-          <Text variant="row">{team.name}</Text>
-        </Stack>
-      </Row>
+    <Row gap="md">
+      {width / fontScale >= CREST_MIN_WIDTH && <Crest team={team} size={36} />}
+      <Stack fill>
+        <Text variant="row">{team.name}</Text>
+      </Stack>
       {children}
     </Row>
   );
@@ -79,6 +80,3 @@ export function ShootoutEditor({ match, draft, onChange }) {
     </Card>
   );
 }
-
-// On a narrow phone the stepper wraps below the team, so that its name keeps whole words.
-const styles = StyleSheet.create({ team: { flexGrow: 1, flexBasis: 140 } });

@@ -13,7 +13,7 @@ import {
 } from '../tournamentLabels';
 
 // Below this width, at the standard font size, the optional columns are left out.
-const FULL_TABLE_MIN_WIDTH = 340;
+const FULL_TABLE_MIN_WIDTH = 310;
 const COLUMNS = [
   { title: 'P', key: 'matchCount', width: 20 },
   { title: 'W', key: 'winCount', width: 20, isOptional: true },
