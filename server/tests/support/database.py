@@ -19,9 +19,13 @@ def create_test_settings(name, **values):
     )
 
 
+def list_tables():
+    return [*Base.metadata.tables.values(), *DevBase.metadata.tables.values()]
+
+
 def delete_all_rows(engine):
     """One statement, so foreign keys are checked at its end. TRUNCATE is far slower."""
-    tables = [*Base.metadata.tables.values(), *DevBase.metadata.tables.values()]
+    tables = list_tables()
     deletions = [f"t{index} AS (DELETE FROM {table})" for index, table in enumerate(tables)]
     with engine.begin() as connection:
         connection.execute(text(f"WITH {', '.join(deletions)} SELECT"))

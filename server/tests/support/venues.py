@@ -30,10 +30,14 @@ def get_first_complex(owner):
     return read_json(owner.get("/owner/complexes"))["items"][0]
 
 
-def upload_photo(client):
+def build_png():
     content = BytesIO()
     Image.new("RGB", (8, 6)).save(content, "PNG")
-    return read_json(client.request("POST", "/images", files={"file": content.getvalue()}))["id"]
+    return content.getvalue()
+
+
+def upload_photo(client):
+    return read_json(client.request("POST", "/images", files={"file": build_png()}))["id"]
 
 
 def list_invalid_inputs(response):
