@@ -19,7 +19,7 @@ CLOSURE = {
 }
 ROUND = {"date": "2027-01-14", "startHour": 10, "fieldIds": ["$field_id"]}
 COMPLEX = {
-    "name": "Campo Sur",
+    "name": "Campo Este",
     "regionId": "$region_id",
     "address": "Calle del Sur 1",
     "phone": "+34 910 111 222",

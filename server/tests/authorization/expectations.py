@@ -35,7 +35,7 @@ ACCOUNT_EXPECTATIONS = {
         list_notifications get_unread_count mark_all_notifications_read
         get_notification_preferences get_calendar_subscription create_calendar_subscription
         revoke_calendar_subscription list_nearby_players list_nearby_teams get_player
-        get_player_profile list_rankings get_own_rank""",
+        get_player_profile list_rankings get_own_rank get_home""",
     ),
     "update_account": expect_signed_in({"nickname": "Renamed"}),
     "complete_onboarding": Expectation(IGNORED, IGNORED, bodies.ONBOARDING),
@@ -124,8 +124,9 @@ MATCH_EXPECTATIONS = {
     "reply_to_match": expect_only("teammate", {"reply": "out"}),
     "get_match_invitation": expect_signed_in(code="match_code"),
     "join_match_by_code": expect_any_player(code="match_code"),
+    "remove_match_invitee": expect_only("captain", user_id="invitee_id"),
     "publish_vacancy": expect_only("captain", {"playerCount": 2, "cost": "5"}),
-    "request_guest_place": expect_any_player({}),
+    "create_guest_request": expect_any_player({}),
     "request_cost_shares": expect_only("captain", {}),
     "create_share_payment": expect_only("teammate"),
     "settle_share_in_cash": expect_only(

@@ -81,6 +81,7 @@ class Scenario:
             "captain": self.captain,
             "teammate": self.rivals.home_player,
             "opponent": self.rivals.away_captain,
+            "invitee": self.create_client(),
             "applicant": self.create_client(),
             "venue_owner": self.venue_owner,
             "player": self.create_client(email="player@kickslot.test"),
@@ -162,7 +163,8 @@ class Scenario:
         for client in (self.captain, self.clients["teammate"]):
             read_json(match_day.send_reply(client, match))
         vacancy = match_day.publish_vacancy(self.captain, match)
-        read_json(match_day.request_place(self.clients["applicant"], vacancy))
+        read_json(match_day.request_opening(self.clients["applicant"], vacancy))
+        match_day.invite_players(self.captain, match, self.clients["invitee"])
         match_day.split_cost(self.captain, match)
         self.ids |= {
             "match_id": match["id"],
