@@ -1,6 +1,7 @@
 """Removes a user's names from free text, which no foreign key ties to them.
 
-Only text by or for people who dealt with the user is changed, since a nickname can be any word.
+The email and `@username` are removed from everyone's text. A bare name can be any word, so it is
+removed only from text by or for people who dealt with the user.
 """
 
 import re
@@ -24,12 +25,14 @@ from sqlalchemy.orm import InstrumentedAttribute
 from kickslot.accounts.models import User
 from kickslot.accounts.service import DELETED_USER_NAME
 from kickslot.bookings.models import Booking
+from kickslot.campaigns.models import Campaign
 from kickslot.challenges.models import Challenge
 from kickslot.chat.models import ChatMessage
 from kickslot.core.models import OutboxMessage
 from kickslot.core.runtime import Transaction
 from kickslot.front_desk.models import InvitationStatus, Reservation
 from kickslot.matches.line_ups import LINE_UPS
+from kickslot.matches.models import Match
 from kickslot.notifications.models import Notification
 from kickslot.notifications.service import EMAIL_TOPIC
 from kickslot.results.models import ResultReport
@@ -40,6 +43,9 @@ from kickslot.venues.models import Block, Complex, Field
 
 # A shorter name would match ordinary words, and identifies nobody.
 MIN_NAME_LENGTH = 3
+
+# Public text of other people, in which a bare name is more likely an ordinary word.
+PUBLIC_TEXT_COLUMNS = (Tournament.description, Match.venue_name, Campaign.headline)
 
 TextScope = tuple[InstrumentedAttribute[Any], ColumnElement[bool]]
 
@@ -87,6 +93,8 @@ def list_text_scopes(
         (ResultReport.reason, ResultReport.reporter_id.in_(contact_ids)),
         (PointDeduction.reason, PointDeduction.team_id.in_(select_all_team_ids(user_id))),
         (Tournament.name, Tournament.organiser_id == user_id),
+        (Field.name, Field.complex.has(owner_id=user_id)),
+        (Complex.address, Complex.owner_id == user_id),
         (User.bio, User.id.in_(contact_ids)),
         (Complex.name, Complex.owner_id == user_id),
     ]
@@ -97,19 +105,55 @@ def is_distinctive_name(transaction: Transaction, user_id: UUID, name: str) -> b
     return len(name) >= MIN_NAME_LENGTH and not transaction.session.scalar(select(has_namesake))
 
 
+def list_identifiers(user: User) -> list[str]:
+    return [user.email, f"@{user.username}"] if user.username else [user.email]
+
+
+def build_identifier_pattern(identifiers: list[str]) -> str:
+    """Return a PostgreSQL regular expression that skips longer emails and usernames."""
+    return rf"(?<![\w@])(?<!\w\.)(?:{'|'.join(map(re.escape, identifiers))})(?![\w@]|\.\w)"
+
+
 def build_name_pattern(transaction: Transaction, user: User) -> str:
-    """Return a PostgreSQL regular expression for the user's names as whole words."""
-    names = [user.email, user.username and f"@{user.username}"] + [
-        name
-        for name in (user.username, user.nickname)
-        if name and is_distinctive_name(transaction, user.id, name)
-    ]
-    alternatives = "|".join(re.escape(name) for name in names if name)
-    return rf"(?i)(?<!\w)(?:{alternatives})(?!\w)"
+    """Return a PostgreSQL regular expression for all of the user's names, as whole words."""
+    identifiers = list_identifiers(user)
+    if user.username and is_distinctive_name(transaction, user.id, user.username):
+        identifiers.append(user.username)
+    pattern = build_identifier_pattern(identifiers)
+    if user.nickname and is_distinctive_name(transaction, user.id, user.nickname):
+        return rf"{pattern}|(?<!\w){re.escape(user.nickname)}(?!\w)"
+    return pattern
 
 
 def replace_names(text: SQLColumnExpression[Any], pattern: str) -> ColumnElement[str]:
-    return func.regexp_replace(text.collate("und-x-icu"), pattern, DELETED_USER_NAME, "g")
+    return func.regexp_replace(text.collate("und-x-icu"), pattern, DELETED_USER_NAME, "gi")
+
+
+def redact_column(transaction: Transaction, text_scope: TextScope, pattern: str) -> None:
+    column, condition = text_scope
+    redacted_text = replace_names(column, pattern)
+    transaction.session.execute(
+        update(column.class_)
+        .where(condition, column != redacted_text)
+        .values({column: redacted_text})
+    )
+
+
+def redact_strangers_text(transaction: Transaction, user: User) -> None:
+    """This scans whole tables, so call it before taking any field's lock."""
+    identifiers = list_identifiers(user)
+    pattern = build_identifier_pattern(identifiers)
+    # A ghost team's contact that names the user can hold their phone number too.
+    is_own_contact = Team.contact.regexp_match(pattern, flags="i")
+    transaction.session.execute(update(Team).where(is_own_contact).values(contact=None))
+    columns = [column for column, _ in list_text_scopes(transaction, user.id, contact_ids=[])]
+    for column in (*columns, *PUBLIC_TEXT_COLUMNS):
+        has_identifier = or_(*(column.icontains(name, autoescape=True) for name in identifiers))
+        redact_column(transaction, (column, has_identifier), pattern)
+    # A challenge is announced to a whole region, with a team name that can contain a nickname.
+    links = select(func.concat("/challenges/", Challenge.id)).where(Challenge.captain_id == user.id)
+    announcements = (Notification.body, Notification.link.in_(links))
+    redact_column(transaction, announcements, build_name_pattern(transaction, user))
 
 
 def redact_pending_emails(
@@ -137,11 +181,6 @@ def redact_names(transaction: Transaction, user: User) -> None:
         .filter_by(invitee_id=user.id, invitation_status=InvitationStatus.ACCEPTED)
         .values(customer_name=DELETED_USER_NAME, customer_phone="")
     )
-    for column, scope in list_text_scopes(transaction, user.id, contact_ids):
-        redacted_text = replace_names(column, pattern)
-        transaction.session.execute(
-            update(column.class_)
-            .where(scope, column != redacted_text)
-            .values({column: redacted_text})
-        )
+    for text_scope in list_text_scopes(transaction, user.id, contact_ids):
+        redact_column(transaction, text_scope, pattern)
     redact_pending_emails(transaction, user.id, contact_ids, pattern)

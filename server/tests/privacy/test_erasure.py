@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev import factories
-from kickslot.accounts.models import Role, SocialIdentity
+from kickslot.accounts.models import Role, SocialIdentity, User
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from tests.support.bookings import SATURDAY_EVENING, create_paid_booking
@@ -21,6 +21,7 @@ from tests.support.schedule import (
     request_reservation,
 )
 from tests.support.teams import create_match, create_team, get_match
+from tests.support.tournaments import TournamentDriver
 
 IDENTITY = {"email": "secret.mail@kickslot.test", "username": "zeta_99", "nickname": "Ñoño (Z)"}
 NAMES = tuple(IDENTITY.values())
@@ -161,6 +162,57 @@ def test_strangers_text_is_not_redacted(runtime, inbox, create_client, other_pla
     delete_account(leaver, inbox)
 
     assert list_texts(other_player, team.id) == ["What a goal"]
+
+
+def test_email_and_username_are_redacted_in_strangers_text(runtime, inbox, leaver, other_player):
+    team = create_team(other_player)
+    add_messages(runtime, other_player, team.id, "Ask @Zeta_99, or secret.mail@kickslot.test.")
+
+    delete_account(leaver, inbox)
+
+    assert list_texts(other_player, team.id) == ["Ask Former player, or Former player."]
+
+
+def test_longer_email_and_username_are_not_redacted(runtime, inbox, leaver, other_player):
+    team = create_team(other_player, leaver)
+    text = "Ask @zeta_99.b, top.secret.mail@kickslot.test or secret.mail@kickslot.test.uk"
+    add_messages(runtime, other_player, team.id, text)
+
+    delete_account(leaver, inbox)
+
+    assert list_texts(other_player, team.id) == [text]
+
+
+def test_ghost_teams_contact_is_erased(runtime, inbox, leaver, owner):
+    ghost_team = {"name": "Ghosts", "contact": "Ñoño (Z), secret.mail@kickslot.test"}
+    read_json(TournamentDriver(owner).post("/ghost-teams", ghost_team))
+
+    delete_account(leaver, inbox)
+
+    assert find_tables_containing(runtime, *NAMES) == set()
+
+
+def test_challenge_announcement_to_a_stranger_is_redacted(
+    runtime, inbox, run_jobs, leaver, other_player, field
+):
+    create_team(other_player)
+    Captain(runtime, leaver, "Ñoño (Z) FC").post_challenge(field)
+    run_jobs()
+    assert "notifications" in find_tables_containing(runtime, *NAMES)
+
+    delete_account(leaver, inbox)
+
+    assert find_tables_containing(runtime, *NAMES) == set()
+
+
+def test_profile_is_cleared(runtime, inbox, leaver):
+    read_json(leaver.patch("/me", {"position": "goalkeeper", "foot": "left", "bio": "Safe hands"}))
+
+    delete_account(leaver, inbox)
+
+    with runtime.begin_read() as transaction:
+        user = transaction.session.get_one(User, leaver.user.id)
+        assert (user.position, user.foot, user.bio, user.region_id) == (None, None, None, None)
 
 
 def test_unlinked_upcoming_customer_keeps_their_name(clock, inbox, processor, leaver, owner, field):
