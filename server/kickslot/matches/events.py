@@ -25,7 +25,7 @@ def get_match_link(match: Match) -> str:
 
 
 def get_match_title(match: Match) -> str:
-    team_names = [team.name for team in (match.home_team, match.away_team) if team]
+    team_names = [team.public_name for team in (match.home_team, match.away_team) if team]
     return " vs ".join(team_names) or "Friendly match"
 
 

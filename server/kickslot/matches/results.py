@@ -55,7 +55,9 @@ def get_winning_side(match: Match) -> MatchSide | None:
 
 def describe_result(match: Match, result: ResultRequest) -> str:
     home_team, away_team = get_teams_by_side(match).values()
-    text = f"{home_team.name} {result.home_score}–{result.away_score} {away_team.name}"
+    text = (
+        f"{home_team.public_name} {result.home_score}–{result.away_score} {away_team.public_name}"
+    )
     if result.home_shootout_score is None:
         return text
     return f"{text} ({result.home_shootout_score}–{result.away_shootout_score} on penalties)"
@@ -70,7 +72,7 @@ def get_result_constraints(
             for player in list_line_up(transaction, match.id)
             if player.is_participant
         },
-        team_names={side: team.name for side, team in get_teams_by_side(match).items()},
+        team_names={side: team.public_name for side, team in get_teams_by_side(match).items()},
         duration_minutes=get_duration_minutes(match),
         needs_shootout_on_draw=needs_shootout_on_draw,
     )

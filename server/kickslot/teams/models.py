@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, and_, case, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.accounts.models import User
@@ -10,6 +10,7 @@ from kickslot.core.database import Entity
 from kickslot.regions.models import Region
 
 MAX_ROSTER_SIZE = 30
+HIDDEN_TEAM_NAME = "Hidden team"
 
 
 class TeamColor(StrEnum):
@@ -50,6 +51,11 @@ class Team(Entity):
 
     region: Mapped[Region] = relationship()
 
+    @property
+    def public_name(self) -> str:
+        """A hidden team stays in its tables and matches, but its name does not."""
+        return HIDDEN_TEAM_NAME if self.hidden_at else self.name
+
 
 class TeamMembership(Entity):
     """One period on a roster. Ended periods are kept, since past line-ups derive from them."""
@@ -87,4 +93,5 @@ class PendingMembership(Entity):
 
 IS_MEMBERSHIP_CURRENT = TeamMembership.left_at.is_(None)
 # Whether non-members can find and join a team.
+TEAM_PUBLIC_NAME = case((Team.hidden_at.is_(None), Team.name), else_=HIDDEN_TEAM_NAME)
 IS_TEAM_LISTED = and_(Team.hidden_at.is_(None), Team.disbanded_at.is_(None))

@@ -11,6 +11,7 @@ from kickslot.accounts.service import build_user_summary
 from kickslot.core.clock import convert_to_local
 from kickslot.core.pagination import collate_name
 from kickslot.core.runtime import Transaction
+from kickslot.media.service import build_optional_image_response
 from kickslot.teams.invitations import find_pending, is_open_to
 from kickslot.teams.invite_links import build_invite_link
 from kickslot.teams.models import (
@@ -72,8 +73,11 @@ def get_relation(transaction: Transaction, team: Team, user_id: UUID) -> TeamRel
 def build_team_response(transaction: Transaction, team: Team, viewer: Caller) -> TeamResponse:
     relation = get_relation(transaction, team, viewer.id)
     is_captain = relation == TeamRelation.CAPTAIN
+    # Only members can open a hidden team, and they see its own name and crest.
+    identity = {"name": team.name, "crest": build_optional_image_response(team.crest_id)}
     return TeamResponse(
-        **dict(build_team_summary(team)),
+        **dict(build_team_summary(team)) | identity,
+        is_hidden=team.hidden_at is not None,
         region_name=team.region.name,
         created_at=convert_to_local(team.created_at, team.region.time_zone),
         max_member_count=MAX_ROSTER_SIZE,

@@ -62,6 +62,7 @@ class TeamResponse(TeamSummary):
     created_at: datetime
     max_member_count: int
     is_disbanded: bool
+    is_hidden: bool
     members: list[UserSummary]
     relation: TeamRelation
     can_request_to_join: bool

@@ -80,9 +80,9 @@ def get_team_link(team: Team) -> str:
 def build_team_summary(team: Team) -> TeamSummary:
     return TeamSummary(
         id=team.id,
-        name=team.name,
+        name=team.public_name,
         color=team.color,
-        crest=build_optional_image_response(team.crest_id),
+        crest=build_optional_image_response(None if team.hidden_at else team.crest_id),
         captain_id=team.captain_id,
         member_count=team.member_count,
         is_ghost=team.is_ghost,

@@ -70,7 +70,7 @@ def close_tournament(transaction: Transaction, actor: Actor, tournament_id: UUID
         for user_id in participant_ids
     )
     add_outbox_message(transaction, TOURNAMENT_FINISHED_TOPIC, tournament_id=tournament.id)
-    names = " and ".join(team.name for team in list_teams_in_position(tournament, 1))
+    names = " and ".join(team.public_name for team in list_teams_in_position(tournament, 1))
     body = f"{names} won it." if names else "It ended without a champion."
     title = f"{tournament.name} has finished"
     notify_about_tournament(transaction, tournament, participant_ids, title, body)

@@ -10,7 +10,7 @@ from kickslot.accounts.service import build_user_summary
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import Match
 from kickslot.matches.result_models import PlayerStat
-from kickslot.teams.models import Team
+from kickslot.teams.models import TEAM_PUBLIC_NAME, Team
 from kickslot.tournaments.schemas import LeaderResponse, Statistic
 
 MAX_LEADER_RANK = 50
@@ -38,11 +38,12 @@ def list_leaders(
 ) -> list[LeaderResponse]:
     """Equal values share a rank. A player who changed teams is listed under the latest."""
     value = RANKING_VALUES[statistic]
+    team_names = func.array_agg(aggregate_order_by(TEAM_PUBLIC_NAME, Match.start.desc()))
     totals = (
         select(
             PlayerStat.user_id,
             func.rank().over(order_by=value.desc()).label("rank"),
-            func.array_agg(aggregate_order_by(Team.name, Match.start.desc()))[1].label("team_name"),
+            team_names[1].label("team_name"),
             func.count().label("match_count"),
             *(func.sum(column).label(column.key) for column in SUMMED_COLUMNS),
         )

@@ -6,9 +6,13 @@ from sqlalchemy import select
 from dev.team_factories import add_team
 from kickslot.core.models import OutboxMessage
 from kickslot.teams.events import CAPTAIN_CHANGED_TOPIC, MEMBER_REMOVED_TOPIC
+from kickslot.teams.models import Team
+from tests.support.booking_rows import update_row
+from tests.support.campaigns import add_image
 from tests.support.client import list_notification_titles, read_json
 from tests.support.database import record_statements
 from tests.support.teams import create_team, get_team, list_member_ids
+from tests.support.tournaments import TournamentDriver
 
 
 def list_payloads(runtime, topic):
@@ -129,6 +133,18 @@ def test_hidden_team_is_visible_to_members_only(player, other_player, clock):
     responses = [client.get(f"/teams/{team.id}") for client in (player, other_player)]
 
     assert [response.status_code for response in responses] == [200, 404]
+    assert (responses[0].json()["name"], responses[0].json()["isHidden"]) == (team.name, True)
+
+
+def test_hidden_team_has_no_name_or_crest_in_a_table(runtime, player, other_player, owner, clock):
+    team = create_team(player, name="Offensive", crest_id=add_image(runtime, player))
+    tournament = TournamentDriver(owner, (player, team), ghost_names="A").start()
+
+    update_row(runtime, Team, team.id, hidden_at=clock.get_time())
+
+    text = "".join(other_player.get(tournament.path + path).text for path in ("", "/fixtures"))
+    assert "Hidden team" in text
+    assert [value for value in (team.name, str(team.crest_id)) if value in text] == []
 
 
 @pytest.fixture
