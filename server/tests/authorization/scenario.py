@@ -184,6 +184,7 @@ class Scenario:
         self.clients |= {"poster": poster.client, "acceptor": acceptor.client}
         self.ids |= {
             "challenge_id": challenge["id"],
+            "challenge_booking_id": challenge["bookingId"],
             "accepted_challenge_id": accepted_challenge["id"],
             "poster_team_id": poster.team.id,
             "acceptor_team_id": acceptor.team.id,
