@@ -1,6 +1,5 @@
 """Opening a checkout at the processor for a payment toward a booking."""
 
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, update
@@ -11,11 +10,11 @@ from kickslot.core.gateway import ChargeRequest, HostedPage
 from kickslot.core.runtime import Runtime, Transaction
 from kickslot.core.settings import Settings
 from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
+from kickslot.payments.polling import FIRST_POLL_DELAY as FIRST_POLL_DELAY
 from kickslot.payments.schemas import PaymentResponse
 from kickslot.payments.service import build_payment_response
 
 RETURN_PATH = "/processor/return"
-FIRST_POLL_DELAY = timedelta(seconds=30)
 
 
 def get_return_url(settings: Settings) -> str:

@@ -18,6 +18,7 @@ from kickslot.core.runtime import Runtime, Transaction
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
+from kickslot.payments.polling import APPROVED_POLL_DELAY, compute_next_poll_time
 
 
 def apply_rejection(transaction: Transaction, booking: Booking, payment: Payment) -> None:
@@ -51,7 +52,9 @@ def release_refunded_booking(transaction: Transaction, booking: Booking) -> None
 def apply_capture(
     transaction: Transaction, booking: Booking, payment: Payment, state: ProcessorPayment
 ) -> None:
-    payment.next_poll_at = None
+    is_refundable = sum(refund.amount for refund in state.refunds) < state.amount
+    next_poll_at = compute_next_poll_time(payment, transaction.now, APPROVED_POLL_DELAY)
+    payment.next_poll_at = next_poll_at if is_refundable else None
     if (state.amount, state.currency) != (payment.amount, payment.currency):
         refund_mismatched_capture(transaction, booking, payment, state)
         apply_rejection(transaction, booking, payment)
