@@ -89,7 +89,7 @@ export function listServerCommands({ env, listenAddress, apiOptions = '' }) {
   return [
     {
       name: 'api',
-      command: `poetry -C server run uvicorn --factory dev.app:create_dev_app --host ${listenAddress} --port ${API_PORT} --log-level warning ${apiOptions}`,
+      command: `poetry -C server run uvicorn --factory dev.app:create_dev_app --host ${listenAddress} --port ${API_PORT} --ws-max-size 16384 --log-level warning ${apiOptions}`,
     },
     {
       name: 'worker',

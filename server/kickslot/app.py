@@ -1,5 +1,4 @@
 import asyncio
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -8,10 +7,10 @@ from fastapi import FastAPI
 
 from kickslot.accounts.oidc_app import OIDC_PATH, create_oidc_app
 from kickslot.backoffice.app import mount_back_office
-from kickslot.core.access_log import remove_query_string
 from kickslot.core.body_limit import BodyLimitMiddleware
 from kickslot.core.discovery import import_feature_modules
 from kickslot.core.error_handlers import register_error_handlers
+from kickslot.core.logs import RequestLogMiddleware
 from kickslot.core.runtime import Adapters
 from kickslot.core.schemas import ErrorResponse
 from kickslot.core.settings import Settings
@@ -41,11 +40,11 @@ def create_api() -> FastAPI:
         app.include_router(module.router)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
-    logging.getLogger("uvicorn.access").addFilter(remove_query_string)
     app = create_api()
     app.state.runtime = create_runtime(settings, adapters, create_celery(settings))
     app.state.hub = Hub(settings)

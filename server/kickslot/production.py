@@ -8,6 +8,7 @@ from pydantic_settings import SettingsError
 from kickslot.app import create_app
 from kickslot.core.clock import SystemClock
 from kickslot.core.email import SmtpEmailSender
+from kickslot.core.logs import configure_logging
 from kickslot.core.runtime import Adapters
 from kickslot.core.settings import ProductionSettings
 from kickslot.worker import create_worker
@@ -34,9 +35,11 @@ def create_adapters(settings: ProductionSettings) -> Adapters:
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
+    configure_logging()
     return create_app(settings, create_adapters(settings))
 
 
 def create_production_worker() -> Celery:
     settings = load_settings()
+    configure_logging()
     return create_worker(settings, create_adapters(settings))

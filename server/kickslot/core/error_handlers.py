@@ -14,6 +14,7 @@ from starlette.exceptions import HTTPException
 from kickslot.core.email import EmailDeliveryError
 from kickslot.core.errors import ApiError, InvalidRequestError, UnavailableError
 from kickslot.core.gateway import GatewayError
+from kickslot.core.logs import get_request_id_headers
 from kickslot.core.schemas import ErrorResponse, ValidationErrorItem
 
 VALIDATION_MESSAGES = {
@@ -78,8 +79,15 @@ def register_error_handlers(app: FastAPI) -> None:
         body = {"code": "http_error", "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        """Runs outside all middleware. Starlette then raises `error` for the server to log."""
+        response = create_error_response(ApiError("internal_error", BUSY_MESSAGE))
+        response.headers.update(get_request_id_headers())
+        return response
+
     async def handle_dependency_failure(request: Request, error: Exception) -> JSONResponse:
-        logger.error("dependency failed: path=%s", request.url.path, exc_info=error)
+        logger.error("dependency failed", exc_info=error)
         message = next(
             message
             for error_class, message in UNAVAILABLE_MESSAGES.items()

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from limits.storage import RedisStorage
+from limits.storage import MemoryStorage, RedisStorage
 from limits.strategies import MovingWindowRateLimiter
 from redis import Redis
 from redis.backoff import NoBackoff
@@ -17,14 +17,13 @@ from redis.retry import Retry
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from kickslot.core.circuit_breaker import REDIS_TIMEOUT_SECONDS, RedisCircuitBreaker
 from kickslot.core.clock import Clock
 from kickslot.core.database import create_database_engine
 from kickslot.core.email import EmailSender
 from kickslot.core.gateway import PaymentGateway
 from kickslot.core.push import PushSender
 from kickslot.core.settings import Settings
-
-REDIS_TIMEOUT_SECONDS = 1
 
 
 @dataclass(frozen=True)
@@ -67,6 +66,8 @@ class Runtime:
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             retry=Retry(NoBackoff(), retries=1),
         )
+        self.redis_breaker = RedisCircuitBreaker()
+        self.fallback_rate_limiter = MovingWindowRateLimiter(MemoryStorage())
         self.rate_limiter = MovingWindowRateLimiter(
             RedisStorage(
                 settings.redis_url,

@@ -37,7 +37,8 @@ def publish_event(
 
     def publish_message(runtime: Runtime) -> None:
         try:
-            runtime.redis.publish(get_redis_channel(runtime.settings), message)
+            with runtime.redis_breaker.guard_call():
+                runtime.redis.publish(get_redis_channel(runtime.settings), message)
         except RedisError as error:
             logger.warning("event not published: event_type=%s, error=%r", event_type, error)
 

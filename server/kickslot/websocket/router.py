@@ -1,4 +1,5 @@
 from contextlib import suppress
+from uuid import UUID
 
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -6,6 +7,8 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.security.utils import get_authorization_scheme_param
 
 from kickslot.accounts.authentication import authenticate_token
+from kickslot.accounts.models import AuthSession
+from kickslot.core.error_handlers import UNAVAILABLE_MESSAGES
 from kickslot.core.errors import UnauthorizedError, UnavailableError
 from kickslot.core.runtime import AppRuntime, Runtime
 from kickslot.realtime.service import SESSION_REVOKED_EVENT, get_session_channel, get_user_channel
@@ -42,6 +45,18 @@ async def send_events(
     raise UnauthorizedError
 
 
+def get_session_seconds_left(runtime: Runtime, session_id: UUID) -> float:
+    with runtime.begin_read() as transaction:
+        auth_session = transaction.session.get(AuthSession, session_id)
+        return (auth_session.expires_at - transaction.now).total_seconds() if auth_session else 0
+
+
+async def wait_for_session_expiry(runtime: Runtime, session_id: UUID) -> None:
+    while (seconds := await run_in_threadpool(get_session_seconds_left, runtime, session_id)) > 0:
+        await anyio.sleep(seconds)
+    raise UnauthorizedError
+
+
 async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -> None:
     hub: Hub = websocket.app.state.hub
     connection = Connection(await run_in_threadpool(authenticate_token, runtime, token))
@@ -52,6 +67,7 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -
         async with anyio.create_task_group() as task_group:
             task_group.start_soon(receive_frames, websocket, runtime, hub, connection)
             task_group.start_soon(send_events, websocket, runtime, token, connection)
+            task_group.start_soon(wait_for_session_expiry, runtime, connection.caller.session_id)
     finally:
         channels = list(connection.channels)
         hub.remove_connection(connection)
@@ -65,9 +81,14 @@ async def open_socket(websocket: WebSocket, runtime: AppRuntime) -> None:
     # A socket closed before it is accepted reaches the app as 1006, without the close code.
     await websocket.accept()
     _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
+    close_code: int | None = None
     try:
         await serve_connection(websocket, runtime, token)
+    except* tuple(UNAVAILABLE_MESSAGES):
+        close_code = status.WS_1013_TRY_AGAIN_LATER
     except* UnauthorizedError:
-        await websocket.close(UNAUTHORIZED_CLOSE_CODE)
+        close_code = UNAUTHORIZED_CLOSE_CODE
     except* WebSocketDisconnect:
-        pass
+        close_code = None
+    if close_code:
+        await websocket.close(close_code)
