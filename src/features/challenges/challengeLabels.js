@@ -15,7 +15,7 @@ export const HALF_STATUS_PILLS = {
   charging: { label: 'Charging the card', tone: 'warning' },
   due: { label: 'Waiting for payment', tone: 'warning' },
   paid: { label: 'Paid', tone: 'success', icon: 'check' },
-  partly_refunded: { label: 'Refunded, less the deposit', tone: 'neutral' },
+  partly_refunded: { label: 'Partly refunded', tone: 'neutral' },
   refunded: { label: 'Refunded', tone: 'neutral' },
 };
 

@@ -3,63 +3,11 @@ import {
   useCancelBookingMutation,
   useGetCancellationQuoteQuery,
 } from '../../../api';
-import {
-  AmountRow,
-  Card,
-  CardSkeleton,
-  ConfirmSheet,
-  QueryState,
-  Text,
-} from '../../../components';
+import { CardSkeleton, ConfirmSheet, QueryState } from '../../../components';
 import { showToast } from '../../../store/toastSlice';
 import { formatMoney } from '../../../utils/money';
 import { formatPeriod } from '../../../utils/time';
-
-function RefundQuote({ quote }) {
-  const { refundAmount, keptAmount, owedByVenueAmount, currency } = quote;
-  return (
-    <Card>
-      <AmountRow
-        label="Paid in the app"
-        amount={refundAmount + keptAmount}
-        currency={currency}
-      />
-      {keptAmount > 0 && (
-        <AmountRow
-          label="Deposit kept"
-          amount={-keptAmount}
-          currency={currency}
-          color="error"
-        />
-      )}
-      <AmountRow
-        isTotal
-        label="Refund"
-        amount={refundAmount}
-        currency={currency}
-      />
-      {quote.opponentRefundAmount > 0 && (
-        <Text variant="detail" color="muted">
-          The other team gets its{' '}
-          {formatMoney(quote.opponentRefundAmount, currency)} back.
-        </Text>
-      )}
-      {quote.teammateRefundAmount > 0 && (
-        <Text variant="detail" color="muted">
-          Your teammates get {formatMoney(quote.teammateRefundAmount, currency)}{' '}
-          of their shares back, each to their own card.
-        </Text>
-      )}
-      {owedByVenueAmount > 0 && (
-        <AmountRow
-          label="Owed to you by the venue"
-          amount={owedByVenueAmount}
-          currency={currency}
-        />
-      )}
-    </Card>
-  );
-}
+import { RefundQuote } from './RefundQuote';
 
 /** Shows the exact refund. The API refuses the cancellation if that amount has changed since. */
 export function CancellationSheet({ booking, isVisible, onClose }) {
@@ -94,7 +42,7 @@ export function CancellationSheet({ booking, isVisible, onClose }) {
     <ConfirmSheet
       isDestructive
       title="Cancel this booking?"
-      message={`${formatPeriod(booking)} goes back on sale. Refunds return to the card that paid.`}
+      message={`${formatPeriod(booking)} goes back on sale.`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep booking"
       isVisible={isVisible}
