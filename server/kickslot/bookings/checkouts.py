@@ -10,7 +10,7 @@ from kickslot.core.gateway import ChargeRequest, HostedPage
 from kickslot.core.runtime import Runtime, Transaction
 from kickslot.core.settings import Settings
 from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
-from kickslot.payments.polling import FIRST_POLL_DELAY as FIRST_POLL_DELAY
+from kickslot.payments.polling import FIRST_POLL_DELAY
 from kickslot.payments.schemas import PaymentResponse
 from kickslot.payments.service import build_payment_response
 

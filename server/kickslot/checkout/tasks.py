@@ -1,10 +1,8 @@
 import logging
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
-from kickslot.bookings.checkouts import FIRST_POLL_DELAY
 from kickslot.challenges.events import CHALLENGE_ACCEPTED_TOPIC
 from kickslot.challenges.halves import recover_lost_charge, request_poster_payment, submit_half
 from kickslot.checkout.reconciliation import reconcile_payment
@@ -13,16 +11,13 @@ from kickslot.core.jobs import run_periodically
 from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.runtime import Runtime
 from kickslot.payments.models import Payment
-
-# Longer than processors keep a checkout open. Rejected payments are polled too, since an
-# approval can follow a rejection.
-POLLING_PERIOD = timedelta(days=30)
+from kickslot.payments.polling import FIRST_POLL_DELAY, compute_next_poll_time
 
 logger = logging.getLogger(__name__)
 
 
 def claim_due_payment(runtime: Runtime) -> Payment | None:
-    """Schedule the next poll of a due payment. The delay grows with the payment's age."""
+    """Schedule the next poll of a due payment."""
     with runtime.begin_transaction() as transaction:
         payment = transaction.session.scalar(
             select(Payment)
@@ -32,14 +27,14 @@ def claim_due_payment(runtime: Runtime) -> Payment | None:
             .with_for_update(key_share=True, skip_locked=True)
         )
         if payment:
-            age = transaction.now - payment.created_at
-            next_poll_at = transaction.now + max(FIRST_POLL_DELAY, age / 4)
-            payment.next_poll_at = next_poll_at if age < POLLING_PERIOD else None
+            payment.next_poll_at = compute_next_poll_time(
+                payment, transaction.now, FIRST_POLL_DELAY
+            )
         return payment
 
 
 @run_periodically(interval_seconds=10)
-def poll_unapproved_payments(runtime: Runtime) -> None:
+def poll_payments(runtime: Runtime) -> None:
     while payment := claim_due_payment(runtime):
         assert payment.provider_ref, f"polled payment has no provider_ref: payment_id={payment.id}"
         try:
