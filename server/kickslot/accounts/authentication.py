@@ -40,9 +40,9 @@ class OnboardedCaller(Caller):
 
 def authenticate_token(runtime: Runtime, token: str) -> Caller:
     session_id = decode_token(runtime.settings, token)
-    with runtime.begin_read() as transaction:
-        parameters = {"session_id": session_id, "now": transaction.now}
-        row = transaction.session.connection().execute(CALLER_STATEMENT, parameters).first()
+    parameters = {"session_id": session_id, "now": runtime.adapters.clock.get_time()}
+    with runtime.autocommit_engine.connect() as connection:
+        row = connection.execute(CALLER_STATEMENT, parameters).first()
     if row is None:
         raise UnauthorizedError
     return Caller(row.id, session_id, row.role, row.region_id)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.core.database import Entity
@@ -32,11 +32,13 @@ class User(Entity):
     """`username`, `nickname` and `region_id` are NULL until onboarding."""
 
     __tablename__ = "users"
+    __table_args__ = (Index(None, "region_id", "nickname", "id"),)
 
     # `email` and `username` are stored in lower case.
     email: Mapped[str] = mapped_column(unique=True)
     username: Mapped[str | None] = mapped_column(unique=True)
-    nickname: Mapped[str | None]
+    # With the collation of `collate_name`, the index serves lists that sort by name.
+    nickname: Mapped[str | None] = mapped_column(Text(collation="und-x-icu"))
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)
     region_id: Mapped[UUID | None] = mapped_column(ForeignKey("regions.id"), index=True)
     photo_id: Mapped[UUID | None] = mapped_column(ForeignKey("images.id", ondelete="SET NULL"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import BindParameter, ColumnElement, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.availability.models import FavouriteField
@@ -10,7 +10,7 @@ from kickslot.venues.models import Field
 from kickslot.venues.service import find_listed_field
 
 
-def build_favourite_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_favourite_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Whether a `Field` is a favourite of `user_id`."""
     return Field.id.in_(select(FavouriteField.field_id).filter_by(user_id=user_id))
 

@@ -1,8 +1,8 @@
-from collections.abc import Sequence
 from datetime import timedelta
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Text, bindparam, cast, select
 
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN, OccupancyMap
 from kickslot.availability.schemas import GridResponse, SlotResponse
@@ -10,7 +10,7 @@ from kickslot.bookings.events import SlotStatus
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
 from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
-from kickslot.venues.pricing import PriceRule, compute_slot_price
+from kickslot.venues.pricing import Price, compute_price, map_multipliers
 from kickslot.venues.slots import GRID_DAY_COUNT, Slot, iterate_grid_days
 
 # Covers the last day's slots after midnight.
@@ -18,7 +18,7 @@ GRID_SPAN = timedelta(days=GRID_DAY_COUNT + 2)
 GRID_STATEMENT = (
     select(
         Field.base_price,
-        Field.price_rules,
+        cast(Field.price_rules, Text),
         Complex.opening_hours,
         Complex.time_zone,
         OCCUPIED_PERIODS_COLUMN,
@@ -28,16 +28,13 @@ GRID_STATEMENT = (
 )
 
 
-def build_slot_response(
-    slot: Slot, status: SlotStatus, base_price: int, price_rules: Sequence[PriceRule]
-) -> SlotResponse:
-    price, fee = compute_slot_price(base_price, price_rules, slot.weekday, slot.hour)
+def build_slot_response(slot: Slot, status: SlotStatus, price: Price) -> SlotResponse:
     return {
         "start": slot.local_start,
         "end": slot.local_end,
         "status": status,
-        "price": price,
-        "fee": fee,
+        "price": price.price,
+        "fee": price.fee,
     }
 
 
@@ -50,14 +47,20 @@ def build_grid(transaction: Transaction, field_id: UUID) -> GridResponse:
         "range_end": now + GRID_SPAN,
     }
     row = transaction.session.connection().execute(GRID_STATEMENT, parameters).first()
-    base_price, price_rules, opening_hours, time_zone, periods = require_found(row, "field")
+    base_price, rules_json, opening_hours, time_zone, periods = require_found(row, "field")
     occupancy = OccupancyMap(periods)
+    multipliers = map_multipliers(rules_json)
+    prices = {pct: compute_price(base_price, pct) for pct in set(chain(*multipliers.values()))}
     return {
         "days": [
             {
                 "date": day,
                 "slots": [
-                    build_slot_response(slot, occupancy.get_status(slot), base_price, price_rules)
+                    build_slot_response(
+                        slot,
+                        occupancy.get_status(slot),
+                        prices[multipliers[slot.weekday][slot.hour]],
+                    )
                     for slot in slots
                 ],
             }

@@ -1,7 +1,6 @@
 """Loads what occupies a field as one column, so that any number of fields needs one statement."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from typing import Any
 
 from sqlalchemy import (
@@ -73,10 +72,6 @@ def build_occupied_periods_column() -> ColumnElement[Sequence[OccupiedPeriod]]:
 OCCUPIED_PERIODS_COLUMN = build_occupied_periods_column()
 
 
-def get_step(instant: datetime) -> int:
-    return int(instant.timestamp()) // STEP_SECONDS
-
-
 class OccupancyMap:
     def __init__(self, periods: Sequence[OccupiedPeriod]) -> None:
         # A slot is occupied if a period covers its start or starts within its four steps.
@@ -87,4 +82,4 @@ class OccupancyMap:
         }
 
     def get_status(self, slot: Slot) -> SlotStatus:
-        return STATUSES[self.status_index_by_step.get(get_step(slot.start), 0)]
+        return STATUSES[self.status_index_by_step.get(slot.start_timestamp // STEP_SECONDS, 0)]

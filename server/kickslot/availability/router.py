@@ -27,13 +27,23 @@ from kickslot.venues.service import build_field_response, find_listed_field
 router = APIRouter()
 
 
-@router.get("/fields", tags=["fields", "account", "bookings", "favourites"])
+def create_json_response(content: object) -> Response:
+    """Skips FastAPI's second validation of `content`, and the thread switch that it needs."""
+    return Response(to_json(content, by_alias=True), media_type="application/json")
+
+
+@router.get(
+    "/fields",
+    tags=["fields", "account", "bookings", "favourites"],
+    response_model=Page[FieldSearchResult],
+)
 def search_fields(
     query: Annotated[FieldSearchQuery, Query()], user: CurrentUser, runtime: AppRuntime
-) -> Page[FieldSearchResult]:
+) -> Response:
     """With a date or an hour, only fields that have a free slot then are returned."""
     with runtime.begin_read() as transaction:
-        return search_listed_fields(transaction, query, user)
+        page = search_listed_fields(transaction, query, user)
+    return create_json_response(page)
 
 
 @router.get("/fields/{field_id}", tags=["fields"])
@@ -47,7 +57,8 @@ def get_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldRe
 @router.get("/fields/{field_id}/slots", tags=["fields", "bookings"], response_model=GridResponse)
 def get_slot_grid(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> Response:
     with runtime.begin_read() as transaction:
-        return Response(to_json(build_grid(transaction, field_id)), media_type="application/json")
+        grid = build_grid(transaction, field_id)
+    return create_json_response(grid)
 
 
 @router.get("/fields/{field_id}/user-state", tags=["bookings", "favourites", "slot_alerts"])

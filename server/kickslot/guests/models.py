@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kickslot.accounts.models import User
 from kickslot.core.database import Entity
@@ -32,16 +32,17 @@ class Vacancy(Entity):
     # A guest who leaves reopens no place of a closed vacancy.
     is_closed: Mapped[bool]
 
+    # Lists filter and sort on this subquery. With `Match.start`, PostgreSQL would walk the index of
+    # every upcoming match to find one region's vacancies.
+    start: Mapped[datetime | None] = column_property(
+        select(Match.start).where(Match.id == match_id).correlate_except(Match).scalar_subquery()
+    )
+
     match: Mapped[Match] = relationship()
     publisher: Mapped[User] = relationship()
     requests: Mapped[list["GuestRequest"]] = relationship(
         order_by="GuestRequest.created_at", cascade="all, delete-orphan"
     )
-
-    @property
-    def start(self) -> datetime | None:
-        """The sort key that `fetch_page` reads for `Match.start`."""
-        return self.match.start
 
     def has_opening(self, is_goalkeeper: bool) -> bool:
         outfield_count = self.player_count - self.goalkeeper_count

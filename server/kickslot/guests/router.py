@@ -18,7 +18,6 @@ from kickslot.guests.schemas import (
     VacancyResponse,
     VacancySummary,
 )
-from kickslot.matches.models import Match
 from kickslot.matches.results import lock_match
 from kickslot.matches.service import get_visible_match
 
@@ -36,7 +35,7 @@ def list_vacancies(
         now = transaction.now
         statement = service.select_open_vacancies(user, now)
         vacancies, next_cursor = fetch_page(
-            transaction.session, statement, query, [Match.start, Vacancy.id]
+            transaction.session, statement, query, [Vacancy.start, Vacancy.id]
         )
         items = [service.build_vacancy_summary(vacancy, user.id, now) for vacancy in vacancies]
     return Page(items=items, next_cursor=next_cursor)

@@ -62,7 +62,7 @@ def select_open_vacancies(user: OnboardedCaller, now: datetime) -> Select[Vacanc
     return select_vacancies().where(
         Vacancy.region_id == user.region_id,
         Vacancy.player_count > 0,
-        Match.start > now,
+        Vacancy.start > now,
         Match.cancelled_at.is_(None),
         Booking.status.is_distinct_from(BookingStatus.CANCELLED),
         build_public_condition(user.id),

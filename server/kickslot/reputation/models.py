@@ -45,7 +45,6 @@ class PopularityTotal(Base):
     """A sum of the ledger, written in the same transaction as its entries."""
 
     __tablename__ = "popularity_totals"
-    __table_args__ = (Index(None, "period_key", "points", "user_id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     # "all_time", or a month such as "2027-01".

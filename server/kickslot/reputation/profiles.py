@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, or_, select
+from sqlalchemy import and_, case, func, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.models import User
@@ -65,16 +65,24 @@ def list_recent_matches(
     transaction: Transaction, user_id: UUID, viewer_id: UUID
 ) -> list[RecentMatch]:
     """A match that `viewer_id` cannot open is listed only once it has a confirmed result."""
-    results = TEAM_RESULTS.c
     is_home = LINE_UPS.c.side == MatchSide.HOME
     team_id = case((is_home, Match.home_team_id), else_=Match.away_team_id)
+    # With its LIMIT, this runs once per match. A plain join reads every result in the database.
+    team_result = (
+        select(TEAM_RESULTS)
+        .where(TEAM_RESULTS.c.match_id == Match.id, TEAM_RESULTS.c.team_id == team_id)
+        .correlate(Match, LINE_UPS)
+        .limit(1)
+        .lateral()
+    )
+    results = team_result.c
     can_open = func.coalesce(build_visibility_condition(viewer_id), False)
     rows = transaction.session.execute(
         select(Match, is_home.label("is_home"), can_open.label("can_open"))
         .add_columns(results.outcome, results.goals_for, results.goals_against)
         .add_columns(PlayerStat.goals, PlayerStat.assists)
         .join_from(Match, LINE_UPS, LINE_UPS.c.match_id == Match.id)
-        .outerjoin(TEAM_RESULTS, and_(results.match_id == Match.id, results.team_id == team_id))
+        .outerjoin(team_result, true())
         .outerjoin(PlayerStat, and_(PlayerStat.match_id == Match.id, PlayerStat.user_id == user_id))
         .where(LINE_UPS.c.user_id == user_id, LINE_UPS.c.is_participant)
         .where(build_played_condition(transaction.now), or_(can_open, results.outcome.is_not(None)))

@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import contains_eager
+from sqlalchemy import ColumnElement, and_, any_, func, select
+from sqlalchemy.orm import selectinload
 
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.accounts.models import User
@@ -28,8 +28,11 @@ def get_current_period_key(transaction: Transaction, region_id: UUID, period: Ra
 
 
 def build_ranked_condition(region_id: UUID, period_key: str) -> ColumnElement[bool]:
+    """The array makes PostgreSQL look up the region's players instead of scanning all totals."""
+    player_ids = select(User.id).where(User.region_id == region_id, IS_ACTIVE_PLAYER)
     return and_(
-        PopularityTotal.period_key == period_key, User.region_id == region_id, IS_ACTIVE_PLAYER
+        PopularityTotal.period_key == period_key,
+        PopularityTotal.user_id == any_(func.array(player_ids.scalar_subquery())),
     )
 
 
@@ -39,7 +42,6 @@ def get_ranks_by_points(
     """Return the rank of each total from `min_points` up. Equal points share a rank: 1, 2, 2, 4."""
     rows = transaction.session.execute(
         select(PopularityTotal.points, func.count())
-        .join(User)
         .where(is_ranked, PopularityTotal.points >= min_points)
         .group_by(PopularityTotal.points)
         .order_by(PopularityTotal.points.desc())
@@ -59,10 +61,7 @@ def fetch_ranking_page(
     is_ranked = build_ranked_condition(region_id, period_key)
     totals, next_cursor = fetch_page(
         transaction.session,
-        select(PopularityTotal)
-        .join(User)
-        .where(is_ranked)
-        .options(contains_eager(PopularityTotal.user)),
+        select(PopularityTotal).where(is_ranked).options(selectinload(PopularityTotal.user)),
         query,
         [PopularityTotal.points, PopularityTotal.user_id],
         is_descending=True,

@@ -1,6 +1,8 @@
 """Slot prices and fees. Pure functions."""
 
+import json
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from typing_extensions import TypedDict
@@ -36,11 +38,25 @@ def find_multiplier_pct(rules: Sequence[PriceRule], weekday: int, hour: int) -> 
     return 100
 
 
+def compute_price(base_price: int, multiplier_pct: int) -> Price:
+    price = apply_percentage(base_price, multiplier_pct)
+    return Price(price, apply_percentage(price, FEE_PCT))
+
+
 def compute_slot_price(
     base_price: int, rules: Sequence[PriceRule], weekday: int, hour: int
 ) -> Price:
-    price = apply_percentage(base_price, find_multiplier_pct(rules, weekday, hour))
-    return Price(price, apply_percentage(price, FEE_PCT))
+    return compute_price(base_price, find_multiplier_pct(rules, weekday, hour))
+
+
+@lru_cache(maxsize=2048)
+def map_multipliers(rules_json: str) -> dict[int, tuple[int, ...]]:
+    """Return each weekday's multiplier by hour. The key is the rules' content, so none is stale."""
+    rules = json.loads(rules_json)
+    return {
+        weekday: tuple(find_multiplier_pct(rules, weekday, hour) for hour in range(24))
+        for weekday in range(1, 8)
+    }
 
 
 def compute_total_price(

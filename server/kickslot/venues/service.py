@@ -1,15 +1,37 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Row, Select, select
 from sqlalchemy.orm import contains_eager
 
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
-from kickslot.core.schemas import Coordinates
 from kickslot.media.service import build_image_response
-from kickslot.venues.models import IS_FIELD_LISTED, Amenity, Complex, Field
+from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
 from kickslot.venues.pricing import FEE_PCT
-from kickslot.venues.schemas import ComplexSummary, FieldFormat, FieldResponse
+from kickslot.venues.schemas import FieldResponse
+
+# What `build_field_values` reads, for statements that skip the cost of loading entities.
+FIELD_COLUMNS = (
+    Field.id,
+    Field.complex_id,
+    Field.name,
+    Field.surface,
+    Field.format,
+    Field.base_price,
+    Field.photo_ids,
+    Field.rating_total,
+    Field.rating_count,
+    Complex.name.label("complex_name"),
+    Complex.currency,
+    Complex.deposit_pct,
+    Complex.address,
+    Complex.phone,
+    Complex.lat,
+    Complex.lng,
+    Complex.amenities,
+)
+FieldRow = Row[*tuple[Any, ...]]
 
 
 def select_listed_fields() -> Select[Field]:
@@ -34,26 +56,32 @@ def compute_average_rating(rating_total: int, rating_count: int) -> float | None
     return round(rating_total / rating_count, 1) if rating_count else None
 
 
+def build_field_values(
+    field: Field | FieldRow, complex_: Complex | FieldRow, complex_name: str
+) -> dict[str, Any]:
+    """Return the input of `FieldResponse`, from entities or from a row of `FIELD_COLUMNS`."""
+    return {
+        "id": field.id,
+        "name": field.name,
+        "surface": field.surface,
+        "format": field.format,
+        "basePrice": field.base_price,
+        "currency": complex_.currency,
+        "depositPct": complex_.deposit_pct,
+        "feePct": FEE_PCT,
+        "photos": [build_image_response(photo_id) for photo_id in field.photo_ids],
+        "rating": compute_average_rating(field.rating_total, field.rating_count),
+        "ratingCount": field.rating_count,
+        "complex": {
+            "id": field.complex_id,
+            "name": complex_name,
+            "address": complex_.address,
+            "phone": complex_.phone,
+            "location": {"lat": complex_.lat, "lng": complex_.lng},
+            "amenities": complex_.amenities,
+        },
+    }
+
+
 def build_field_response(field: Field) -> FieldResponse:
-    complex_ = field.complex
-    return FieldResponse(
-        id=field.id,
-        name=field.name,
-        surface=field.surface,
-        format=FieldFormat(field.format),
-        base_price=field.base_price,
-        currency=complex_.currency,
-        deposit_pct=complex_.deposit_pct,
-        fee_pct=FEE_PCT,
-        photos=[build_image_response(photo_id) for photo_id in field.photo_ids],
-        rating=compute_average_rating(field.rating_total, field.rating_count),
-        rating_count=field.rating_count,
-        complex=ComplexSummary(
-            id=complex_.id,
-            name=complex_.name,
-            address=complex_.address,
-            phone=complex_.phone,
-            location=Coordinates(lat=complex_.lat, lng=complex_.lng),
-            amenities=[Amenity(amenity) for amenity in complex_.amenities],
-        ),
-    )
+    return FieldResponse(**build_field_values(field, field.complex, field.complex.name))

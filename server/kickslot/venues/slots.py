@@ -28,6 +28,7 @@ class Slot(NamedTuple):
 
     start: datetime
     end: datetime
+    start_timestamp: int
     weekday: int
     hour: int
     local_start: str
@@ -53,6 +54,7 @@ def create_slot(start: datetime, time_zone: str) -> Slot:
     return Slot(
         start=start,
         end=end,
+        start_timestamp=int(start.timestamp()),
         weekday=local_start.isoweekday(),
         hour=local_start.hour,
         local_start=local_start.isoformat(),
@@ -93,11 +95,18 @@ def list_day_slots(
 
 
 def iterate_grid_days(
-    opening_hours: Sequence[OpeningPeriod], time_zone: str, now: datetime
+    opening_hours: Sequence[OpeningPeriod],
+    time_zone: str,
+    now: datetime,
+    only_day: date | None = None,
 ) -> Iterator[tuple[date, list[Slot]]]:
     """Yield 14 days of unstarted slots, preceded by yesterday while its period still has one."""
     today = get_local_date(now, time_zone)
-    for offset in range(-1, GRID_DAY_COUNT):
+    offsets: Sequence[int] = range(-1, GRID_DAY_COUNT)
+    if only_day:
+        only_offset = (only_day - today).days
+        offsets = [only_offset] if only_offset in offsets else []
+    for offset in offsets:
         day = today + timedelta(days=offset)
         slots = [slot for slot in list_day_slots(opening_hours, time_zone, day) if slot.start > now]
         if slots or day >= today:

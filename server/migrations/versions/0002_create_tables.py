@@ -109,7 +109,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("username", sa.Text(), nullable=True),
-        sa.Column("nickname", sa.Text(), nullable=True),
+        sa.Column("nickname", sa.Text(collation="und-x-icu"), nullable=True),
         sa.Column(
             "role",
             sa.Enum("player", "owner", "admin", name="role", native_enum=False, length=32),
@@ -148,6 +148,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("username", name=op.f("uq_users_username")),
     )
     op.create_index(op.f("ix_users_region_id"), "users", ["region_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_region_id_nickname_id"),
+        "users",
+        ["region_id", "nickname", "id"],
+        unique=False,
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -368,12 +374,6 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_popularity_totals_user_id")
         ),
         sa.PrimaryKeyConstraint("user_id", "period_key", name=op.f("pk_popularity_totals")),
-    )
-    op.create_index(
-        op.f("ix_popularity_totals_period_key_points_user_id"),
-        "popularity_totals",
-        ["period_key", "points", "user_id"],
-        unique=False,
     )
     op.create_table(
         "reports",
