@@ -58,6 +58,14 @@ test('reporting a banner', async ({ openApp }) => {
   await captureScreen(page, 'safety-report-banner');
 });
 
+test('reporting a team', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('dani'), '/players');
+  await page.getByRole('tab', { name: 'Teams' }).click();
+  await getVisibleText(page, 'Río Rovers').click();
+  await tapButton(page, 'Report team');
+  await captureScreen(page, 'safety-report-team');
+});
+
 test("an owner's deletion with bookings to settle", async ({ openApp }) => {
   const page = await openApp(
     await signInDemoUser('carmen'),
