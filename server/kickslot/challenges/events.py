@@ -68,6 +68,8 @@ def announce_posting(transaction: Transaction, challenge: Challenge) -> None:
     """Notify the other captains of the region, once."""
     if challenge.announced_at or challenge.closure_reason or challenge.acceptance:
         return
+    if challenge.team.hidden_at:
+        return
     challenge.announced_at = transaction.now
     statement = (
         select(User.id)
@@ -81,7 +83,7 @@ def announce_posting(transaction: Transaction, challenge: Challenge) -> None:
         )
     )
     captain_ids = transaction.session.scalars(statement).all()
-    body = f"{challenge.team.name} want a match: {describe_booking(challenge.booking)}."
+    body = f"{challenge.team.public_name} want a match: {describe_booking(challenge.booking)}."
     title = "New challenge nearby"
     notify_captains(transaction, challenge, captain_ids, title, body, is_emailed=False)
     publish_change(transaction, captain_ids, "challenges")
@@ -91,8 +93,8 @@ def announce_acceptance(
     transaction: Transaction, challenge: Challenge, acceptance: Acceptance
 ) -> None:
     body = (
-        f"{acceptance.team.name} accepted your challenge for {describe_booking(challenge.booking)}."
-        " The field is booked once both halves are paid."
+        f"{acceptance.team.public_name} accepted your challenge for "
+        f"{describe_booking(challenge.booking)}. The field is booked once both halves are paid."
     )
     recipient_ids = [challenge.captain_id]
     title = "Challenge accepted"
@@ -107,7 +109,7 @@ def send_payment_request(
     body = (
         f"Pay {format_amount(half.amount, half.currency)} by "
         f"{format_local_time(acceptance.expires_at, booking.time_zone)} to play "
-        f"{acceptance.team.name}: {describe_booking(booking)}."
+        f"{acceptance.team.public_name}: {describe_booking(booking)}."
     )
     notify_users(
         transaction,
@@ -125,7 +127,7 @@ def announce_confirmation(
     transaction: Transaction, challenge: Challenge, acceptance: Acceptance
 ) -> None:
     """The accepting captain receives the match's own notification."""
-    body = f"Both halves are paid. You play {acceptance.team.name}: "
+    body = f"Both halves are paid. You play {acceptance.team.public_name}: "
     body += f"{describe_booking(challenge.booking)}."
     recipient_ids = [challenge.captain_id]
     notify_captains(transaction, challenge, recipient_ids, "Match on", body, is_emailed=False)
@@ -142,7 +144,7 @@ def announce_reopening(
         cause = (
             "Your team's half wasn't paid"
             if has_failed
-            else f"The match with {other_team.name} fell through"
+            else f"The match with {other_team.public_name} fell through"
         )
         body = f"{cause}, so the challenge for {description} is open again."
         notify_captains(transaction, challenge, [user_id], "Challenge reopened", body)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, update
 
 from kickslot.accounts.models import User
 from kickslot.campaigns.models import Campaign
@@ -67,7 +67,7 @@ def set_campaign_hidden(transaction: Transaction, campaign_id: UUID, is_hidden: 
 
 
 def remove_image(transaction: Transaction, image_id: UUID) -> None:
-    """Remove an image wherever it is used. A campaign needs its image, so it is hidden instead."""
+    """Remove an image wherever it is used. A campaign needs its image, so it is deleted too."""
     session = transaction.session
     image = require_found(session.get(Image, image_id, with_for_update=True), "image")
     for model, column in ((User, User.photo_id), (Team, Team.crest_id)):
@@ -79,9 +79,9 @@ def remove_image(transaction: Transaction, image_id: UUID) -> None:
         .where(func.array_position(Field.photo_ids, image_id).is_not(None))
         .values(photo_ids=func.array_remove(Field.photo_ids, image_id))
     )
-    campaign_ids = session.scalars(select(Campaign.id).where(Campaign.image_id == image_id)).all()
-    for campaign_id in campaign_ids:
-        set_campaign_hidden(transaction, campaign_id, is_hidden=True)
-    publish_change(transaction, [image.uploader_id], "account", "teams", "complexes", "tournaments")
-    if not campaign_ids:
-        session.delete(image)
+    campaigns = delete(Campaign).where(Campaign.image_id == image_id)
+    for campaign_id in session.scalars(campaigns.returning(Campaign.id)).all():
+        close_reports(transaction, campaign_id, ReportStatus.UPHELD)
+    tags = ("account", "teams", "complexes", "tournaments", "campaigns")
+    publish_change(transaction, [image.uploader_id], *tags)
+    session.delete(image)

@@ -1,4 +1,4 @@
-"""Suspending and restoring users and complexes. Confirmed bookings stay. All are idempotent."""
+"""Suspending and restoring users and complexes. Confirmed bookings stay."""
 
 from uuid import UUID
 
@@ -9,16 +9,18 @@ from kickslot.accounts.sessions import revoke_sessions
 from kickslot.bookings.models import Booking
 from kickslot.bookings.owner_changes import cancel_as_owner
 from kickslot.challenges.lifecycle import cancel_user_challenges
-from kickslot.core.errors import require_found
+from kickslot.core.errors import ConflictError, require_found
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.moderation.reports import close_reports
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import EMAIL_TOPIC, notify_users
 from kickslot.owner_venues.locking import lock_owned_complex
-from kickslot.privacy.withdrawal import cancel_own_holds, lock_affected_fields
+from kickslot.privacy.withdrawal import cancel_own_holds, find_successor_id, lock_affected_fields
 from kickslot.realtime.service import publish_change
 from kickslot.safety.models import ReportStatus
+from kickslot.teams.roster import transfer_captaincy
+from kickslot.teams.service import lock_team
 from kickslot.venues.models import Complex
 
 
@@ -96,6 +98,18 @@ def suspend_user(transaction: Transaction, user_id: UUID) -> None:
     cancel_unconfirmed_bookings(transaction, user_id)
     text = "You can't sign in for now. Confirmed bookings still stand."
     send_account_email(transaction, user, "Your Kickslot account is suspended", text)
+
+
+def replace_suspended_captain(transaction: Transaction, team_id: UUID) -> UUID:
+    """Return the new captain's id. Only a captain can invite, challenge and report results."""
+    team = lock_team(transaction, team_id)
+    if not (team.captain_id and transaction.session.get_one(User, team.captain_id).suspended_at):
+        raise ConflictError("captain_active", "This team's captain isn't suspended.")
+    successor_id = find_successor_id(transaction, team)
+    if successor_id is None or transaction.session.get_one(User, successor_id).suspended_at:
+        raise ConflictError("no_successor", "This team has no other member who could lead it.")
+    transfer_captaincy(transaction, team, successor_id)
+    return successor_id
 
 
 def restore_user(transaction: Transaction, user_id: UUID) -> None:

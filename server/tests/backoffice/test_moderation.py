@@ -8,6 +8,7 @@ from dev.factories import add_entity
 from kickslot.accounts.models import User
 from kickslot.chat.models import ChatMessage
 from kickslot.core.email import Email
+from kickslot.privacy.deletion import erase_account
 from kickslot.safety.models import Report
 from kickslot.venues.models import Field
 from tests.support.accounts import sign_in_by_email
@@ -24,8 +25,8 @@ from tests.support.bookings import (
 from tests.support.campaigns import add_image, create_campaign, list_headlines
 from tests.support.challenges import Captain
 from tests.support.chat import add_messages, list_chat_notifications, list_texts, receive_reply
-from tests.support.client import read_json
-from tests.support.teams import create_team
+from tests.support.client import list_notification_titles, read_json
+from tests.support.teams import create_team, get_team
 
 MARKUP_NAME = "<img src=x onerror=alert(1)>"
 
@@ -99,6 +100,62 @@ def test_dismissal_moves_the_report_to_its_tab(admin, message, add_report):
 
 def test_report_of_a_deleted_target_still_opens(admin, add_report, region):
     assert "No longer exists" in admin.read_page(add_report("message", region.id))
+
+
+def test_deleted_users_pages_open_without_their_identity(runtime, admin, player, add_report):
+    team = create_team(player)
+    report_paths = [add_report("player", player.user.id), add_report("team", team.id)]
+    for action in ("suspend", "restore"):
+        admin.submit(f"/users/{player.id}/{action}", reason="spam")
+
+    with runtime.begin_transaction() as transaction:
+        erase_account(transaction, transaction.session.get_one(User, player.user.id))
+
+    paths = [*report_paths, f"/users/{player.id}", f"/teams/{team.id}", "/reports", "/"]
+    text = " ".join(map(admin.read_page, paths))
+    traces = ("Dani", player.user.username, "deleted.invalid", "None")
+    assert [trace for trace in traces if trace in text] == []
+
+
+def test_hidden_teams_challenge_is_not_announced(
+    runtime, admin, player, other_player, field, run_jobs
+):
+    create_team(other_player)
+    captain = Captain(runtime, player, "Offensive")
+    captain.post_challenge(field)
+
+    admin.submit(f"/reports/teams/{captain.team.id}/visibility", isHidden="true")
+    run_jobs()
+
+    assert list_notification_titles(other_player) == []
+
+
+def test_removing_a_banners_image_deletes_it_with_its_campaign(
+    runtime, admin, owner, field, add_report
+):
+    campaign = create_campaign(runtime, owner, field)
+    report_path = add_report("banner", campaign["id"])
+
+    admin.submit(f"/reports/images/{campaign['image']['id']}/remove")
+
+    assert owner.get(campaign["image"]["detailUrl"]).status_code == 404
+    assert "Upheld" in admin.read_page(report_path)
+
+
+def test_suspended_captain_is_replaced(admin, player, other_player):
+    team = create_team(player, other_player)
+    suspend_user(admin, player)
+    assert "Replace captain" in admin.read_page(f"/teams/{team.id}")
+
+    admin.submit(f"/teams/{team.id}/replace-captain")
+
+    assert get_team(other_player, team)["relation"] == "captain"
+
+
+def test_active_captain_is_not_replaced(admin, player, other_player):
+    team = create_team(player, other_player)
+
+    assert admin.post(f"/teams/{team.id}/replace-captain").status_code == 409
 
 
 def test_hidden_team_is_not_found_by_others(admin, player, other_player):

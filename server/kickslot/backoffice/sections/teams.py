@@ -20,7 +20,7 @@ from kickslot.backoffice.sections.users import map_users
 from kickslot.core.schemas import RequestModel
 from kickslot.matches.models import Match
 from kickslot.matches.service import IS_MATCH_ACTIVE, select_matches
-from kickslot.moderation import ghost_teams
+from kickslot.moderation import ghost_teams, suspensions
 from kickslot.players.service import build_name_condition
 from kickslot.teams.models import Team, TeamColor
 from kickslot.teams.service import TEAM_SORT_COLUMNS, list_member_ids
@@ -102,6 +102,11 @@ class TeamSection(Section):
         tournament_id = context.parse_values(EntryForm).tournament_id
         ghost_teams.enter_ghost_team(context.transaction, context.admin, team_id, tournament_id)
         return Outcome("Ghost team entered", AuditTarget.TOURNAMENT, tournament_id, team_id)
+
+    @handle_action("/{team_id:uuid}/replace-captain")
+    def replace_captain(self, context: RequestContext, team_id: UUID) -> Outcome:
+        captain_id = suspensions.replace_suspended_captain(context.transaction, team_id)
+        return Outcome("Suspended captain replaced", AuditTarget.TEAM, team_id, captain_id)
 
     @handle_action("/{team_id:uuid}/hand-over")
     def hand_over_ghost_team(self, context: RequestContext, team_id: UUID) -> Outcome:

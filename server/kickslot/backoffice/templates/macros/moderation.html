@@ -6,7 +6,7 @@
 {% set path = "/reports/" ~ kind ~ "s/" ~ content.id ~ "/visibility" %}
 {% set effects = {
   "message": "It disappears from the chat for everyone.",
-  "team": "Only its members will see it, and nobody can find or join it.",
+  "team": "Nobody can find or join it, and tables and matches list it as “Hidden team”.",
   "campaign": "Players stop seeing the banner, and its owner can't restart it.",
 } %}
 {% if content.hidden_at %}
@@ -17,7 +17,7 @@
 {% endmacro %}
 
 {% macro remove_image_button(image_id, label="Remove image") %}
-{{ forms.dialog("/reports/images/" ~ image_id ~ "/remove", label, "Remove this image?", "It is deleted wherever it is used, and a campaign that shows it is hidden. You can't undo this.", class="btn-sm", is_destructive=true) }}
+{{ forms.dialog("/reports/images/" ~ image_id ~ "/remove", label, "Remove this image?", "It is deleted wherever it is used, with any campaign that shows it. You can't undo this.", class="btn-sm", is_destructive=true) }}
 {% endmacro %}
 
 {% macro image_card(title, image_id) %}

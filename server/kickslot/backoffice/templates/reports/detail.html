@@ -34,9 +34,10 @@
       {% endcall %}
       {{ moderation.image_card("Crest", target.crest_id) }}
     {% else %}
-      {% call ui.card(target.headline, hidden_pill ~ moderation.visibility_button("campaign", target)) %}
-        <div class="card-body"><img class="picture" src="/images/{{ target.image_id }}/detail" alt="The banner" /></div>
+      {% call ui.card("Campaign", moderation.visibility_button("campaign", target)) %}
+        {{ ui.item(target.headline, trailing=hidden_pill) }}
       {% endcall %}
+      {{ moderation.image_card("Banner", target.image_id) }}
     {% endif %}
     {% if reported_user %}
       {% call ui.card({"message": "Sender", "player": "Account", "team": "Captain", "banner": "Owner"}[kind], moderation.user_suspension_button(reported_user)) %}

@@ -6,6 +6,9 @@
 {% block header %}
 {% call ui.heading(team.name, team.region.name, ("Teams", "/teams"), ui.pill(team | team_status)) %}
   {{ moderation.visibility_button("team", team) }}
+  {% if members | selectattr("id", "eq", team.captain_id) | selectattr("suspended_at") | list %}
+    {{ forms.dialog(path ~ "/replace-captain", "Replace captain", "Replace the suspended captain?", "The longest-serving member who isn't suspended becomes captain, and is told.") }}
+  {% endif %}
   {% if is_editable %}
     {% call forms.dialog(path ~ "/edit", "Edit", "Edit ghost team", submit="Save team") %}{% include "teams/inputs.html" %}{% endcall %}
     {% call forms.dialog(path ~ "/hand-over", "Hand over", "Hand over to a real captain", "Ask the player first. They take over the team with its tournaments and results, and the contact is erased. You can't undo this.", class="btn-primary") %}
@@ -36,7 +39,7 @@
       {% endfor %}
     {% endcall %}
     {% if members %}{% call ui.card("Players") %}
-      {% for member in members %}{{ ui.item(member | user, none, "/users/" ~ member.id, trailing=ui.pill("captain") if member.id == team.captain_id) }}{% endfor %}
+      {% for member in members %}{{ ui.item(member | user, "Suspended" if member.suspended_at else none, "/users/" ~ member.id, trailing=ui.pill("captain") if member.id == team.captain_id) }}{% endfor %}
     {% endcall %}{% endif %}
     {{ moderation.image_card("Crest", team.crest_id) }}
     {{ shared.history_card(audit_rows) }}
