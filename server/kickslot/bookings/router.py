@@ -11,29 +11,14 @@ from kickslot.bookings.models import Booking, ReleaseReason
 from kickslot.bookings.schemas import (
     BookingGroup,
     BookingListQuery,
-    BookingRequest,
     BookingResponse,
     CancellationQuote,
     CancellationRequest,
 )
 from kickslot.core.pagination import Page, fetch_page
 from kickslot.core.runtime import AppRuntime
-from kickslot.teams.service import require_own_team
 
 router = APIRouter(prefix="/bookings")
-
-
-@router.post("", status_code=201, tags=["bookings"])
-def create_booking(
-    request: BookingRequest, user: CurrentUser, runtime: AppRuntime
-) -> BookingResponse:
-    """A repeated request returns the caller's hold, and changes its team if `teamId` is sent."""
-    with runtime.begin_transaction() as transaction:
-        require_own_team(transaction, user.id, request.team_id)
-        booking = holds.hold_for_checkout(transaction, user.id, request)
-        if "team_id" in request.model_fields_set:
-            booking.team_id = request.team_id
-        return service.build_booking_response(booking, user.id, transaction.now)
 
 
 @router.get("", tags=["bookings"])

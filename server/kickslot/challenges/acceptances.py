@@ -1,6 +1,6 @@
 """Accepting a challenge, which creates both halves."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from kickslot.bookings.checkouts import add_payment
@@ -14,6 +14,7 @@ from kickslot.core.errors import ApiError, ConflictError, InvalidRequestError
 from kickslot.core.money import split_amount
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
+from kickslot.matches.team_schedules import find_fixture_conflict, lock_team_schedules
 from kickslot.payments.models import PaymentKind
 from kickslot.teams.models import Team
 from kickslot.teams.service import lock_captained_team
@@ -22,12 +23,12 @@ ACCEPTANCE_DURATION = timedelta(minutes=30)
 
 
 def find_refusal(
-    challenge: Challenge, team: Team, captain_id: UUID, now: datetime
+    transaction: Transaction, challenge: Challenge, team: Team, captain_id: UUID
 ) -> ApiError | None:
     """Return why `captain_id` cannot accept an open challenge with `team`, or None."""
     if team.id == challenge.team_id or captain_id == challenge.captain_id:
         return InvalidRequestError("own_challenge", "You can't accept your own challenge.")
-    if count_failures(challenge, captain_id, now) >= MAX_FAILURE_COUNT:
+    if count_failures(challenge, captain_id, transaction.now) >= MAX_FAILURE_COUNT:
         message = "Your half went unpaid twice, so you can't accept this challenge again."
         return ConflictError("too_many_failures", message)
     player_count = challenge.booking.field.format
@@ -37,7 +38,8 @@ def find_refusal(
             f"A {player_count}-a-side match needs {player_count} players, and {team.name} has "
             f"{team.member_count}. Invite {player_count - team.member_count} more to accept.",
         )
-    return None
+    booking = challenge.booking
+    return find_fixture_conflict(transaction, [team.id], booking.start, booking.end)
 
 
 def add_acceptance(
@@ -73,6 +75,7 @@ def start_acceptance(
     """A repeated request returns the same acceptance without extending it."""
     get_visible_challenge(transaction, captain_id, challenge_id)
     team = lock_captained_team(transaction, captain_id, team_id)
+    lock_team_schedules(transaction, [team.id])
     challenge = lock_challenge(transaction, challenge_id)
     if challenge.closure_reason:
         raise ConflictError("challenge_closed", "This challenge is no longer open.")
@@ -80,7 +83,7 @@ def start_acceptance(
         if (acceptance.team_id, acceptance.captain_id) == (team_id, captain_id):
             return acceptance
         raise ConflictError("challenge_taken", "Another team has just accepted this challenge.")
-    if refusal := find_refusal(challenge, team, captain_id, transaction.now):
+    if refusal := find_refusal(transaction, challenge, team, captain_id):
         raise refusal
     acceptance = add_acceptance(transaction, challenge, team, captain_id)
     add_outbox_message(

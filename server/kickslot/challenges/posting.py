@@ -15,6 +15,7 @@ from kickslot.challenges.state import get_closure_reason
 from kickslot.core.errors import InvalidRequestError, RateLimitError
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
+from kickslot.matches.team_schedules import require_no_fixture
 from kickslot.teams.service import lock_captained_team
 
 HOLD_DURATION = timedelta(hours=24)
@@ -68,6 +69,7 @@ def post_challenge(
     now = transaction.now
     transaction.acquire_lock(f"challenges:{captain_id}")
     team = lock_captained_team(transaction, captain_id, request.team_id)
+    require_no_fixture(transaction, team.id, request.start, request.end)
     lock_fields(transaction, [request.field_id])
     unpaid_challenges = list_unpaid_challenges(transaction, captain_id)
     open_challenges = [item for item in unpaid_challenges if not get_closure_reason(item, now)]

@@ -113,7 +113,7 @@ def list_acceptance_options(
     statement = select(Team).where(Team.captain_id == user_id).order_by(Team.name, Team.id)
     options = []
     for team in transaction.session.scalars(statement):
-        refusal = find_refusal(challenge, team, user_id, transaction.now)
+        refusal = find_refusal(transaction, challenge, team, user_id)
         message = refusal.message if refusal else None
         options.append(AcceptanceOption(team=build_team_summary(team), refusal_message=message))
     return options

@@ -6,8 +6,10 @@ from fastapi.responses import HTMLResponse
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.bookings.checkouts import RETURN_PATH, build_charge_request, open_checkout
+from kickslot.bookings.holds import hold_for_checkout
 from kickslot.bookings.models import Booking
-from kickslot.bookings.service import lock_own_booking
+from kickslot.bookings.schemas import BookingRequest, BookingResponse
+from kickslot.bookings.service import build_booking_response, lock_own_booking
 from kickslot.checkout.reconciliation import reconcile_payment
 from kickslot.checkout.schemas import PaymentRequest
 from kickslot.checkout.service import start_payment
@@ -15,13 +17,30 @@ from kickslot.core.errors import ForbiddenError, NotFoundError
 from kickslot.core.gateway import InvalidWebhookError
 from kickslot.core.runtime import AppRuntime
 from kickslot.core.templates import render_template
+from kickslot.matches.team_schedules import require_no_fixture
 from kickslot.payments.models import Payment
 from kickslot.payments.schemas import PaymentResponse
 from kickslot.payments.service import build_payment_response
+from kickslot.teams.service import require_own_team
 
 WEBHOOK_PATH = "/processor/webhook"
 
 router = APIRouter()
+
+
+@router.post("/bookings", status_code=201, tags=["bookings"])
+def create_booking(
+    request: BookingRequest, user: CurrentUser, runtime: AppRuntime
+) -> BookingResponse:
+    """A repeated request returns the caller's hold, and changes its team if `teamId` is sent."""
+    with runtime.begin_transaction() as transaction:
+        require_own_team(transaction, user.id, request.team_id)
+        if request.team_id:
+            require_no_fixture(transaction, request.team_id, request.start, request.end)
+        booking = hold_for_checkout(transaction, user.id, request)
+        if "team_id" in request.model_fields_set:
+            booking.team_id = request.team_id
+        return build_booking_response(booking, user.id, transaction.now)
 
 
 @router.post("/payments", status_code=201, tags=["bookings"])
