@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from kickslot.accounts.models import Role
 from kickslot.core.errors import ConflictError, InvalidFieldError, require_found
 from kickslot.core.runtime import Transaction
 from kickslot.teams.models import Team, TeamColor
@@ -108,7 +107,9 @@ def add_ghost_entry(
         is_ghost=True,
         contact=request.contact or None,
     )
-    admit_entry(tournament, add_entry(transaction, tournament, team))
+    entry = add_entry(transaction, tournament, team)
+    entry.has_created_team = True
+    admit_entry(tournament, entry)
 
 
 def change_seed(
@@ -127,11 +128,11 @@ def change_seed(
 def delete_entry(transaction: Transaction, tournament: Tournament, entry: TournamentEntry) -> None:
     tournament.entries.remove(entry)
     assign_seeds(list_admitted_entries(tournament))
-    # A ghost team that an owner added exists only for its entries. Admins keep theirs.
+    # A ghost team that was added by name exists only for its entries.
     is_entered = transaction.session.scalar(
         select(exists().where(TournamentEntry.team_id == entry.team_id))
     )
-    if entry.team.is_ghost and not is_entered and tournament.organiser.role != Role.ADMIN:
+    if entry.has_created_team and entry.team.is_ghost and not is_entered:
         entry.team.disbanded_at = transaction.now
         entry.team.contact = None
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, case
+from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, case, false
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from kickslot.accounts.models import User
@@ -82,6 +82,8 @@ class TournamentEntry(Entity):
     seed: Mapped[int | None]
     # Set on finishing: for every team of a league, and for the finalists of a knockout.
     final_position: Mapped[int | None]
+    # Whether the organiser added the team by name, which created it as a ghost.
+    has_created_team: Mapped[bool] = mapped_column(server_default=false())
 
     team: Mapped[Team] = relationship(lazy="joined")
 

@@ -831,6 +831,9 @@ def upgrade() -> None:
         ),
         sa.Column("seed", sa.BigInteger(), nullable=True),
         sa.Column("final_position", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "has_created_team", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.ForeignKeyConstraint(
             ["team_id"], ["teams.id"], name=op.f("fk_tournament_entries_team_id")
         ),

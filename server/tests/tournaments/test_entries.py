@@ -5,6 +5,8 @@ import pytest
 from dev import factories
 from kickslot.accounts.models import Role
 from kickslot.core.pagination import encode_cursor
+from kickslot.moderation.ghost_teams import enter_ghost_team
+from kickslot.teams.models import Team, TeamColor
 from tests.support.client import list_notification_titles, read_json
 from tests.support.database import record_statements
 from tests.support.tournaments import TournamentDriver
@@ -103,6 +105,41 @@ def test_ghost_contact_is_in_no_response(owner, draft):
     read_json(draft.post("/ghost-teams", {"name": "Veterans", "contact": "Paco 600123"}))
 
     assert "600123" not in owner.get(draft.path).text
+
+
+def remove_team(runtime, draft, team_id):
+    """Return the team as it is stored afterwards."""
+    read_json(draft.organiser.delete(f"{draft.path}/entries/{team_id}"))
+    with runtime.begin_read() as transaction:
+        return transaction.session.get(Team, team_id)
+
+
+def test_removal_disbands_a_team_that_was_added_by_name(runtime, draft):
+    read_json(draft.post("/ghost-teams", {"name": "Veterans", "contact": "Paco"}))
+
+    team = remove_team(runtime, draft, draft.get_team_id("Veterans"))
+
+    assert (team.disbanded_at is not None, team.contact) == (True, None)
+
+
+def test_removal_keeps_an_admins_ghost_team(runtime, region, create_client, draft):
+    admin = create_client(role=Role.ADMIN).user
+    with runtime.begin_transaction() as transaction:
+        ghost_team = Team(
+            created_at=transaction.now,
+            name="Veterans",
+            color=next(iter(TeamColor)),
+            region_id=region.id,
+            is_ghost=True,
+            contact="Paco",
+        )
+        transaction.session.add(ghost_team)
+        transaction.session.flush()
+        enter_ghost_team(transaction, admin, ghost_team.id, draft.id)
+
+    team = remove_team(runtime, draft, ghost_team.id)
+
+    assert (team.disbanded_at, team.contact) == (None, "Paco")
 
 
 def test_changing_a_seed_shifts_the_others(owner):
