@@ -45,12 +45,13 @@ TABLE_ALIASES = {
 
 
 class Caller:
-    def __init__(self, client, runtime, user, tables_by_id):
+    def __init__(self, client, runtime, user, ids_by_table):
         self.client = client
         self.runtime = runtime
         self.user = user
-        self.tables_by_id = tables_by_id
-        self.ids_by_table = defaultdict(list)
+        self.all_ids_by_table = ids_by_table
+        self.tables_by_id = {row_id: table for table, ids in ids_by_table.items() for row_id in ids}
+        self.known_ids_by_table = defaultdict(list)
         self.headers = {}
         self.sign_in()
 
@@ -67,7 +68,7 @@ class Caller:
         if url == "/auth/sign-out":
             self.sign_in()
         for row_id in UUID_PATTERN.findall(response.text):
-            known_ids = self.ids_by_table[self.tables_by_id.get(row_id, "")]
+            known_ids = self.known_ids_by_table[self.tables_by_id.get(row_id, "")]
             if row_id not in known_ids:
                 known_ids.append(row_id)
         return response
@@ -76,16 +77,12 @@ class Caller:
         """Return an id for a parameter such as `team_id`: mostly a known one, else anyone's."""
         stem = re.sub(r"_?ids?$", "", name.lower()).removeprefix("winner").removeprefix("expected")
         suffix = re.compile(f"(^|_){TABLE_ALIASES.get(stem, stem)}e?s$")
-        known_ids = [
-            row_id
-            for table, ids in self.ids_by_table.items()
-            if suffix.search(table)
-            for row_id in ids
-        ]
+        tables = [table for table in self.all_ids_by_table if suffix.search(table)]
+        known_ids = [row_id for table in tables for row_id in self.known_ids_by_table[table]]
         if known_ids and random.random() < 0.9:
             # Lists start with the caller's own rows.
             return random.choice(known_ids[: random.choice([1, 3, 100])])
-        all_ids = [row_id for row_id, table in self.tables_by_id.items() if suffix.search(table)]
+        all_ids = [row_id for table in tables for row_id in self.all_ids_by_table[table]]
         return random.choice(all_ids) if all_ids else None
 
 
@@ -101,14 +98,13 @@ def create_callers(client, runtime):
             "anonymous": None,
         }
         models = [mapper.class_ for mapper in Base.registry.mappers]
-        tables_by_id = {
-            str(row_id): model.__tablename__
+        ids_by_table = {
+            model.__tablename__: [str(row_id) for row_id in session.scalars(select(model.id))]
             for model in models
             if issubclass(model, Entity)
-            for row_id in session.scalars(select(model.id))
         }
     callers = {
-        role: Caller(client, runtime, user, tables_by_id) for role, user in users_by_role.items()
+        role: Caller(client, runtime, user, ids_by_table) for role, user in users_by_role.items()
     }
     for caller in callers.values():
         for path in LIST_PATHS:
