@@ -1,18 +1,13 @@
-import {
-  advanceClock,
-  createPaidBooking,
-  createUser,
-  findSaturdaySlot,
-} from './support/api';
+import { advanceClock, createUser, findSaturdaySlot } from './support/api';
 import { getCheckoutPath, payDeposit } from './support/booking';
 import { expect, test } from './support/fixtures';
+import { createInvitableMatch } from './support/matchDay';
 import {
   decideOnProcessorPage,
   getVisibleText,
   tapButton,
 } from './support/screens';
 import { signUpThroughScreens } from './support/signUp';
-import { getBookingMatch } from './support/teams';
 
 const expectText = (page, text) =>
   expect(getVisibleText(page, text).first()).toBeVisible();
@@ -106,21 +101,31 @@ test('three players book, reply, fill a vacancy, share the cost and are refunded
   }
 });
 
+test('a match code is typed after installing', async ({
+  openApp,
+  region,
+  player,
+  field,
+}) => {
+  const { code } = await createInvitableMatch(player, field);
+  const page = await openApp(await createUser(region), '/teams');
+
+  await tapButton(page, 'Join with a code');
+  await page.getByLabel('Invite code').fill(` ${code.toLowerCase()} `);
+  await tapButton(page, 'Find the match');
+  await tapButton(page, "I'm in");
+
+  await expectText(page, '2 of 7 in');
+});
+
 test('an invitation link survives sign-up', async ({
   openApp,
   region,
   player,
   field,
 }) => {
-  const booking = await createPaidBooking(
-    player,
-    field,
-    await findSaturdaySlot(player, field),
-  );
-  const match = await getBookingMatch(player, booking);
-  await player.post(`/matches/${match.id}/invite-link`);
-  const { inviteUrl } = await player.get(`/matches/${match.id}/attendance`);
-  const page = await openApp(null, new URL(inviteUrl).pathname);
+  const { code } = await createInvitableMatch(player, field);
+  const page = await openApp(null, `/play/${code}`);
 
   await signUpThroughScreens(page, { region });
   await tapButton(page, "I'm in");

@@ -28,6 +28,7 @@ from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.safety.service import has_block_between
 
+# The app tells a typed match code from a team code by this length.
 CODE_LENGTH = 12
 CODE_PATTERN = re.compile(f"[{CODE_ALPHABET}]{{{CODE_LENGTH}}}")
 MAX_LINE_UP_SIZE = 60
@@ -78,7 +79,7 @@ def get_invited_match(transaction: Transaction, user_id: UUID, code: str) -> Mat
     """A block between `user_id` and the booker reads as a revoked link."""
     match = find_match_by_code(transaction, code)
     if match is None or has_block_between(transaction, user_id, get_booker(transaction, match).id):
-        raise NotFoundError("invitation. Ask whoever sent it for a new link")
+        raise NotFoundError("invitation. Check the code, or ask the sender for a new link")
     return match
 
 

@@ -86,6 +86,10 @@ def test_owner_cannot_join(owner, code):
     assert request_join(owner, code).status_code == 403
 
 
+def test_page_shows_code_to_type_after_installing(anonymous_client, code):
+    assert f">{code}</p>" in anonymous_client.get(f"/play/{code}").text
+
+
 def test_page_opens_app_and_escapes_names(create_client, anonymous_client, processor, field):
     booker = create_client(nickname="<b>Dani</b>")
     code = create_invite_code(booker, create_match(booker, processor, field))

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { BottomSheet, Button, TextField } from '../../../components';
 
+// A team code has 8 characters.
+const MATCH_CODE_LENGTH = 12;
+
 /** Accepts a code as typed, or a pasted invite link or message. */
 export function parseInviteCode(text) {
-  const code = text.match(/\/join\/(\w+)/)?.[1] ?? text;
+  const code = text.match(/\/(?:join|play)\/(\w+)/)?.[1] ?? text;
   return code.replace(/[^a-z0-9]/gi, '').toUpperCase();
 }
 
@@ -12,11 +15,14 @@ export function JoinCodeSheet({ isVisible, onClose }) {
   const navigation = useNavigation();
   const [text, setText] = useState('');
   const code = parseInviteCode(text);
+  const isMatchCode = code.length === MATCH_CODE_LENGTH;
 
   function openInvitation() {
     if (code) {
       onClose();
-      navigation.navigate('JoinTeam', { code });
+      navigation.navigate(isMatchCode ? 'MatchInvitation' : 'JoinTeam', {
+        code,
+      });
     }
   }
 
@@ -28,7 +34,7 @@ export function JoinCodeSheet({ isVisible, onClose }) {
       footer={
         <Button
           requiresNetwork
-          label="Find the team"
+          label={isMatchCode ? 'Find the match' : 'Find the team'}
           isDisabled={!code}
           onPress={openInvitation}
         />
@@ -36,7 +42,7 @@ export function JoinCodeSheet({ isVisible, onClose }) {
     >
       <TextField
         label="Invite code"
-        hint="The 8 characters that the captain sent you, or the whole link."
+        hint="The code of a team or a match, or the whole link."
         icon="ticket-confirmation-outline"
         autoCapitalize="characters"
         autoCorrect={false}
