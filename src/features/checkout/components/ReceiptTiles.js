@@ -38,7 +38,7 @@ function MatchTiles({ match }) {
         />
       </Row>
       <CalendarSheet
-        matchId={match.id}
+        match={match}
         isVisible={openSheet === 'calendar'}
         onClose={() => setOpenSheet(null)}
       />

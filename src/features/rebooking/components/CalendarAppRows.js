@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesContext';
 /**
  * One row per calendar app, the platform's own first.
  *
- * @param {{icalendarUrl: string, googleUrl: string}} props `icalendarUrl` is an .ics file or feed.
+ * @param {{icalendarUrl: string, googleUrl?: string}} props `icalendarUrl` is an .ics file or feed.
  */
 export function CalendarAppRows({ icalendarUrl, googleUrl }) {
   const { links } = useServices();
@@ -43,15 +43,17 @@ export function CalendarAppRows({ icalendarUrl, googleUrl }) {
         ];
   return (
     <Stack>
-      {apps.map(({ url, ...row }) => (
-        <ListRow
-          key={row.title}
-          {...row}
-          aria-label={row.title}
-          trailing={<Icon name="open-in-new" color="muted" />}
-          onPress={() => openUrl(url)}
-        />
-      ))}
+      {apps
+        .filter(app => app.url)
+        .map(({ url, ...row }) => (
+          <ListRow
+            key={row.title}
+            {...row}
+            aria-label={row.title}
+            trailing={<Icon name="open-in-new" color="muted" />}
+            onPress={() => openUrl(url)}
+          />
+        ))}
       <Notice message={errorMessage} />
     </Stack>
   );

@@ -9,20 +9,38 @@ import {
 } from '../../../components';
 import { CalendarAppRows } from './CalendarAppRows';
 
-function MatchLinks({ matchId }) {
-  const query = useGetMatchCalendarLinksQuery({ matchId });
+const SHEET_TEXTS = {
+  scheduled: {
+    title: 'Add to calendar',
+    hint: "It won't change by itself. If the match moves, add it again to update the same event. In Google Calendar, edit it there instead.",
+  },
+  cancelled: {
+    title: 'Update my calendar',
+    hint: 'If you added this match, open it again to mark the same event as cancelled. In Google Calendar, delete it there instead.',
+  },
+};
+
+export const getCalendarTitle = status => SHEET_TEXTS[status]?.title;
+
+/** Google's event form has no UID or STATUS, so it cannot cancel an event. */
+function MatchLinks({ match }) {
+  const query = useGetMatchCalendarLinksQuery({ matchId: match.id });
   return (
     <QueryState query={query}>
       {({ fileUrl, googleUrl }) => (
-        <CalendarAppRows icalendarUrl={fileUrl} googleUrl={googleUrl} />
+        <CalendarAppRows
+          icalendarUrl={fileUrl}
+          googleUrl={match.status === 'cancelled' ? undefined : googleUrl}
+        />
       )}
     </QueryState>
   );
 }
 
 /** The links expire, so they load each time the sheet opens. */
-export function CalendarSheet({ matchId, isVisible, onClose }) {
+export function CalendarSheet({ match, isVisible, onClose }) {
   const navigation = useNavigation();
+  const { title, hint } = SHEET_TEXTS[match.status];
 
   function openSubscription() {
     onClose();
@@ -30,15 +48,14 @@ export function CalendarSheet({ matchId, isVisible, onClose }) {
   }
 
   return (
-    <BottomSheet
-      title="Add to calendar"
-      isVisible={isVisible}
-      onClose={onClose}
-    >
+    <BottomSheet title={title} isVisible={isVisible} onClose={onClose}>
       <Text variant="caption" color="muted">
         Just this match
       </Text>
-      <MatchLinks matchId={matchId} />
+      <MatchLinks match={match} />
+      <Text variant="detail" color="muted">
+        {hint}
+      </Text>
       <Card isHighlighted onPress={openSubscription}>
         <ListRow
           icon="calendar-sync"

@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { ListRow } from '../../../components';
-import { CalendarSheet } from './CalendarSheet';
+import { CalendarSheet, getCalendarTitle } from './CalendarSheet';
 
-/** Renders nothing unless `match` is scheduled and has not started. */
+/** Renders nothing unless `match` has a time, and is still to start or cancelled. */
 export function MatchCalendarRow({ match }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (match.status !== 'scheduled') {
+  const title = getCalendarTitle(match.status);
+  if (!title || !match.start) {
     return null;
   }
   return (
     <>
       <ListRow
         icon="calendar-plus"
-        title="Add to calendar"
-        aria-label="Add to calendar"
+        title={title}
+        aria-label={title}
         onPress={() => setIsSheetVisible(true)}
       />
       <CalendarSheet
-        matchId={match.id}
+        match={match}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       />
