@@ -2,18 +2,21 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  listPageItems,
   useListMyChallengesInfiniteQuery,
   useListNearbyChallengesInfiniteQuery,
+  useListVacanciesInfiniteQuery,
 } from '../../../api';
 import { EmptyState, PaginatedList, Stack } from '../../../components';
 import { spacing } from '../../../theme';
 import { hasActiveFilter } from '../../fields/searchFilters';
-import { NearbyVacanciesSection } from '../../matchDay/components/VacanciesSection';
+import { VacanciesSection } from '../../matchDay/components/VacanciesSection';
 import { ChallengeCard } from './ChallengeCard';
 import { ChallengeFilters } from './ChallengeFilters';
 
-// No socket event tells a bystander that a challenge was taken or has expired.
+// No socket event tells other users that a challenge or a vacancy has opened or closed.
 const POLLING_INTERVAL_MS = 30000;
+const MAX_VACANCY_COUNT = 2;
 
 function NoChallenges({ title, message }) {
   const navigation = useNavigation();
@@ -34,6 +37,12 @@ export function NearbyChallengeList() {
   const query = useListNearbyChallengesInfiniteQuery(filters, {
     pollingInterval,
   });
+  const vacanciesQuery = useListVacanciesInfiniteQuery(
+    { limit: MAX_VACANCY_COUNT },
+    { pollingInterval },
+  );
+  const refetch = () =>
+    Promise.all([query.refetch(), vacanciesQuery.refetch()]);
   const empty = hasActiveFilter(filters) ? (
     <EmptyState
       icon="filter-off-outline"
@@ -56,7 +65,7 @@ export function NearbyChallengeList() {
         onChange={changes => setFilters({ ...filters, ...changes })}
       />
       <PaginatedList
-        query={query}
+        query={{ ...query, refetch }}
         renderItem={challenge => (
           <ChallengeCard isNearby challenge={challenge} />
         )}
@@ -64,7 +73,9 @@ export function NearbyChallengeList() {
         {...(!query.hasNextPage && {
           ListFooterComponent: (
             <Stack gap="md">
-              <NearbyVacanciesSection />
+              <VacanciesSection
+                vacancies={listPageItems(vacanciesQuery.currentData)}
+              />
             </Stack>
           ),
         })}

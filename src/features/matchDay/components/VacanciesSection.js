@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { listPageItems, useListVacanciesInfiniteQuery } from '../../../api';
 import { SectionHeader } from '../../../components';
 import { VacancyCard } from './VacancyCard';
-
-const MAX_CARD_COUNT = 2;
 
 /** The region's next vacancies. Renders nothing without any. */
 export function VacanciesSection({ vacancies }) {
@@ -24,10 +21,4 @@ export function VacanciesSection({ vacancies }) {
       ))}
     </>
   );
-}
-
-/** For a screen that does not load the vacancies itself. */
-export function NearbyVacanciesSection() {
-  const query = useListVacanciesInfiniteQuery({ limit: MAX_CARD_COUNT });
-  return <VacanciesSection vacancies={listPageItems(query.currentData)} />;
 }
