@@ -16,6 +16,7 @@ from tests.support.match_day import (
     request_publication,
 )
 from tests.support.privacy import delete_account
+from tests.support.results import MATCH_END, Rivals, get_profile
 from tests.support.teams import create_match, create_team, get_match, list_member_ids
 
 
@@ -48,7 +49,7 @@ def insert_user_block(runtime, blocker, blocked):
         add_entity(transaction, UserBlock, values)
 
 
-def test_vacancy_is_listed_only_for_outsiders_in_region(
+def test_vacancy_is_listed_only_for_non_members_in_region(
     runtime, player, other_player, create_client, vacancy
 ):
     with runtime.begin_transaction() as transaction:
@@ -249,3 +250,16 @@ def test_guest_rates_match(player, other_player, match, vacancy, clock):
     rating = {"matchId": match["id"], "facilityStars": 5, "thumbsUp": [player.id]}
 
     assert other_player.post("/ratings", rating).status_code == 201
+
+
+def test_guest_goals_count_in_their_statistics(
+    runtime, region, create_client, processor, field, clock
+):
+    rivals = Rivals.create(create_client, runtime, region)
+    match, guest = rivals.book_match(processor, field), create_client()
+    add_guest(rivals.home_captain, publish_vacancy(rivals.home_captain, match), guest)
+    clock.set_time(MATCH_END)
+
+    rivals.confirm_result(match, 2, 0, players=[{"userId": guest.id, "goals": 2}])
+
+    assert get_profile(guest)["stats"]["goals"] == 2

@@ -94,7 +94,7 @@ def test_participation_depends_on_origin_and_reply(
     assert map_line_up(player, match)[client.id]["isParticipant"] is expected
 
 
-def test_stranger_cannot_see_match(other_player, match):
+def test_non_member_cannot_see_match(other_player, match):
     assert other_player.get(f"/matches/{match['id']}").status_code == 404
 
 
