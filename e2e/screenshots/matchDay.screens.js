@@ -83,7 +83,7 @@ test('a booking without a team', async ({ openApp, region, player, field }) => {
 
   await tapButton(page, 'Close');
   await tapButton(page, 'Split cost');
-  await captureAtText(page, 'Nobody else is in yet', 'cost-split-empty');
+  await captureAtText(page, 'Nobody else is in', 'cost-split-empty');
 
   const { inviteUrl } = await player.get(`/matches/${match.id}/attendance`);
   const friend = await createUser(region, {

@@ -20,8 +20,9 @@ def build_share_response(cost: SideCost, share: CostShare) -> ShareResponse:
     position = cost.get_position(share)
     return ShareResponse(
         user=build_user_summary(share.user),
-        amount=share.amount,
+        amount=position.amount,
         paid_amount=position.paid_amount,
+        refunded_amount=cost.get_refunded_amount(share),
         cash_amount=position.cash_amount,
         outstanding_amount=position.outstanding_amount,
         payable_amount=cost.get_payable_amount(share),
@@ -29,10 +30,14 @@ def build_share_response(cost: SideCost, share: CostShare) -> ShareResponse:
 
 
 def list_teammate_shares(cost: SideCost) -> list[ShareResponse]:
-    """Omits a player who left the split without having paid."""
+    """Omits a player who has no share and never paid."""
     shares = [build_share_response(cost, share) for share in cost.teammate_shares]
     return sorted(
-        (share for share in shares if share.amount or share.paid_amount or share.cash_amount),
+        (
+            share
+            for share in shares
+            if share.amount or share.paid_amount or share.refunded_amount or share.cash_amount
+        ),
         key=lambda share: (normalize("NFKD", share.user.nickname).casefold(), share.user.id),
     )
 

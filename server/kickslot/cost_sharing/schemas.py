@@ -27,9 +27,12 @@ class ProposedShare(ResponseModel):
 
 class ShareResponse(ResponseModel):
     user: UserSummary
+    # 0 once the booking is cancelled.
     amount: int
     # Paid toward the booking, less refunds.
     paid_amount: int
+    # Share payments that were refunded, after a cancellation or beyond the balance.
+    refunded_amount: int
     # Handed to the booker. On the booker's own share, the negated sum of the others.
     cash_amount: int
     # `amount` less both. Negative if the player has paid too much.

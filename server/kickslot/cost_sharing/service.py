@@ -22,14 +22,21 @@ from kickslot.payments.models import Payment, PaymentKind
 REMINDER_INTERVAL = timedelta(hours=24)
 
 
+def list_in_users(transaction: Transaction, cost: SideCost) -> list[User]:
+    """Replies close at kick-off. If no teammate was in by then, those with no reply count as in."""
+    line_up = list_line_up(transaction, cost.match.id)
+    players = [player for player in line_up if player.side == cost.side]
+    in_users = [player.user for player in players if player.reply == AttendanceReply.IN]
+    has_teammate = any(user.id != cost.booker_id for user in in_users)
+    if has_teammate or transaction.now < cost.booking.start:
+        return in_users
+    return [player.user for player in players if player.reply != AttendanceReply.OUT]
+
+
 def propose_shares(transaction: Transaction, cost: SideCost) -> list[ProposedShare]:
     """Split among the side's players who are in. Empty if only the booker is."""
     booker = transaction.session.get_one(User, cost.booker_id)
-    in_users = [
-        player.user
-        for player in list_line_up(transaction, cost.match.id)
-        if (player.side, player.reply) == (cost.side, AttendanceReply.IN)
-    ]
+    in_users = list_in_users(transaction, cost)
     users = [user for user in in_users if user is not booker]
     if cost.is_cancelled or not (users or cost.split):
         return []

@@ -17,6 +17,7 @@ from kickslot.cost_sharing.models import CostShare, CostSplit
 from kickslot.matches.line_ups import list_line_up
 from kickslot.matches.models import Match, MatchSide
 from kickslot.matches.service import get_visible_match
+from kickslot.payments.models import PaymentKind
 
 
 @dataclass
@@ -66,6 +67,13 @@ class SideCost:
         if share.user_id == self.booker_id:
             cash_amount = -sum(other.cash_amount for other in self.teammate_shares)
         return SharePosition(0 if self.is_cancelled else share.amount, paid_amount, cash_amount)
+
+    def get_refunded_amount(self, share: CostShare) -> int:
+        return sum(
+            payment.refunded_amount
+            for payment in self.booking.payments
+            if (payment.kind, payment.payer_id) == (PaymentKind.TEAMMATE_SHARE, share.user_id)
+        )
 
     def get_payable_amount(self, share: CostShare) -> int:
         """Return min(outstanding, balance). One side of a challenge never pays for the other."""

@@ -19,7 +19,7 @@ from tests.support.match_day import (
     send_reply,
     split_cost,
 )
-from tests.support.teams import create_match
+from tests.support.teams import create_match, create_team
 
 
 @pytest.fixture
@@ -76,6 +76,19 @@ def test_booker_alone_cannot_split(player, processor, field):
     match = create_match(player, processor, field)
 
     assert player.put(get_split_path(match), {}).json()["code"] == "nobody_in"
+
+
+@pytest.mark.parametrize(("hours_after", "expected_amounts"), [(-1, []), (2, [8100, 8100])])
+def test_roster_without_replies_shares_cost_only_from_kick_off(
+    player, other_player, create_client, processor, field, clock, hours_after, expected_amounts
+):
+    absent_player = create_client()
+    match = create_match(player, processor, field, create_team(player, other_player, absent_player))
+    send_reply(absent_player, match, "out")
+
+    clock.set_time(SATURDAY_EVENING + timedelta(hours=hours_after))
+
+    assert [share["amount"] for share in get_split(player, match)["proposal"]] == expected_amounts
 
 
 def test_payment_lowers_balance_and_tells_booker(player, other_player, match, processor, run_jobs):
@@ -206,6 +219,15 @@ def test_cancellation_quote_separates_teammates_refunds(player, other_player, ma
     quote = read_json(player.get(f"/bookings/{match['bookingId']}/cancellation"))
 
     assert (quote["refundAmount"], quote["teammateRefundAmount"]) == (4860, 2315)
+
+
+def test_share_states_its_refund(player, other_player, match, processor):
+    pay_share(other_player, match, processor)
+
+    player.post(f"/bookings/{match['bookingId']}/cancel")
+
+    [share] = get_split(player, match)["shares"]
+    assert (share["amount"], share["paidAmount"], share["refundedAmount"]) == (0, 0, 2315)
 
 
 def test_cancellation_leaves_only_cash_to_return(player, teammates, match):

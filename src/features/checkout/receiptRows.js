@@ -10,6 +10,9 @@ const listHalfRows = (booking, payment) => [
 function listBalanceRows(booking, payment) {
   const otherPaidAmount =
     booking.paidAmount - (payment.amount - payment.refundedAmount);
+  // The balance is not the debt of a player who paid a share.
+  const balanceLabel =
+    payment.kind === 'teammate_share' ? 'Left on the booking' : 'Left to pay';
   return [
     { label: 'Other payments', amount: -otherPaidAmount },
     {
@@ -18,7 +21,7 @@ function listBalanceRows(booking, payment) {
       color: 'success',
     },
     { label: 'Refunded', amount: payment.refundedAmount, isSigned: true },
-    { label: 'Left to pay', amount: booking.balance, isTotal: true },
+    { label: balanceLabel, amount: booking.balance, isTotal: true },
   ];
 }
 

@@ -30,3 +30,12 @@ test("a half does not show the other team's half as left to pay", () => {
     ["Your team's half", 2703],
   ]);
 });
+
+test("a share does not show the booking's balance as the player's debt", () => {
+  const amounts = listAmounts(
+    { paidAmount: 1000, balance: 4405 },
+    { kind: 'teammate_share', amount: 1000 },
+  );
+
+  expect(amounts.at(-1)).toEqual(['Left on the booking', 4405]);
+});

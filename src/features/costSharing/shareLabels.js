@@ -1,8 +1,15 @@
 import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
+
+const sumOutstandingAmounts = shares =>
+  shares.reduce((sum, share) => sum + share.outstandingAmount, 0);
 
 export const countPaidShares = shares =>
   shares.filter(share => share.outstandingAmount <= 0).length;
+
+/** Whether `share` has cash to record or a record to undo. */
+export const hasCashAction = share =>
+  Boolean(share.outstandingAmount || share.cashAmount);
 
 /** The teammates who have a share in the current split. */
 export const listCurrentShares = split =>
@@ -10,8 +17,8 @@ export const listCurrentShares = split =>
 
 /** Props of the Pill that tells the booker where a teammate's share stands. */
 export function getSharePill(
-  { outstandingAmount, paidAmount, cashAmount },
-  { currency, isCancelled },
+  { outstandingAmount, paidAmount, refundedAmount, cashAmount },
+  { currency },
 ) {
   const amount = formatMoney(Math.abs(outstandingAmount), currency);
   if (outstandingAmount > 0) {
@@ -20,35 +27,52 @@ export function getSharePill(
   if (outstandingAmount < 0) {
     return { label: `You owe ${amount}`, tone: 'info' };
   }
-  if (isCancelled || paidAmount + cashAmount === 0) {
-    return { label: 'Settled', tone: 'neutral' };
+  if (paidAmount + cashAmount === 0) {
+    return {
+      label: refundedAmount > 0 ? 'Refunded' : 'Settled',
+      tone: 'neutral',
+    };
   }
   return { label: 'Paid', tone: 'success', icon: 'check' };
 }
 
 /** "€23.14 · €20.00 in the app · €3.14 in cash" */
-export function describeShare({ amount, paidAmount, cashAmount }, currency) {
+export function describeShare(
+  { amount, paidAmount, refundedAmount, cashAmount },
+  currency,
+) {
   const formatPart = (part, suffix) =>
     part === amount ? suffix : `${formatMoney(part, currency)} ${suffix}`;
   return joinDetails(
     amount ? formatMoney(amount, currency) : 'No share',
     paidAmount > 0 && formatPart(paidAmount, 'in the app'),
+    refundedAmount > 0 && formatPart(refundedAmount, 'refunded'),
     cashAmount > 0 && formatPart(cashAmount, 'in cash'),
     cashAmount < 0 && `${formatMoney(-cashAmount, currency)} paid back`,
   );
 }
 
+function summarizeTeammateShares(split) {
+  if (split.isCancelled) {
+    const owedAmount = -sumOutstandingAmounts(split.shares);
+    return owedAmount > 0
+      ? `Cancelled. You have ${formatMoney(owedAmount, split.currency)} to give back`
+      : 'Cancelled. Nothing left to settle';
+  }
+  if (!split.isRequested) {
+    return 'Ask each player for their share';
+  }
+  const shares = listCurrentShares(split);
+  return shares.length > 0
+    ? `${countPaidShares(shares)} of ${formatCount(shares.length, 'teammate')} paid`
+    : 'Nobody else has a share';
+}
+
 /** One line on where the split stands for the user. */
 export function summarizeSplit(split) {
-  const { isBooker, isRequested, isCancelled, ownShare, currency } = split;
-  if (isBooker && isCancelled) {
-    return 'Cancelled. See what is left to settle';
-  }
+  const { isBooker, ownShare, currency } = split;
   if (isBooker) {
-    const shares = listCurrentShares(split);
-    return isRequested
-      ? `${countPaidShares(shares)} of ${shares.length} teammates paid`
-      : 'Ask each player for their share';
+    return summarizeTeammateShares(split);
   }
   const amount = formatMoney(Math.abs(ownShare.outstandingAmount), currency);
   if (ownShare.outstandingAmount < 0) {

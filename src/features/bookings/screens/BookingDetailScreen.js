@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
+import { useAccount } from '../../account/useAccount';
 import { BookingChallengeCard } from '../../challenges/components/BookingChallengeCard';
 import { usePaymentRefresh } from '../../checkout/usePayment';
 import { BookingSplitCard } from '../../costSharing/components/CostSplitRow';
@@ -62,6 +63,7 @@ function BookingHero({ booking }) {
 
 function PriceCard({ booking }) {
   const { paidAmount, balance, currency } = booking;
+  const isBooker = useAccount().id === booking.bookerId;
   return (
     <Card>
       <Text variant="caption" color="accent" selectable>
@@ -76,7 +78,11 @@ function PriceCard({ booking }) {
             currency={currency}
             color="success"
           />
-          <AmountRow label="Left to pay" amount={balance} currency={currency} />
+          <AmountRow
+            label={isBooker ? 'Left to pay' : 'Left on the booking'}
+            amount={balance}
+            currency={currency}
+          />
         </>
       )}
     </Card>

@@ -18,7 +18,7 @@ export function PayShareBar({ matchId, split }) {
       <Button
         requiresNetwork
         icon="lock"
-        label="Pay my share"
+        label={split.isBooker ? 'Pay now' : 'Pay my share'}
         isLoading={isPaying}
         onPress={payShare}
       />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Avatar, Card, ListRow, Pill } from '../../../components';
 import { createStylesHook, spacing } from '../../../theme';
-import { describeShare, getSharePill } from '../shareLabels';
+import { describeShare, getSharePill, hasCashAction } from '../shareLabels';
 import { CashSheet } from './CashSheet';
 
 /** Who has paid. A row that has cash to record or undo opens a sheet. */
@@ -19,7 +19,7 @@ export function ShareList({ matchId, split }) {
           subtitle={describeShare(share, split.currency)}
           trailing={<Pill {...getSharePill(share, split)} />}
           onPress={
-            share.outstandingAmount || share.cashAmount
+            hasCashAction(share)
               ? () => setSelection({ share, isVisible: true })
               : undefined
           }

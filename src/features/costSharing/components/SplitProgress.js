@@ -13,6 +13,7 @@ import { showToast } from '../../../store/toastSlice';
 import { formatDateTime } from '../../../utils/time';
 import {
   countPaidShares,
+  hasCashAction,
   listCurrentShares,
   summarizeSplit,
 } from '../shareLabels';
@@ -50,7 +51,7 @@ function ReminderButton({ matchId, split }) {
 
 function BookerAmounts({ split }) {
   const { ownShare, balance, currency } = split;
-  const { outstandingAmount } = ownShare;
+  const { outstandingAmount, paidAmount, cashAmount } = ownShare;
   return (
     <>
       <AmountRow
@@ -58,6 +59,20 @@ function BookerAmounts({ split }) {
         amount={ownShare.amount}
         currency={currency}
       />
+      {paidAmount > 0 && (
+        <AmountRow
+          label="You have paid"
+          amount={paidAmount}
+          currency={currency}
+        />
+      )}
+      {cashAmount !== 0 && (
+        <AmountRow
+          label={cashAmount < 0 ? 'Cash you received' : 'Cash you gave back'}
+          amount={Math.abs(cashAmount)}
+          currency={currency}
+        />
+      )}
       {outstandingAmount !== 0 && (
         <AmountRow
           label={
@@ -115,9 +130,11 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
       {split.shares.length > 0 && (
         <>
           <SectionHeader icon="account-cash" title="Who has paid" />
-          <Text variant="detail" color="muted">
-            Tap a player to record cash.
-          </Text>
+          {split.shares.some(hasCashAction) && (
+            <Text variant="detail" color="muted">
+              Tap a player to record cash.
+            </Text>
+          )}
           <ShareList matchId={matchId} split={split} />
         </>
       )}

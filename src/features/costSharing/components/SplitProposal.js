@@ -41,8 +41,8 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
     return (
       <EmptyState
         icon="call-split"
-        title="Nobody else is in yet"
-        message="The cost is split among the players who say they're in. Invite some, then come back."
+        title="Nobody else is in"
+        message="The cost is split among the players who say they're in. You can invite players until kick-off."
         actionLabel="Open match"
         onAction={() => navigation.popTo('Match', { matchId })}
       />

@@ -35,23 +35,28 @@ function getShareNotice({ ownShare, booker, currency, isCancelled }) {
 export function TeammateShare({ split }) {
   const { ownShare, booker, currency, isCancelled } = split;
   const rows = [
-    { label: 'Your share', amount: isCancelled ? 0 : ownShare.amount },
+    { label: 'Your share', amount: ownShare.amount },
     {
       label: 'Paid in the app',
-      amount: -ownShare.paidAmount,
+      amount: -(ownShare.paidAmount + ownShare.refundedAmount),
       color: 'success',
     },
+    { label: 'Refunded to your card', amount: ownShare.refundedAmount },
     {
       label: `${ownShare.cashAmount > 0 ? 'Paid to' : 'Paid back by'} ${booker.nickname}`,
       amount: -ownShare.cashAmount,
       color: 'success',
     },
-  ].filter(row => row.amount !== 0);
+  ].filter(row => row.amount);
   return (
     <>
       <SplitHeader
         split={split}
-        caption={`Your share of ${formatMoney(split.amount, currency)}`}
+        caption={
+          isCancelled
+            ? 'Your share is cancelled'
+            : `Your share of ${formatMoney(split.amount, currency)}`
+        }
         amount={ownShare.amount}
       >
         {rows.map(row => (

@@ -17,6 +17,7 @@ test.each([
       ownShare: {
         amount: 2314,
         paidAmount: 2314 - outstandingAmount,
+        refundedAmount: 0,
         cashAmount: 0,
         outstandingAmount,
         payableAmount,
