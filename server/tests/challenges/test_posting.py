@@ -157,7 +157,7 @@ def test_booking_links_to_its_challenge(challenge, poster):
     assert read_json(response)["id"] == challenge["id"]
 
 
-def test_stranger_cannot_find_challenge_by_booking(challenge, opponent):
+def test_non_member_cannot_find_challenge_by_booking(challenge, opponent):
     response = opponent.client.get(f"/bookings/{challenge['bookingId']}/challenge")
 
     assert response.status_code == 404

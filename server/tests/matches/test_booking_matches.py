@@ -78,7 +78,7 @@ def test_concurrent_reads_create_one_match_without_worker(player, processor, fie
     assert len({match["id"] for match in matches}) == 1
 
 
-def test_stranger_cannot_read_match_of_booking(create_client, match):
+def test_non_member_cannot_read_match_of_booking(create_client, match):
     assert create_client().get(f"/bookings/{match['bookingId']}/match").status_code == 404
 
 
@@ -136,7 +136,7 @@ def test_ended_match_moves_to_the_past_group(other_player, match, clock):
     assert list_match_ids(other_player, group="past") == [match["id"]]
 
 
-def test_team_list_hides_private_matches_from_strangers(player, create_client, team, match):
+def test_team_list_hides_private_matches_from_non_members(player, create_client, team, match):
     assert list_match_ids(player, teamId=str(team.id)) == [match["id"]]
     assert list_match_ids(create_client(), teamId=str(team.id)) == []
 
