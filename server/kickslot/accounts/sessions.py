@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -14,18 +15,24 @@ SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
 
-def load_token_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.token_secret.get_secret_value(), TOKEN_ALGORITHM)
+def load_token_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, TOKEN_ALGORITHM)
 
 
 def encode_token(settings: Settings, session_id: UUID) -> str:
     """The token has no `exp` claim: its session row holds the expiry."""
-    key = load_token_key(settings)
+    key = load_token_key(settings.token_secret.get_secret_value())
     return jwt.encode({"sid": str(session_id)}, key, TOKEN_ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> UUID:
-    key = load_token_key(settings)
+    return verify_token(settings.token_secret.get_secret_value(), token)
+
+
+@lru_cache(maxsize=10_000)
+def verify_token(secret: str, token: str) -> UUID:
+    """Caches valid signatures only. Every request still reads the session row."""
+    key = load_token_key(secret)
     try:
         claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:

@@ -36,6 +36,8 @@ TIMEOUT_OPTIONS = {
     "keepalives_count": 2,
     "tcp_user_timeout": 15_000,
 }
+# One system call per check, where epoll needs four. Windows has no poll.
+Selector = getattr(selectors, "PollSelector", selectors.SelectSelector)
 
 
 def list_enum_values(enum_class: type[PythonEnum]) -> list[str]:
@@ -78,7 +80,7 @@ def reject_closed_connection(connection: Connection, *pool_entries: object) -> N
 
     Such a connection is readable while idle. Unlike `pool_pre_ping`, this needs no round trip.
     """
-    with selectors.DefaultSelector() as selector:
+    with Selector() as selector:
         selector.register(connection, selectors.EVENT_READ)
         if selector.select(timeout=0):
             raise DisconnectionError("the server closed an idle connection")

@@ -1,6 +1,4 @@
-from math import cos, radians
-
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, and_, func
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, func
 
 EARTH_RADIUS_KM = 6371.0088
 KM_PER_DEGREE = 111.0
@@ -18,15 +16,3 @@ def build_distance_km(
         func.cosd(lat_column) * func.cosd(lat) * func.power(lng_sine, 2)
     )
     return func.asin(func.least(1, func.sqrt(haversine)), type_=Float) * (2 * EARTH_RADIUS_KM)
-
-
-def build_bounding_box(
-    lat_column: Degrees, lng_column: Degrees, lat: float, lng: float, radius_km: float
-) -> ColumnElement[bool]:
-    """Return an indexable condition that holds for every point within `radius_km`."""
-    lat_delta = radius_km / KM_PER_DEGREE
-    is_in_lat_range = lat_column.between(lat - lat_delta, lat + lat_delta)
-    lng_delta = lat_delta / cos(radians(min(abs(lat) + lat_delta, 89.99)))
-    if abs(lng) + lng_delta > 180:
-        return is_in_lat_range
-    return and_(is_in_lat_range, lng_column.between(lng - lng_delta, lng + lng_delta))

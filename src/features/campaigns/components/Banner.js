@@ -8,7 +8,7 @@ const PAGE_DOTS_WIDTH = 84;
 /** A campaign as players see it. The owner's list and preview show the same component. */
 export function Banner({ image, headline, targetName, style }) {
   return (
-    <Photo hasScrim image={image} size="detail" style={[styles.banner, style]}>
+    <Photo hasScrim image={image} style={[styles.banner, style]}>
       <Pill label="Sponsored" tone="overlay" style={styles.pill} />
       <Stack>
         <Text variant="heading" color="onDark" numberOfLines={2}>
