@@ -3,6 +3,7 @@ import {
   API_PORT,
   DATABASE_URL,
   METRO_PORT,
+  OIDC_PORT,
   PREVIEW_PORT,
   checkPorts,
   checkServerPackages,
@@ -21,7 +22,7 @@ const host = DEV_HOST ?? 'localhost';
 const env = createEnvironment({ databaseUrl: DATABASE_URL, host });
 
 checkServerPackages();
-await checkPorts({ API_PORT, METRO_PORT, PREVIEW_PORT });
+await checkPorts({ API_PORT, METRO_PORT, OIDC_PORT, PREVIEW_PORT });
 console.log('Preparing the database…');
 prepareDatabase(env, process.argv.slice(2));
 // dev/index.js reads the API's address from this file.
