@@ -46,7 +46,7 @@ def announce_dispute(
     teams = get_teams_by_side(match)
     text = (
         f"Reported: {describe_result(match, report.result)}. "
-        f"{teams[dispute.side].name} say: {describe_result(match, dispute.result)}."
+        f"{teams[dispute.side].public_name} say: {describe_result(match, dispute.result)}."
     )
     involved_ids = {teams[report.side].captain_id, rules.organiser_id}
     admin_ids = set(transaction.session.scalars(select(User.id).where(User.role == Role.ADMIN)))
