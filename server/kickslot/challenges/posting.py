@@ -12,7 +12,7 @@ from kickslot.challenges.events import CHALLENGE_POSTED_TOPIC, publish_challenge
 from kickslot.challenges.models import Challenge
 from kickslot.challenges.schemas import ChallengeRequest
 from kickslot.challenges.state import get_closure_reason
-from kickslot.core.errors import InvalidRequestError, RateLimitError
+from kickslot.core.errors import ConflictError, InvalidRequestError, RateLimitError
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.matches.team_schedules import require_no_fixture
@@ -69,6 +69,8 @@ def post_challenge(
     now = transaction.now
     transaction.acquire_lock(f"challenges:{captain_id}")
     team = lock_captained_team(transaction, captain_id, request.team_id)
+    if team.hidden_at:
+        raise ConflictError("team_hidden", "This team is hidden, so it can't post challenges.")
     require_no_fixture(transaction, team.id, request.start, request.end)
     lock_fields(transaction, [request.field_id])
     unpaid_challenges = list_unpaid_challenges(transaction, captain_id)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from kickslot.teams.models import Team
 from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import SATURDAY_EVENING, get_slot_status, request_hold
 from tests.support.challenges import Captain, pay_both_halves
@@ -34,6 +35,13 @@ def test_posting_within_30_minutes_of_start_is_refused(poster, field, clock):
     response = poster.request_posting(field)
 
     assert (response.status_code, response.json()["code"]) == (422, "slot_too_soon")
+
+
+def test_hidden_team_cannot_post(poster, field, runtime):
+    with runtime.begin_transaction() as transaction:
+        transaction.session.get_one(Team, poster.team.id).hidden_at = transaction.now
+
+    assert poster.request_posting(field).json()["code"] == "team_hidden"
 
 
 def test_only_captain_posts(poster, opponent, field):
