@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -20,6 +21,8 @@ from kickslot.websocket.hub import Hub
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    # Exempts what start-up created, so that a full collection does not stall requests.
+    gc.freeze()
     relay_task = asyncio.create_task(app.state.hub.relay_events())
     yield
     relay_task.cancel()

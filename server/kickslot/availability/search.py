@@ -1,7 +1,7 @@
 """Finds listed fields, nearest first, with their next free slots."""
 
 from collections.abc import Iterator
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from itertools import islice
 from uuid import UUID
 
@@ -35,18 +35,19 @@ def get_search_range(query: FieldSearchQuery, now: datetime) -> tuple[datetime, 
     return utc_midnight - timedelta(hours=14), utc_midnight + timedelta(hours=60)
 
 
-def iterate_free_slots(
-    candidate: FieldRow, query: FieldSearchQuery, now: datetime
-) -> Iterator[SlotResponse]:
+def list_window_hours(query: FieldSearchQuery) -> list[int]:
     start_hour = query.start_hour or 0
     end_hour = 24 if query.end_hour is None else query.end_hour
+    return [hour for hour in range(24) if is_hour_in_range(hour, start_hour, end_hour)]
+
+
+def iterate_free_slots(
+    candidate: FieldRow, day: date | None, hours: list[int], now: datetime
+) -> Iterator[SlotResponse]:
     occupancy = OccupancyMap(candidate.occupied_periods)
-    for _, slots in iterate_grid_days(
-        candidate.opening_hours, candidate.time_zone, now, query.date
-    ):
+    for _, slots in iterate_grid_days(candidate.opening_hours, candidate.time_zone, now, day):
         for slot in slots:
-            is_in_window = is_hour_in_range(slot.hour, start_hour, end_hour)
-            if is_in_window and occupancy.get_status(slot) == SlotStatus.FREE:
+            if slot.hour in hours and occupancy.get_status(slot) == SlotStatus.FREE:
                 price = compute_slot_price(
                     candidate.base_price, candidate.price_rules, slot.weekday, slot.hour
                 )
@@ -63,6 +64,7 @@ def iterate_results(
     has_time_filter = (query.date, query.start_hour, query.end_hour) != (None, None, None)
     batch_size = query.limit + 1 + (SPARE_CANDIDATE_COUNT if has_time_filter else 0)
     sort_key: SortKey | None = decode_cursor(query.cursor, [float, UUID]) if query.cursor else None
+    hours = list_window_hours(query)
     while True:
         parameters["batch_size"] = batch_size
         if sort_key:
@@ -71,7 +73,9 @@ def iterate_results(
         candidates = transaction.session.connection().execute(statement, parameters).all()
         for candidate in candidates:
             sort_key = (candidate.distance_km, candidate.id)
-            free_slots = list(islice(iterate_free_slots(candidate, query, now), FREE_SLOT_COUNT))
+            free_slots = list(
+                islice(iterate_free_slots(candidate, query.date, hours, now), FREE_SLOT_COUNT)
+            )
             if free_slots or not has_time_filter:
                 result = FieldSearchResult(
                     **build_field_values(candidate, candidate, candidate.complex_name),
