@@ -5,7 +5,7 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Joins the non-empty parts with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const formatDistance = distanceKm => `${distanceKm.toFixed(1)} km`;
+export const formatDistance = distanceKm => `${distanceKm.toFixed(1)}\u00a0km`;
 
 export function getInitials(name, maxLength) {
   const words = name.trim().split(/\s+/).slice(0, maxLength);
