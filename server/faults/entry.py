@@ -88,6 +88,7 @@ def create_fault_app() -> FastAPI:
 
 
 def create_fault_worker() -> Celery:
+    configure_logging()
     settings = FaultSettings()
     return create_worker(settings, create_unreliable_adapters(settings))
 

@@ -30,6 +30,9 @@ def create_celery(settings: Settings) -> Celery:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
+            # The outbox redelivers. With emulation, Kombu crashes a worker that loses Redis
+            # while a task is unacknowledged.
+            "ack_emulation": False,
         },
     )
     return celery
