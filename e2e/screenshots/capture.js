@@ -21,6 +21,7 @@ export async function captureScreen(page, name) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({
+        animations: 'disabled',
         path: `build/screenshots/${size.width}x${size.height}/${name}-${colorScheme}.png`,
       });
     }
