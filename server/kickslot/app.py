@@ -11,7 +11,7 @@ from kickslot.backoffice.app import mount_back_office
 from kickslot.core.body_limit import BodyLimitMiddleware
 from kickslot.core.discovery import import_feature_modules
 from kickslot.core.error_handlers import register_error_handlers
-from kickslot.core.logs import RequestLogMiddleware
+from kickslot.core.logs import RequestLogMiddleware, disable_uvicorn_access_log
 from kickslot.core.runtime import Adapters
 from kickslot.core.schemas import ErrorResponse
 from kickslot.core.settings import Settings
@@ -48,6 +48,7 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    disable_uvicorn_access_log()
     app = create_api()
     app.state.runtime = create_runtime(settings, adapters, create_celery(settings))
     app.state.hub = Hub(settings)

@@ -56,6 +56,12 @@ def configure_logging() -> None:
     )
 
 
+def disable_uvicorn_access_log() -> None:
+    """Its lines hold the query string. `RequestLogMiddleware` logs each request in its place."""
+    # Unlike a level, a filter survives a later logging configuration.
+    logging.getLogger("uvicorn.access").addFilter(lambda record: False)
+
+
 def get_request_id_headers() -> dict[str, str]:
     request_id = current_request_id.get()
     return {REQUEST_ID_HEADER: request_id} if request_id else {}

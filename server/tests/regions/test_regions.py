@@ -9,6 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from dev import factories
+from kickslot.core.logs import JsonFormatter
 from tests.support.accounts import map_errors_by_field
 from tests.support.client import read_json
 
@@ -75,8 +76,9 @@ def test_coordinates_are_not_logged(player, live_url, caplog):
     read_json(httpx2.post(f"{live_url}/regions/locate", json=POSITION))
     read_json(httpx2.get(f"{live_url}/fields", params=POSITION, headers=player.headers))
 
-    assert "GET /fields" in caplog.text
-    assert str(POSITION["lat"]) not in caplog.text
+    log_text = "\n".join(map(JsonFormatter().format, caplog.records))
+    assert '"route": "/regions/locate"' in log_text
+    assert str(POSITION["lat"]) not in log_text
 
 
 def test_database_errors_omit_coordinates(runtime):
