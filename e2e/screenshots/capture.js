@@ -1,31 +1,46 @@
 import { signInUser } from '../support/api';
 import { expect } from '../support/fixtures';
 import { getVisibleText } from '../support/screens';
+import { checkAccessibility } from './accessibility';
+import { runWithFontScale } from './fontScale';
 
 const DEFAULT_SIZE = { width: 390, height: 844 };
-const SIZES = [
-  DEFAULT_SIZE,
-  { width: 320, height: 568 },
-  { width: 430, height: 932 },
-];
+const SMALL_SIZE = { width: 320, height: 568 };
+const LARGE_SIZE = { width: 430, height: 932 };
+const COLOR_SCHEMES = ['dark', 'light'];
+const LARGE_FONT_SCALE = 1.3;
 const LAYOUT_DELAY_MS = 200;
 
 export const signInDemoUser = username =>
   signInUser({ email: `${username}@kickslot.test` });
 
-/** Saves the current screen in both themes, at each size. Wait for its content first. */
+async function saveScreenshot(page, fileName) {
+  const { width, height } = page.viewportSize();
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({
+    animations: 'disabled',
+    path: `build/screenshots/${width}x${height}/${fileName}.png`,
+  });
+}
+
+/**
+ * Saves the current screen in both themes at each size, and with large text at the smallest, and
+ * checks it with axe. Wait for its content first.
+ */
 export async function captureScreen(page, name) {
-  for (const size of SIZES) {
-    await page.setViewportSize(size);
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({
-        animations: 'disabled',
-        path: `build/screenshots/${size.width}x${size.height}/${name}-${colorScheme}.png`,
-      });
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    for (const size of [DEFAULT_SIZE, LARGE_SIZE, SMALL_SIZE]) {
+      await page.setViewportSize(size);
+      await saveScreenshot(page, `${name}-${colorScheme}`);
+      if (size === LARGE_SIZE) {
+        await checkAccessibility(page, `${name}-${colorScheme}`);
+      }
     }
   }
+  await runWithFontScale(page, LARGE_FONT_SCALE, () =>
+    saveScreenshot(page, `${name}-large-text`),
+  );
   await page.setViewportSize(DEFAULT_SIZE);
 }
 
