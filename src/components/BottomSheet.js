@@ -47,6 +47,7 @@ function SheetContent({ title, footer, onClose, children }) {
           </View>
         </GestureDetector>
         <ScrollView
+          focusable
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -78,6 +79,7 @@ export function BottomSheet({
   const animationMs = useIsMotionReduced() ? 1 : 250;
   return (
     <Modal
+      aria-label={title}
       isVisible={isVisible}
       onBackButtonPress={onClose}
       onModalHide={onHidden}

@@ -70,6 +70,7 @@ export function ChipScroller({ children }) {
   return (
     <ScrollView
       horizontal
+      focusable
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}

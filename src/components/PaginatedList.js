@@ -50,6 +50,7 @@ export function PaginatedList({
 
   return (
     <FlatList
+      focusable
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       onEndReached={fetchNextPage}

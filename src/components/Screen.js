@@ -55,6 +55,7 @@ export function ScreenBody({ onRefresh, isFlush, style, ...props }) {
   const styles = useStyles();
   return (
     <ScrollView
+      focusable
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       style={styles.fill}
