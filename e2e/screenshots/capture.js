@@ -44,6 +44,12 @@ export async function captureScreen(page, name) {
   await page.setViewportSize(DEFAULT_SIZE);
 }
 
+/** Saves the current screen at the smallest size only, in the current theme. */
+export async function captureSmallScreen(page, name) {
+  await page.setViewportSize(SMALL_SIZE);
+  await saveScreenshot(page, name);
+}
+
 export async function captureWithText(page, text, name) {
   await expect(getVisibleText(page, text).first()).toBeVisible();
   await captureScreen(page, name);
