@@ -25,41 +25,40 @@ function SheetContent({ title, footer, onClose, children }) {
   const { gesture, offset } = useDragToClose(onClose);
   return (
     <Animated.View
-      style={[styles.container, { transform: [{ translateY: offset }] }]}
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, { transform: [{ translateY: offset }] }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.sheet}>
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false}>
-            <View style={styles.handle} />
-            <Row style={styles.header}>
-              <Stack fill>
-                <Text variant="heading" role="heading">
-                  {title}
-                </Text>
-              </Stack>
-              <IconButton
-                icon="close"
-                label="Close"
-                variant="plain"
-                onPress={onClose}
-              />
-            </Row>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          focusable
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        <Stack
-          gap="sm"
-          style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          {footer}
-        </Stack>
-      </KeyboardAvoidingView>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Stack fill>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+            </Stack>
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="plain"
+              onPress={onClose}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        focusable
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <Stack
+        gap="sm"
+        style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}
+      >
+        {footer}
+      </Stack>
     </Animated.View>
   );
 }
@@ -97,18 +96,26 @@ export function BottomSheet({
       navigationBarTranslucent
       style={[styles.modal, { paddingTop: insets.top + spacing.xxl }]}
     >
-      {/* On Android, a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.container}>
-        <SheetContent title={title} footer={footer} onClose={onClose}>
-          {children}
-        </SheetContent>
-      </GestureHandlerRootView>
+      {/* KeyboardAvoidingView takes its layout for window coordinates, so its parent must fill the window. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        {/* On Android, a modal is outside the app's gesture root. */}
+        <GestureHandlerRootView style={styles.container}>
+          <SheetContent title={title} footer={footer} onClose={onClose}>
+            {children}
+          </SheetContent>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  modal: { justifyContent: 'flex-end', margin: 0 },
+  modal: { margin: 0 },
+  keyboardArea: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   backdrop: { flex: 1, backgroundColor: colors.overlay },
   container: { flexShrink: 1 },
   sheet: {

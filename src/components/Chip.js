@@ -71,6 +71,7 @@ export function ChipScroller({ children }) {
     <ScrollView
       horizontal
       focusable
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}

@@ -75,6 +75,7 @@ export function DayStrip({ days, value, onChange }) {
       getItemLayout={getItemLayout}
       initialNumToRender={15}
       initialScrollIndex={scrollIndex}
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.list}
       contentContainerStyle={styles.content}

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { spacing, useColors } from '../theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing, useColors } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useTopInset } from './Screen';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// On a narrower screen, a tab's two actions leave too little width for a full-size title.
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 
 function BackButton({ variant }) {
   const navigation = useNavigation();
@@ -51,6 +54,8 @@ export function TabHeader({
   onEyebrowPress,
   children,
 }) {
+  const hasLargeTitle =
+    useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_TITLE;
   const titles = (
     <>
       <Row gap="xs">
@@ -67,7 +72,11 @@ export function TabHeader({
           <Icon name="chevron-down" size={14} color="accent" />
         )}
       </Row>
-      <Text variant="title" role="heading" numberOfLines={1}>
+      <Text
+        variant={hasLargeTitle ? 'title' : 'heading'}
+        role="heading"
+        numberOfLines={2}
+      >
         {title}
       </Text>
     </>
@@ -79,6 +88,7 @@ export function TabHeader({
           <Touchable
             aria-label={`${title}, ${eyebrow}. Change`}
             onPress={() => onEyebrowPress()}
+            style={styles.chooser}
           >
             {titles}
           </Touchable>
@@ -120,6 +130,7 @@ export function OverlayHeader({ title, children }) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   title: { marginLeft: spacing.xs },
+  chooser: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   eyebrow: { flexShrink: 1 },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
   transparent: { pointerEvents: 'box-none' },

@@ -1,4 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 import { hideToast, selectToast } from '../store/toastSlice';
@@ -7,6 +8,9 @@ import { createStylesHook, radii, spacing, typography } from '../theme';
 const TOAST_DURATION_MS = 5000;
 // Clears the tab bar and the action bar.
 const BOTTOM_OFFSET = 84;
+
+const getKeyboardHeight = () =>
+  Keyboard.isVisible() ? Keyboard.metrics().height : 0;
 
 export function ToastHost() {
   const styles = useStyles();
@@ -28,7 +32,7 @@ export function ToastHost() {
       duration={TOAST_DURATION_MS}
       action={action}
       onDismiss={() => dispatch(hideToast())}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: BOTTOM_OFFSET + getKeyboardHeight() }}
       style={styles.toast}
     >
       {toast.message}
@@ -37,7 +41,6 @@ export function ToastHost() {
 }
 
 const useStyles = createStylesHook(colors => ({
-  wrapper: { bottom: BOTTOM_OFFSET },
   toast: {
     marginHorizontal: spacing.lg,
     borderRadius: radii.md,

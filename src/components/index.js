@@ -17,6 +17,7 @@ export { FormDateField, FormField, FormTextField } from './form/FormField';
 export { ImageUploadBox } from './form/ImageUploadBox';
 export { InputFrame } from './form/InputFrame';
 export { SelectField } from './form/SelectField';
+export { SubmitFooter } from './form/SubmitFooter';
 export { TextField } from './form/TextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

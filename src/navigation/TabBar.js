@@ -41,7 +41,7 @@ function TabBarItem({ label, icon, isSelected, onPress }) {
         variant={isSelected ? 'tag' : 'detail'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}
@@ -87,7 +87,15 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  item: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: spacing.sm },
+  // Items are equally wide until a label outgrows `minWidth`.
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 60,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: spacing.sm,
+  },
   indicator: {
     width: 18,
     height: 3,

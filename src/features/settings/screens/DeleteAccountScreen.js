@@ -3,13 +3,12 @@ import {
   useRequestDeletionCodeMutation,
 } from '../../../api';
 import {
-  Button,
-  FormFooter,
   Notice,
   QueryState,
   Screen,
   ScreenBody,
   ScreenHeader,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { DeletionBlockers } from '../components/DeletionBlockers';
@@ -59,16 +58,12 @@ export function DeleteAccountScreen({ navigation }) {
                 items={keptItems}
               />
             </ScreenBody>
-            <FormFooter errorMessage={form.formError}>
-              <Button
-                label="Email me a code"
-                variant="danger"
-                isDisabled={blockerCount > 0}
-                isLoading={form.isSubmitting}
-                requiresNetwork
-                onPress={form.submitForm}
-              />
-            </FormFooter>
+            <SubmitFooter
+              form={form}
+              label="Email me a code"
+              variant="danger"
+              isDisabled={blockerCount > 0}
+            />
           </>
         )}
       </QueryState>
