@@ -48,9 +48,9 @@ export function ChipGroup({ options, value, onChange, isMultiple, label }) {
       : [...value, option.value];
   return (
     <Row wrap role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
-      {options.map(option => (
+      {options.map((option, index) => (
         <Chip
-          key={option.label}
+          key={index}
           role={isMultiple ? 'checkbox' : 'radio'}
           label={option.label}
           icon={option.icon}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge, IconButton as PaperIconButton } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, radii, typography, useColors } from '../theme';
+import { formatBadgeCount } from '../utils/text';
 
 const VARIANTS = {
   default: { background: 'inset', border: 'border', icon: 'text' },
@@ -45,7 +46,7 @@ export function IconButton({
             { backgroundColor: colors.badge, color: colors.onDark },
           ]}
         >
-          {badgeCount > 99 ? '99+' : badgeCount}
+          {formatBadgeCount(badgeCount)}
         </Badge>
       )}
     </View>

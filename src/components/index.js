@@ -23,6 +23,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InfoStrip } from './InfoStrip';
+export { LinkCard } from './LinkCard';
 export { ListRow } from './ListRow';
 export { Meter } from './Meter';
 export { Notice } from './Notice';

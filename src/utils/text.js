@@ -2,6 +2,8 @@
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 
+export const formatBadgeCount = count => (count > 99 ? '99+' : String(count));
+
 /** Joins the non-empty parts with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 

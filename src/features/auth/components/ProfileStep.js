@@ -26,7 +26,7 @@ export function ProfileStep({ form }) {
         icon="at"
         hint="Unique to you. People use it to find and invite you."
         autoCapitalize="none"
-        autoComplete="username-new"
+        autoComplete="off"
         autoCorrect={false}
       />
       <Stack gap="sm">
