@@ -5,6 +5,7 @@ from fastapi.responses import HTMLResponse
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.accounts.service import build_user_summary, get_display_name
+from kickslot.app_links.pages import render_app_link_page
 from kickslot.attendance import invite_links, service
 from kickslot.attendance.schemas import (
     AttendanceRequest,
@@ -95,13 +96,12 @@ def get_match_invite_page(code: str, runtime: AppRuntime) -> HTMLResponse:
         match = invite_links.find_match_by_code(transaction, code)
         if match is None or not is_upcoming(match, transaction.now):
             return HTMLResponse(render_template("teams/templates/invalid_invite.html"), 404)
-        return HTMLResponse(
-            render_template(
-                "attendance/templates/invite.html",
-                booker_name=get_display_name(invite_links.get_booker(transaction, match)),
-                match_description=describe_match(match),
-                code=code.strip().upper(),
-                app_store_url=runtime.settings.app_store_url,
-                play_store_url=runtime.settings.play_store_url,
-            )
+        normalized_code = code.strip().upper()
+        return render_app_link_page(
+            runtime.settings,
+            "attendance/templates/invite.html",
+            f"/play/{normalized_code}",
+            booker_name=get_display_name(invite_links.get_booker(transaction, match)),
+            match_description=describe_match(match),
+            code=normalized_code,
         )

@@ -90,7 +90,7 @@ def list_feed_matches(transaction: Transaction, key: str) -> list[Match]:
 def build_match_links(
     transaction: Transaction, user_id: UUID, match_id: UUID
 ) -> MatchCalendarLinks:
-    content = build_content(get_visible_match(transaction, user_id, match_id), transaction.now)
+    content = build_content(transaction, get_visible_match(transaction, user_id, match_id))
     if content is None:
         raise ConflictError("match_unscheduled", "This match doesn't have a date yet.")
     expiry_timestamp = int((transaction.now + MATCH_LINK_LIFETIME).timestamp())

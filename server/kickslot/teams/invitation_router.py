@@ -5,6 +5,7 @@ from fastapi.responses import HTMLResponse
 from limits import RateLimitItemPerHour
 
 from kickslot.accounts.authentication import CurrentUser
+from kickslot.app_links.pages import render_app_link_page
 from kickslot.core.rate_limits import enforce_rate_limit
 from kickslot.core.runtime import AppRuntime, Runtime
 from kickslot.core.templates import render_template
@@ -100,12 +101,10 @@ def get_team_invite_page(code: str, runtime: AppRuntime) -> HTMLResponse:
         team = invite_links.find_team_by_code(transaction, code)
     if team is None:
         return HTMLResponse(render_template("teams/templates/invalid_invite.html"), 404)
-    return HTMLResponse(
-        render_template(
-            "teams/templates/invite.html",
-            team_name=team.name,
-            code=team.invite_code,
-            app_store_url=runtime.settings.app_store_url,
-            play_store_url=runtime.settings.play_store_url,
-        )
+    return render_app_link_page(
+        runtime.settings,
+        "teams/templates/invite.html",
+        f"/join/{team.invite_code}",
+        team_name=team.name,
+        code=team.invite_code,
     )

@@ -44,3 +44,13 @@ def test_cancelled_match_keeps_uid_and_raises_sequence(player, match, download_e
 
     event = download_event()
     assert (event["UID"], event["SEQUENCE"], event["STATUS"]) == (original["UID"], 1, "CANCELLED")
+
+
+def test_description_links_to_page_that_opens_match(
+    runtime, anonymous_client, match, download_event
+):
+    url = download_event()["DESCRIPTION"].split()[-1]
+
+    page = anonymous_client.get(url.removeprefix(runtime.settings.public_url)).text
+
+    assert f"kickslot://matches/{match['id']}" in page
