@@ -1,3 +1,5 @@
+import './enhanceEndpoints';
+
 export { getErrorMessage } from './baseQuery';
 export { listPageItems } from './definePaginatedQuery';
 export * from './generated/endpoints';
