@@ -79,8 +79,11 @@ async function suspendRequests(page) {
 
 function testQueryStates(username, { name, path, button }) {
   test(`${name} while loading, failed and offline`, async ({ openApp }) => {
-    // A blank page loads no data, so nothing is saved before the requests are suspended.
-    const page = await openApp(await signInDemoUser(username), 'about:blank');
+    // The first page is outside the app, so no response is saved before requests are suspended.
+    const page = await openApp(
+      await signInDemoUser(username),
+      `${API_URL}/config`,
+    );
     const failRequests = await suspendRequests(page);
     const retryButton = page.getByRole('button', { name: 'Try again' }).first();
 
