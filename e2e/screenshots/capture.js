@@ -14,9 +14,12 @@ const LAYOUT_DELAY_MS = 200;
 export const signInDemoUser = username =>
   signInUser({ email: `${username}@kickslot.test` });
 
-async function saveScreenshot(page, fileName) {
+async function saveScreenshot(page, fileName, anchor) {
   const { width, height } = page.viewportSize();
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await anchor?.evaluate(element =>
+    element.scrollIntoView({ block: 'nearest' }),
+  );
   await page.screenshot({
     animations: 'disabled',
     path: `build/screenshots/${width}x${height}/${fileName}.png`,
@@ -25,21 +28,23 @@ async function saveScreenshot(page, fileName) {
 
 /**
  * Saves the current screen in both themes at each size, and with large text at the smallest, and
- * checks it with axe. Wait for its content first.
+ * checks it with axe. Wait for its content first. The locator `anchor` stays in view at each size.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { anchor } = {}) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     for (const size of [DEFAULT_SIZE, LARGE_SIZE, SMALL_SIZE]) {
       await page.setViewportSize(size);
-      await saveScreenshot(page, `${name}-${colorScheme}`);
+      await saveScreenshot(page, `${name}-${colorScheme}`, anchor);
       if (size === LARGE_SIZE) {
         await checkAccessibility(page, `${name}-${colorScheme}`);
       }
     }
   }
   await runWithFontScale(page, LARGE_FONT_SCALE, () =>
-    saveScreenshot(page, `${name}-large-text`),
+    saveScreenshot(page, `${name}-large-text`, anchor),
   );
   await page.setViewportSize(DEFAULT_SIZE);
 }

@@ -7,11 +7,13 @@ test("Home's sections", async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'));
   await captureWithText(page, 'Next match', 'home-top');
 
-  await getVisibleText(page, 'Challenges nearby').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'home-middle');
+  await captureScreen(page, 'home-middle', {
+    anchor: getVisibleText(page, 'Challenges nearby'),
+  });
 
-  await getVisibleText(page, 'Players nearby').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'home-bottom');
+  await captureScreen(page, 'home-bottom', {
+    anchor: getVisibleText(page, 'Players nearby'),
+  });
 
   await page.context().setOffline(true);
   await captureWithText(page, "You're offline", 'home-offline');

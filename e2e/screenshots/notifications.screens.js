@@ -1,7 +1,7 @@
 import { createPaidBooking, findSaturdaySlot } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText } from '../support/screens';
-import { captureScreen } from './capture';
+import { captureScreen, signInDemoUser } from './capture';
 
 test('notifications', async ({ openApp, player, field }) => {
   const page = await openApp(player, '/notifications');
@@ -13,4 +13,12 @@ test('notifications', async ({ openApp, player, field }) => {
     page.getByRole('button', { name: /Payment confirmed/ }),
   ).toBeVisible();
   await captureScreen(page, 'notifications');
+});
+
+test('a full inbox', async ({ openApp }) => {
+  const page = await openApp(await signInDemoUser('dani'), '/notifications');
+  await getVisibleText(page, / ago$|^just now$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'notifications-inbox');
 });

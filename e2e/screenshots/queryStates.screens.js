@@ -58,6 +58,8 @@ const OWNER_ROUTES = [
   { name: 'complex-setup', path: `/owner/complexes/${ID}` },
   { name: 'field-photos', path: `/owner/fields/${ID}/photos` },
   { name: 'field-prices', path: `/owner/fields/${ID}/prices` },
+  { name: 'owner-profile', path: '/profile' },
+  { name: 'settlement', path: '/profile', button: /^Settlement/ },
   { name: 'campaigns', path: '/owner/campaigns' },
 ];
 
@@ -88,6 +90,8 @@ function testQueryStates(username, { name, path, button }) {
     const retryButton = page.getByRole('button', { name: 'Try again' }).first();
 
     await page.goto(path);
+    // The launch screen has a spinner too, but no button.
+    await expect(page.getByRole('button').first()).toBeVisible();
     if (button) {
       await tapButton(page, button);
     }
@@ -98,8 +102,10 @@ function testQueryStates(username, { name, path, button }) {
     await expect(retryButton).toBeVisible();
     await captureSmallScreen(page, `state-${name}-error`);
 
+    await page.unrouteAll({ behavior: 'wait' });
     await page.context().setOffline(true);
-    await expect(getVisibleText(page, "You're offline").first()).toBeVisible();
+    await retryButton.click();
+    await expect(getVisibleText(page, 'No connection').first()).toBeVisible();
     await page.emulateMedia({ colorScheme: 'dark' });
     await captureSmallScreen(page, `state-${name}-offline`);
   });

@@ -13,8 +13,9 @@ test('settings', async ({ openApp }) => {
   await captureScreen(page, 'settings-region');
   await tapButton(page, 'Close');
 
-  await getVisibleText(page, /^Kickslot \d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-account');
+  await captureScreen(page, 'settings-account', {
+    anchor: getVisibleText(page, /^Kickslot \d/),
+  });
   await tapButton(page, /Sign out/);
   await captureScreen(page, 'settings-sign-out');
   await tapButton(page, 'Close');
@@ -39,8 +40,9 @@ test('reporting and blocking a player', async ({ openApp }) => {
   await tapButton(page, /^Block player/);
   await captureScreen(page, 'safety-block');
   await tapButton(page, 'Block');
-  await getVisibleText(page, 'You blocked this').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'safety-player-blocked');
+  await captureScreen(page, 'safety-player-blocked', {
+    anchor: getVisibleText(page, 'You blocked this'),
+  });
 
   await page.goto('/settings/blocked-players');
   await expect(getVisibleText(page, '@marta')).toBeVisible();

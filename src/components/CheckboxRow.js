@@ -31,5 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
+    // The touch target is taller than its text, and must not push the error away.
+    marginVertical: -6,
   },
 });

@@ -67,7 +67,7 @@ export function DayStrip({ days, value, onChange }) {
       ref={listRef}
       horizontal
       role="radiogroup"
-      aria-label="Day"
+      accessibilityLabel="Day"
       data={days}
       extraData={value}
       keyExtractor={day => day.date}

@@ -16,7 +16,7 @@ export function EmptyState({
   return (
     <Stack gap="lg" align="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size={84} isRound />
-      <Stack gap="xs">
+      <Stack gap="xs" style={styles.text}>
         <Text variant="heading" align="center" role="heading">
           {title}
         </Text>
@@ -31,4 +31,5 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+  text: { maxWidth: 320 },
 });

@@ -2,9 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { getToneColorNames, radii, useColors } from '../theme';
 import { Icon } from './Icon';
 
-export function IconTile({ icon, size = 32, tone = 'accent', isRound }) {
+const SOLID_COLOR_NAMES = { foreground: 'onPrimary', background: 'primary' };
+
+/** `isSolid` is for a tile on a tinted card, where its own tint would not show. */
+export function IconTile({
+  icon,
+  size = 32,
+  tone = 'accent',
+  isRound,
+  isSolid,
+}) {
   const colors = useColors();
-  const { foreground, background } = getToneColorNames(tone);
+  const { foreground, background } = isSolid
+    ? SOLID_COLOR_NAMES
+    : getToneColorNames(tone);
   const tileStyle = {
     width: size,
     height: size,

@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
 });

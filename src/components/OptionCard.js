@@ -35,7 +35,7 @@ export function OptionCard({
           ) : null}
         </Stack>
         {trailingText && <Text variant="label">{trailingText}</Text>}
-        {icon && <IconTile icon={icon} size={40} />}
+        {icon && <IconTile icon={icon} size={40} isSolid={isSelected} />}
       </Row>
     </Card>
   );

@@ -1,14 +1,12 @@
-import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../api';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { isAccessError } from '../hooks/useSavedQuery';
-import { spacing } from '../theme';
 import { formatTimeAgo } from '../utils/time';
 import { EmptyState } from './EmptyState';
-import { CardSkeleton } from './Skeleton';
+import { ScreenSkeleton } from './Skeleton';
 import { Text } from './Text';
 
-export function QueryError({ query }) {
+function QueryError({ query }) {
   const { error, refetch } = query;
   const message = getErrorMessage(error);
   if (isAccessError(error)) {
@@ -51,9 +49,5 @@ export function QueryState({ query, skeleton, children }) {
   if (query.error && !query.isFetching) {
     return <QueryError query={query} />;
   }
-  return skeleton ?? <CardSkeleton style={styles.skeleton} />;
+  return skeleton ?? <ScreenSkeleton />;
 }
-
-const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.lg },
-});

@@ -36,7 +36,7 @@ export function ScreenHeader({ title, subtitle, children }) {
           {title}
         </Text>
         {subtitle && (
-          <Text variant="detail" color="muted" numberOfLines={1}>
+          <Text variant="detail" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

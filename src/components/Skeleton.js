@@ -3,7 +3,7 @@ import { Animated, View } from 'react-native';
 import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
 import { createStylesHook, radii, spacing } from '../theme';
 import { Card } from './Card';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 
 export function SkeletonBlock({
   width = '100%',
@@ -68,7 +68,43 @@ export function CardSkeleton({ count = 3, style }) {
   );
 }
 
+function SkeletonRows({ count }) {
+  const styles = useStyles();
+  return Array.from({ length: count }, (_, index) => (
+    <Row key={index} gap="md" style={styles.row}>
+      <SkeletonBlock width={40} height={40} radius={radii.full} />
+      <Stack fill gap="sm">
+        <SkeletonBlock width={index % 2 ? '45%' : '60%'} height={14} />
+        <SkeletonBlock width={index % 2 ? '70%' : '35%'} height={10} />
+      </Stack>
+    </Row>
+  ));
+}
+
+/** The skeleton of a list of ListRows. */
+export function RowSkeleton({ count = 7, style }) {
+  return (
+    <Skeleton style={style}>
+      <SkeletonRows count={count} />
+    </Skeleton>
+  );
+}
+
+/** The skeleton of a whole screen: a summary card, a section title and rows. */
+export function ScreenSkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.screen}>
+      <SkeletonBlock height={140} radius={radii.lg} />
+      <SkeletonBlock width="40%" height={20} />
+      <SkeletonRows count={3} />
+    </Skeleton>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   container: { gap: spacing.md },
+  screen: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  row: { paddingVertical: 2 },
   block: { backgroundColor: colors.border },
 }));

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
 import { Card } from './Card';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -11,7 +10,12 @@ export function StatTiles({ stats }) {
       {stats.map(({ label, value }) => (
         <Card key={label} accessible isFlush style={styles.tile}>
           <Text variant="heading">{value}</Text>
-          <Text variant="caption" color="muted">
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            style={styles.label}
+          >
             {label}
           </Text>
         </Card>
@@ -25,7 +29,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '21%',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 10,
   },
+  // Tiles are equally wide until a label outgrows this.
+  label: { minWidth: 54 },
 });

@@ -37,7 +37,7 @@ export { QueryState, SavedAtNote } from './QueryState';
 export { Screen, ScreenBody, useTopInset } from './Screen';
 export { OverlayHeader, ScreenHeader, TabHeader } from './ScreenHeader';
 export { SectionHeader } from './SectionHeader';
-export { CardSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
+export { CardSkeleton, RowSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 export { Row, Stack } from './Stack';
 export { StatTiles } from './StatTiles';
 export { Stepper } from './Stepper';

@@ -36,7 +36,7 @@ export function RegionPicker({ regions, selectedId, onSelect }) {
           <OptionCard
             key={region.id}
             title={region.name}
-            subtitle={region.city}
+            subtitle={region.city === region.name ? null : region.city}
             isSelected={region.id === selectedId}
             onPress={() => onSelect(region)}
           />

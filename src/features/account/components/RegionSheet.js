@@ -3,9 +3,9 @@ import { getErrorMessage, useListRegionsQuery } from '../../../api';
 import {
   BottomSheet,
   Button,
-  CardSkeleton,
   Notice,
   QueryState,
+  RowSkeleton,
   Text,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -80,7 +80,7 @@ export function RegionSheet({ isVisible, onClose }) {
       <QueryState
         // `data` outlives `skip`, so the list stays while the sheet slides out.
         query={{ ...regionsQuery, currentData: regionsQuery.data }}
-        skeleton={<CardSkeleton />}
+        skeleton={<RowSkeleton count={3} />}
       >
         {({ items }) => (
           <RegionPicker

@@ -2,17 +2,16 @@ import { useDispatch } from 'react-redux';
 import { api } from '../../../api';
 import {
   IconButton,
-  ListRow,
   SavedAtNote,
   Screen,
   ScreenBody,
-  Stack,
   TabHeader,
 } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { OwnPlayerProfile } from '../../reputation/components/OwnPlayerProfile';
 import { ProfileCard } from '../../reputation/components/ProfileCard';
-import { BackOfficeRow } from '../components/BackOfficeRow';
+import { AdminLinks } from '../components/AdminLinks';
+import { OwnerLinks } from '../components/OwnerLinks';
 import { PlayerLinks } from '../components/PlayerLinks';
 import { useAccount, useAccountQuery } from '../useAccount';
 
@@ -24,7 +23,7 @@ export function ProfileScreen({ navigation }) {
   const accountQuery = useAccountQuery({ refetchOnMountOrArgChange: false });
 
   function refreshProfile() {
-    dispatch(api.util.invalidateTags(['account']));
+    dispatch(api.util.invalidateTags(['account', 'complexes']));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
 
@@ -56,18 +55,7 @@ export function ProfileScreen({ navigation }) {
                 account.region.city,
               )}
             />
-            <Stack>
-              {account.role === 'admin' ? (
-                <BackOfficeRow />
-              ) : (
-                <ListRow
-                  icon="bullhorn"
-                  title="Banner campaigns"
-                  subtitle="Promote your fields and tournaments"
-                  onPress={() => navigation.navigate('Campaigns')}
-                />
-              )}
-            </Stack>
+            {account.role === 'admin' ? <AdminLinks /> : <OwnerLinks />}
           </>
         )}
         <SavedAtNote query={accountQuery} />

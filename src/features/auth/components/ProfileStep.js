@@ -29,7 +29,7 @@ export function ProfileStep({ form }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      <Stack gap="sm">
+      <Stack gap="lg">
         <FormField form={form} name="confirmsAge">
           {input => <CheckboxRow label="I am 14 or over" {...input} />}
         </FormField>

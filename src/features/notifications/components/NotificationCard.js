@@ -14,7 +14,12 @@ export function NotificationCard({ notification, onPress }) {
       style={!readAt && styles.unread}
     >
       <Row gap="md" align="flex-start">
-        <IconTile icon={NOTIFICATION_ICONS[kind]} size={40} isRound />
+        <IconTile
+          icon={NOTIFICATION_ICONS[kind]}
+          size={40}
+          isRound
+          isSolid={!readAt}
+        />
         <Stack fill gap="xs">
           <Text variant="row">{title}</Text>
           <Text color="muted">{body}</Text>

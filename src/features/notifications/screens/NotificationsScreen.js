@@ -1,29 +1,22 @@
 import { useLinkTo } from '@react-navigation/native';
 import {
-  useGetUnreadCountQuery,
   useListNotificationsInfiniteQuery,
-  useMarkAllNotificationsReadMutation,
   useMarkNotificationReadMutation,
 } from '../../../api';
 import {
-  Button,
   EmptyState,
   PaginatedList,
+  RowSkeleton,
   Screen,
   ScreenHeader,
 } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { NotificationCard } from '../components/NotificationCard';
+import { UnreadHeader } from '../components/UnreadHeader';
 
 export function NotificationsScreen() {
   const openLink = useLinkTo();
   const query = useListNotificationsInfiniteQuery();
-  const { data: unread } = useGetUnreadCountQuery();
   const [markNotificationRead] = useMarkNotificationReadMutation();
-  const [markAllNotificationsRead] = useMarkAllNotificationsReadMutation();
-  const [markAllRead, isMarking] = useAsyncAction(() =>
-    markAllNotificationsRead().unwrap(),
-  );
 
   function openNotification({ id, link }) {
     markNotificationRead({ notificationId: id });
@@ -32,20 +25,11 @@ export function NotificationsScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title="Notifications">
-        {unread?.unreadCount > 0 && (
-          <Button
-            isCompact
-            requiresNetwork
-            variant="text"
-            label="Mark all read"
-            isLoading={isMarking}
-            onPress={markAllRead}
-          />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="Notifications" />
       <PaginatedList
         query={query}
+        header={<UnreadHeader />}
+        skeleton={<RowSkeleton />}
         renderItem={notification => (
           <NotificationCard
             notification={notification}

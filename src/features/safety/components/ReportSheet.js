@@ -54,9 +54,7 @@ export function ReportSheet({ targetKind, targetId, isVisible, onClose }) {
         </>
       }
     >
-      <Text color="muted">
-        Only Kickslot's team sees your report. They won't say who sent it.
-      </Text>
+      <Text color="muted">Only Kickslot's team sees who sent a report.</Text>
       <FormField form={form} name="reason" label="What's wrong?">
         {input => (
           <ChipGroup {...input} label="Reason" options={REASON_OPTIONS} />

@@ -2,6 +2,7 @@ import { useListBlockedPlayersInfiniteQuery } from '../../../api';
 import {
   EmptyState,
   PaginatedList,
+  RowSkeleton,
   Screen,
   ScreenHeader,
 } from '../../../components';
@@ -18,6 +19,7 @@ export function BlockedPlayersScreen() {
       />
       <PaginatedList
         query={query}
+        skeleton={<RowSkeleton count={3} />}
         renderItem={player => (
           <PlayerRow
             user={player}

@@ -1,7 +1,5 @@
 import { useLinkTo } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { ListRow, Text } from '../../../components';
-import { spacing } from '../../../theme';
 import { SettingsGroup } from './SettingsGroup';
 
 const BLOCKER_ICONS = {
@@ -23,7 +21,6 @@ export function DeletionBlockers({ blockers, blockerCount }) {
             tone="warning"
             title={title}
             subtitle={instruction}
-            style={styles.row}
             onPress={() => openLink(link)}
           />
         ))}
@@ -36,5 +33,3 @@ export function DeletionBlockers({ blockers, blockerCount }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

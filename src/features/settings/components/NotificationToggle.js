@@ -1,4 +1,3 @@
-import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { api, useSetNotificationPreferenceMutation } from '../../../api';
@@ -31,21 +30,23 @@ export function NotificationToggle({ kind, title, subtitle, isEnabled }) {
   });
   return (
     <ListRow
-      role="switch"
-      aria-checked={isEnabled}
+      // The row only enlarges the switch's touch target.
+      accessible={false}
+      role="none"
+      tabIndex={-1}
       icon={NOTIFICATION_ICONS[kind]}
       tone={isEnabled ? 'accent' : 'neutral'}
       title={title}
       subtitle={subtitle}
       trailing={
-        <View aria-hidden style={styles.switch}>
-          <Switch value={isEnabled} color={colors.primary} />
-        </View>
+        <Switch
+          accessibilityLabel={title}
+          value={isEnabled}
+          color={colors.primary}
+          onValueChange={togglePreference}
+        />
       }
       onPress={togglePreference}
     />
   );
 }
-
-// The whole row is the control.
-const styles = StyleSheet.create({ switch: { pointerEvents: 'none' } });

@@ -2,6 +2,7 @@ import { useGetNotificationPreferencesQuery } from '../../../api';
 import {
   Notice,
   QueryState,
+  RowSkeleton,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -17,7 +18,14 @@ export function NotificationSettingsScreen() {
   return (
     <Screen>
       <ScreenHeader title="Notifications" />
-      <QueryState query={query}>
+      <QueryState
+        query={query}
+        skeleton={
+          <ScreenBody>
+            <RowSkeleton />
+          </ScreenBody>
+        }
+      >
         {({ mutedKinds }) => (
           <ScreenBody onRefresh={query.refetch}>
             <SettingsGroup title="Push notifications">

@@ -26,7 +26,7 @@ async function toggleChat(saveResult) {
     </AccountContext>,
   );
   await flushRequests();
-  fireEvent.press(getChatSwitch());
+  fireEvent(getChatSwitch(), 'valueChange', false);
   await flushRequests();
   return store;
 }
