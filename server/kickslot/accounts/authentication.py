@@ -1,21 +1,21 @@
 """Dependencies that identify the caller."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
 from kickslot.accounts.models import AuthSession, Role, User
 from kickslot.accounts.sessions import decode_token
 from kickslot.core.errors import ForbiddenError, UnauthorizedError
-from kickslot.core.runtime import AppRuntime, Runtime
+from kickslot.core.runtime import Runtime
 
 CALLER_STATEMENT = (
-    select(User.id, User.role, User.region_id)
+    select(User.id, User.role, User.region_id, AuthSession.expires_at)
     .join(AuthSession, AuthSession.user_id == User.id)
     .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
     # A sign-in that raced with the suspension can leave a session behind.
@@ -29,6 +29,7 @@ class Caller:
 
     id: UUID
     session_id: UUID
+    session_expires_at: datetime
     role: Role
     region_id: UUID | None
 
@@ -38,25 +39,26 @@ class OnboardedCaller(Caller):
     region_id: UUID
 
 
-def authenticate_token(runtime: Runtime, token: str) -> Caller:
+async def authenticate_token(runtime: Runtime, token: str) -> Caller:
     session_id = decode_token(runtime.settings, token)
     parameters = {"session_id": session_id, "now": runtime.adapters.clock.get_time()}
-    with runtime.autocommit_engine.connect() as connection:
-        row = connection.execute(CALLER_STATEMENT, parameters).first()
+    async with runtime.async_read_engine.connect() as connection:
+        row = (await connection.execute(CALLER_STATEMENT, parameters)).first()
     if row is None:
         raise UnauthorizedError
-    return Caller(row.id, session_id, row.role, row.region_id)
+    user_id, role, region_id, expires_at = row
+    return Caller(user_id, session_id, expires_at, role, region_id)
 
 
 async def get_caller(
-    runtime: AppRuntime,
+    request: Request,
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
 ) -> Caller:
     if credentials is None:
         raise UnauthorizedError
-    return await run_in_threadpool(authenticate_token, runtime, credentials.credentials)
+    return await authenticate_token(request.app.state.runtime, credentials.credentials)
 
 
 SignedInUser = Annotated[Caller, Depends(get_caller)]
@@ -65,7 +67,7 @@ SignedInUser = Annotated[Caller, Depends(get_caller)]
 async def get_onboarded_caller(caller: SignedInUser) -> OnboardedCaller:
     if caller.region_id is None:
         raise ForbiddenError("onboarding_required", "Finish signing up first.")
-    return OnboardedCaller(caller.id, caller.session_id, caller.role, caller.region_id)
+    return OnboardedCaller(**vars(caller))
 
 
 CurrentUser = Annotated[OnboardedCaller, Depends(get_onboarded_caller)]

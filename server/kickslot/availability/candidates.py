@@ -5,16 +5,16 @@ from math import cos, radians
 from typing import Any
 
 from sqlalchemy import Float, Select, Uuid, bindparam, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.availability.favourites import build_favourite_condition
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN
 from kickslot.availability.schemas import FieldSearchQuery
 from kickslot.core.geography import KM_PER_DEGREE, build_distance_km
-from kickslot.core.runtime import Transaction
 from kickslot.regions.models import Region
 from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
-from kickslot.venues.service import FIELD_COLUMNS
+from kickslot.venues.service import FIELD_COLUMNS, FieldRow
 
 Parameters = dict[str, Any]
 
@@ -60,6 +60,13 @@ def select_candidates(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...
     )
 
 
+async def fetch_candidates(connection: AsyncConnection, parameters: Parameters) -> list[FieldRow]:
+    """Copies the rows, since an attribute of a `Row` takes many times longer to read."""
+    result = await connection.execute(select_candidates(frozenset(parameters)), parameters)
+    keys = list(result.keys())
+    return [FieldRow(**dict(zip(keys, row, strict=True))) for row in result.all()]
+
+
 def build_radius_parameters(lat: float, lng: float, radius_km: float) -> Parameters:
     """Adds a bounding box, which an index can serve. It has no longitudes at the antimeridian."""
     lat_delta = radius_km / KM_PER_DEGREE
@@ -70,8 +77,8 @@ def build_radius_parameters(lat: float, lng: float, radius_km: float) -> Paramet
     return parameters | {"min_lng": lng - lng_delta, "max_lng": lng + lng_delta}
 
 
-def build_filter_parameters(
-    transaction: Transaction, query: FieldSearchQuery, user: OnboardedCaller
+async def build_filter_parameters(
+    connection: AsyncConnection, query: FieldSearchQuery, user: OnboardedCaller
 ) -> Parameters:
     """Without coordinates, search the complexes of the user's region and measure from its centre.
 
@@ -80,8 +87,7 @@ def build_filter_parameters(
     parameters: Parameters = {}
     lat, lng, radius_km = query.lat, query.lng, query.radius
     if lat is None or lng is None or radius_km is None:
-        connection = transaction.session.connection()
-        region = connection.execute(REGION_STATEMENT, {"region_id": user.region_id}).one()
+        region = (await connection.execute(REGION_STATEMENT, {"region_id": user.region_id})).one()
         if lat is None or lng is None:
             lat, lng = float(region.lat), float(region.lng)
         elif not query.favourites_only:

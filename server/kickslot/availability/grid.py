@@ -1,14 +1,14 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, cast, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN, OccupancyMap
 from kickslot.availability.schemas import GridResponse, SlotResponse
 from kickslot.bookings.events import SlotStatus
 from kickslot.core.errors import require_found
-from kickslot.core.runtime import Transaction
 from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
 from kickslot.venues.pricing import Price, compute_price, map_multipliers
 from kickslot.venues.slots import GRID_DAY_COUNT, Slot, iterate_grid_days
@@ -38,15 +38,14 @@ def build_slot_response(slot: Slot, status: SlotStatus, price: Price) -> SlotRes
     }
 
 
-def build_grid(transaction: Transaction, field_id: UUID) -> GridResponse:
-    now = transaction.now
+async def build_grid(connection: AsyncConnection, now: datetime, field_id: UUID) -> GridResponse:
     parameters = {
         "field_id": field_id,
         "now": now,
         "range_start": now,
         "range_end": now + GRID_SPAN,
     }
-    row = transaction.session.connection().execute(GRID_STATEMENT, parameters).first()
+    row = (await connection.execute(GRID_STATEMENT, parameters)).first()
     base_price, rules_json, opening_hours, time_zone, periods = require_found(row, "field")
     occupancy = OccupancyMap(periods)
     multipliers = map_multipliers(rules_json)

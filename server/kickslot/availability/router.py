@@ -1,8 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
+import orjson
 from fastapi import APIRouter, Query, Response
-from pydantic_core import to_json
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.availability.favourites import add_favourite, remove_favourite
@@ -28,8 +28,8 @@ router = APIRouter()
 
 
 def create_json_response(content: object) -> Response:
-    """Skips FastAPI's second validation of `content`, and the thread switch that it needs."""
-    return Response(to_json(content, by_alias=True), media_type="application/json")
+    """Skips FastAPI's validation of `content`, which costs more than building it."""
+    return Response(orjson.dumps(content), media_type="application/json")
 
 
 @router.get(
@@ -37,12 +37,13 @@ def create_json_response(content: object) -> Response:
     tags=["fields", "account", "bookings", "favourites"],
     response_model=Page[FieldSearchResult],
 )
-def search_fields(
+async def search_fields(
     query: Annotated[FieldSearchQuery, Query()], user: CurrentUser, runtime: AppRuntime
 ) -> Response:
     """With a date or an hour, only fields that have a free slot then are returned."""
-    with runtime.begin_read() as transaction:
-        page = search_listed_fields(transaction, query, user)
+    now = runtime.adapters.clock.get_time()
+    async with runtime.async_read_engine.connect() as connection:
+        page = await search_listed_fields(connection, now, query, user)
     return create_json_response(page)
 
 
@@ -55,9 +56,10 @@ def get_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldRe
 
 
 @router.get("/fields/{field_id}/slots", tags=["fields", "bookings"], response_model=GridResponse)
-def get_slot_grid(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> Response:
-    with runtime.begin_read() as transaction:
-        grid = build_grid(transaction, field_id)
+async def get_slot_grid(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> Response:
+    now = runtime.adapters.clock.get_time()
+    async with runtime.async_read_engine.connect() as connection:
+        grid = await build_grid(connection, now, field_id)
     return create_json_response(grid)
 
 

@@ -3,16 +3,18 @@
 from collections.abc import Iterator
 from datetime import UTC, date, datetime, time, timedelta
 from itertools import islice
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy.ext.asyncio import AsyncConnection
+
 from kickslot.accounts.authentication import OnboardedCaller
-from kickslot.availability.candidates import build_filter_parameters, select_candidates
+from kickslot.availability.candidates import build_filter_parameters, fetch_candidates
 from kickslot.availability.grid import GRID_SPAN, build_slot_response
 from kickslot.availability.occupied_slots import OccupancyMap
-from kickslot.availability.schemas import FieldSearchQuery, FieldSearchResult, SlotResponse
+from kickslot.availability.schemas import FieldSearchQuery, SlotResponse
 from kickslot.bookings.events import SlotStatus
-from kickslot.core.pagination import Page, decode_cursor, encode_cursor
-from kickslot.core.runtime import Transaction
+from kickslot.core.pagination import decode_cursor, encode_cursor
 from kickslot.venues.pricing import compute_slot_price
 from kickslot.venues.service import FieldRow, build_field_values
 from kickslot.venues.slots import is_hour_in_range, iterate_grid_days
@@ -24,7 +26,9 @@ SPARE_CANDIDATE_COUNT = 5
 BATCH_GROWTH_FACTOR = 8
 MAX_BATCH_SIZE = 2000
 
-SortKey = tuple[float, UUID]
+
+def get_sort_key(candidate: FieldRow) -> tuple[float, UUID]:
+    return candidate.distance_km, candidate.id
 
 
 def get_search_range(query: FieldSearchQuery, now: datetime) -> tuple[datetime, datetime]:
@@ -54,46 +58,42 @@ def iterate_free_slots(
                 yield build_slot_response(slot, SlotStatus.FREE, price)
 
 
-def iterate_results(
-    transaction: Transaction, query: FieldSearchQuery, user: OnboardedCaller
-) -> Iterator[tuple[SortKey, FieldSearchResult]]:
-    now = transaction.now
+def build_result(candidate: FieldRow, free_slots: list[SlotResponse]) -> dict[str, Any]:
+    """Return the JSON of a `FieldSearchResult`."""
+    return build_field_values(candidate, candidate, candidate.complex_name) | {
+        "distanceKm": round(candidate.distance_km, 2),
+        "nextFreeSlots": free_slots,
+    }
+
+
+async def search_listed_fields(
+    connection: AsyncConnection, now: datetime, query: FieldSearchQuery, user: OnboardedCaller
+) -> dict[str, Any]:
+    """Return the JSON of a `Page[FieldSearchResult]`."""
     range_start, range_end = get_search_range(query, now)
-    parameters = build_filter_parameters(transaction, query, user)
+    parameters = await build_filter_parameters(connection, query, user)
     parameters |= {"now": now, "range_start": range_start, "range_end": range_end}
     has_time_filter = (query.date, query.start_hour, query.end_hour) != (None, None, None)
     batch_size = query.limit + 1 + (SPARE_CANDIDATE_COUNT if has_time_filter else 0)
-    sort_key: SortKey | None = decode_cursor(query.cursor, [float, UUID]) if query.cursor else None
     hours = list_window_hours(query)
+    if query.cursor:
+        parameters["after_km"], parameters["after_id"] = decode_cursor(query.cursor, [float, UUID])
+    results: list[dict[str, Any]] = []
+    last_result_key: tuple[object, ...] = ()
     while True:
         parameters["batch_size"] = batch_size
-        if sort_key:
-            parameters["after_km"], parameters["after_id"] = sort_key
-        statement = select_candidates(frozenset(parameters))
-        candidates = transaction.session.connection().execute(statement, parameters).all()
+        candidates = await fetch_candidates(connection, parameters)
         for candidate in candidates:
-            sort_key = (candidate.distance_km, candidate.id)
             free_slots = list(
                 islice(iterate_free_slots(candidate, query.date, hours, now), FREE_SLOT_COUNT)
             )
-            if free_slots or not has_time_filter:
-                result = FieldSearchResult(
-                    **build_field_values(candidate, candidate, candidate.complex_name),
-                    distance_km=round(candidate.distance_km, 2),
-                    next_free_slots=free_slots,
-                )
-                yield sort_key, result
+            if has_time_filter and not free_slots:
+                continue
+            if len(results) == query.limit:
+                return {"items": results, "nextCursor": encode_cursor(last_result_key)}
+            results.append(build_result(candidate, free_slots))
+            last_result_key = get_sort_key(candidate)
         if len(candidates) < batch_size:
-            return
+            return {"items": results, "nextCursor": None}
+        parameters["after_km"], parameters["after_id"] = get_sort_key(candidates[-1])
         batch_size = min(batch_size * BATCH_GROWTH_FACTOR, MAX_BATCH_SIZE)
-
-
-def search_listed_fields(
-    transaction: Transaction, query: FieldSearchQuery, user: OnboardedCaller
-) -> Page[FieldSearchResult]:
-    results = list(islice(iterate_results(transaction, query, user), query.limit + 1))
-    has_next_page = len(results) > query.limit
-    return Page(
-        items=[result for _, result in results[: query.limit]],
-        next_cursor=encode_cursor(results[query.limit - 1][0]) if has_next_page else None,
-    )

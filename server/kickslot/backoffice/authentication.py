@@ -39,26 +39,22 @@ class EmailCodeAuthProvider(BaseAuthProvider):
             Route("/logout", self.sign_out, methods=["POST"], name="logout"),
         ]
 
-    def find_admin(self, token: str) -> tuple[Caller, str] | None:
-        """Return the admin whose session `token` names, with their email."""
-        try:
-            caller = authenticate_token(self.runtime, token)
-        except UnauthorizedError:
-            return None
-        if caller.role != Role.ADMIN:
-            return None
+    def get_email(self, admin: Caller) -> str:
         with self.runtime.begin_read() as transaction:
-            return caller, transaction.session.get_one(User, caller.id).email
+            return transaction.session.get_one(User, admin.id).email
 
     async def authenticate(self, request: Request) -> AdminUser | None:
         token = request.cookies.get(SESSION_COOKIE)
         if not token or request.url.path.startswith(f"{BASE_PATH}/static/"):
             return None
-        admin = await run_in_threadpool(self.find_admin, token)
-        if admin is None:
+        try:
+            caller = await authenticate_token(self.runtime, token)
+        except UnauthorizedError:
             return None
-        request.state.admin, email = admin
-        return AdminUser(username=email)
+        if caller.role != Role.ADMIN:
+            return None
+        request.state.admin = caller
+        return AdminUser(username=await run_in_threadpool(self.get_email, caller))
 
     async def show_sign_in(self, request: Request) -> Response:
         return render_page(request, "sign_in.html", {"title": "Sign in"})

@@ -23,7 +23,9 @@ def build_overlap_condition(
 
 def build_active_condition(now: Time) -> ColumnElement[bool]:
     """An overdue hold reads as free, whether or not a job has released it."""
-    return or_(Booking.status.in_(SECURED_STATUSES), Booking.hold_expires_at > now)
+    # Unlike `in_`, this is not expanded again at each execution.
+    secured_conditions = [Booking.status == status for status in SECURED_STATUSES]
+    return or_(*secured_conditions, Booking.hold_expires_at > now)
 
 
 def list_overlapping_bookings(

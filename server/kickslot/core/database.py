@@ -5,8 +5,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from psycopg import Connection
-from pydantic_core import from_json
+import orjson
 from sqlalchemy import (
     URL,
     BigInteger,
@@ -20,7 +19,9 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.pool import ConnectionPoolEntry
 
 # Every statement is short and indexed: JIT and parallel workers cost more than they save, and the
 # default page cost, meant for rotating disks, turns small index lookups into table scans.
@@ -35,6 +36,13 @@ TIMEOUT_OPTIONS = {
     "keepalives_interval": 5,
     "keepalives_count": 2,
     "tcp_user_timeout": 15_000,
+}
+ENGINE_OPTIONS: dict[str, Any] = {
+    "max_overflow": 0,
+    "pool_timeout": 10,
+    "hide_parameters": True,
+    "json_deserializer": orjson.loads,
+    "connect_args": {"options": SESSION_OPTIONS, **TIMEOUT_OPTIONS},
 }
 # One system call per check, where epoll needs four. Windows has no poll.
 Selector = getattr(selectors, "PollSelector", selectors.SelectSelector)
@@ -75,26 +83,31 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def reject_closed_connection(connection: Connection, *pool_entries: object) -> None:
+def reject_closed_connection(_: object, pool_entry: ConnectionPoolEntry, *__: object) -> None:
     """Make the pool replace a connection that the server has closed.
 
     Such a connection is readable while idle. Unlike `pool_pre_ping`, this needs no round trip.
     """
+    assert pool_entry.driver_connection is not None
     with Selector() as selector:
-        selector.register(connection, selectors.EVENT_READ)
+        selector.register(pool_entry.driver_connection, selectors.EVENT_READ)
         if selector.select(timeout=0):
             raise DisconnectionError("the server closed an idle connection")
 
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
-    engine = create_engine(
+    engine = create_engine(parse_database_url(database_url), pool_size=pool_size, **ENGINE_OPTIONS)
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
+
+
+def create_async_read_engine(database_url: str, pool_size: int) -> AsyncEngine:
+    engine = create_async_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
-        max_overflow=0,
-        pool_timeout=10,
-        hide_parameters=True,
-        json_deserializer=from_json,
-        connect_args={"options": SESSION_OPTIONS, **TIMEOUT_OPTIONS},
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+        **ENGINE_OPTIONS,
     )
-    event.listen(engine, "checkout", reject_closed_connection)
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

@@ -58,9 +58,13 @@ def describe_validation_error(error: dict[str, Any]) -> ValidationErrorItem:
     template = VALIDATION_MESSAGES.get(
         "missing" if is_blank else error["type"], "Check this value."
     )
+    context = {
+        name: int(value) if isinstance(value, float) and value.is_integer() else value
+        for name, value in error.get("ctx", {}).items()
+    }
     return ValidationErrorItem(
         field=".".join(str(part) for part in error["loc"][1:]),
-        message=template.format_map(error.get("ctx", {})),
+        message=template.format_map(context),
     )
 
 

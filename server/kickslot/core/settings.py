@@ -30,6 +30,7 @@ class Settings(BaseSettings):
 
     database_url: str
     database_pool_size: int = 10
+    database_async_pool_size: int = 5
     redis_url: str
     # Redis pub/sub ignores the database number, so deployments that share a server differ here.
     redis_namespace: str = "kickslot"

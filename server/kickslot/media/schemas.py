@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from kickslot.core.schemas import ResponseModel
+from typing_extensions import TypedDict
 
 
 class ImageSize(StrEnum):
@@ -9,9 +9,10 @@ class ImageSize(StrEnum):
     DETAIL = "detail"
 
 
-class ImageResponse(ResponseModel):
+# A dictionary, so that search can serialize it without Pydantic.
+class ImageResponse(TypedDict):
     """The URLs are relative to the API's address."""
 
     id: UUID
-    list_url: str
-    detail_url: str
+    listUrl: str
+    detailUrl: str

@@ -32,10 +32,9 @@ def require_own_image(transaction: Transaction, user_id: UUID, image_id: UUID, f
 
 
 def build_image_response(image_id: UUID) -> ImageResponse:
+    path = f"/images/{image_id}"
     return ImageResponse(
-        id=image_id,
-        list_url=f"/images/{image_id}/{ImageSize.LIST}",
-        detail_url=f"/images/{image_id}/{ImageSize.DETAIL}",
+        id=image_id, listUrl=f"{path}/{ImageSize.LIST}", detailUrl=f"{path}/{ImageSize.DETAIL}"
     )
 
 

@@ -32,7 +32,7 @@ def export_user_data(transaction: Transaction, user_id: UUID) -> FileResponse:
         if data.export_key
     }
     for image in rows_by_key["images"]:
-        image_path = build_image_response(image["id"]).detail_url
+        image_path = build_image_response(image["id"])["detailUrl"]
         image["url"] = f"{transaction.settings.public_url}{image_path}"
     content = to_json({"exportedAt": transaction.now, "account": account, **rows_by_key}, indent=2)
     return FileResponse(

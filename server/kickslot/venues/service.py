@@ -1,7 +1,8 @@
+from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import contains_eager
 
 from kickslot.core.errors import require_found
@@ -31,7 +32,7 @@ FIELD_COLUMNS = (
     Complex.lng,
     Complex.amenities,
 )
-FieldRow = Row[*tuple[Any, ...]]
+FieldRow = SimpleNamespace
 
 
 def select_listed_fields() -> Select[Field]:

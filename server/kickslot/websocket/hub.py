@@ -32,15 +32,22 @@ class Connection:
     caller: Caller
     id: UUID = field(default_factory=uuid4)
     channels: set[str] = field(default_factory=set)
-    queue: asyncio.Queue[Event] = field(default_factory=asyncio.Queue)
+    # An idle `asyncio.Queue` takes four times the memory of these two.
+    queued_events: list[Event] = field(default_factory=list)
+    has_events: asyncio.Event = field(default_factory=asyncio.Event)
 
     def send_event(self, event: Event) -> None:
         """A client that does not keep up gets one resync event in place of its backlog."""
-        if self.queue.qsize() >= MAX_QUEUED_EVENTS:
-            while not self.queue.empty():
-                self.queue.get_nowait()
-            self.queue.put_nowait(RESYNC_EVENT)
-        self.queue.put_nowait(event)
+        if len(self.queued_events) >= MAX_QUEUED_EVENTS:
+            self.queued_events = [RESYNC_EVENT]
+        self.queued_events.append(event)
+        self.has_events.set()
+
+    async def take_event(self) -> Event:
+        if not self.queued_events:
+            self.has_events.clear()
+            await self.has_events.wait()
+        return self.queued_events.pop(0)
 
 
 class Hub:

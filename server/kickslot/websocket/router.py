@@ -1,13 +1,11 @@
+import asyncio
 from contextlib import suppress
-from uuid import UUID
 
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
-from fastapi.concurrency import run_in_threadpool
 from fastapi.security.utils import get_authorization_scheme_param
 
 from kickslot.accounts.authentication import authenticate_token
-from kickslot.accounts.models import AuthSession
 from kickslot.core.error_handlers import UNAVAILABLE_MESSAGES
 from kickslot.core.errors import UnauthorizedError, UnavailableError
 from kickslot.core.runtime import AppRuntime, Runtime
@@ -37,37 +35,28 @@ async def receive_frames(
 async def send_events(
     websocket: WebSocket, runtime: Runtime, token: str, connection: Connection
 ) -> None:
-    while (event := await connection.queue.get())["type"] != SESSION_REVOKED_EVENT:
-        if event is CONNECTED_EVENT or event is RESYNC_EVENT:
-            # The session may have been revoked while the connection was not subscribed.
-            await run_in_threadpool(authenticate_token, runtime, token)
-        await websocket.send_json(event)
-    raise UnauthorizedError
-
-
-def get_session_seconds_left(runtime: Runtime, session_id: UUID) -> float:
-    with runtime.begin_read() as transaction:
-        auth_session = transaction.session.get(AuthSession, session_id)
-        return (auth_session.expires_at - transaction.now).total_seconds() if auth_session else 0
-
-
-async def wait_for_session_expiry(runtime: Runtime, session_id: UUID) -> None:
-    while (seconds := await run_in_threadpool(get_session_seconds_left, runtime, session_id)) > 0:
-        await anyio.sleep(seconds)
+    """Raises `UnauthorizedError` when the session is revoked or expires."""
+    time_left = connection.caller.session_expires_at - runtime.adapters.clock.get_time()
+    with suppress(TimeoutError):
+        async with asyncio.timeout(time_left.total_seconds()):
+            while (event := await connection.take_event())["type"] != SESSION_REVOKED_EVENT:
+                if event is CONNECTED_EVENT or event is RESYNC_EVENT:
+                    # The session may have been revoked while the connection was not subscribed.
+                    await authenticate_token(runtime, token)
+                await websocket.send_json(event)
     raise UnauthorizedError
 
 
 async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -> None:
     hub: Hub = websocket.app.state.hub
-    connection = Connection(await run_in_threadpool(authenticate_token, runtime, token))
+    connection = Connection(await authenticate_token(runtime, token))
     hub.subscribe(connection, get_user_channel(connection.caller.id))
     hub.subscribe(connection, get_session_channel(connection.caller.session_id))
     connection.send_event(CONNECTED_EVENT)
     try:
-        async with anyio.create_task_group() as task_group:
-            task_group.start_soon(receive_frames, websocket, runtime, hub, connection)
-            task_group.start_soon(send_events, websocket, runtime, token, connection)
-            task_group.start_soon(wait_for_session_expiry, runtime, connection.caller.session_id)
+        async with asyncio.TaskGroup() as task_group:
+            task_group.create_task(send_events(websocket, runtime, token, connection))
+            await receive_frames(websocket, runtime, hub, connection)
     finally:
         channels = list(connection.channels)
         hub.remove_connection(connection)

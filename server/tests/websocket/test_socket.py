@@ -103,8 +103,8 @@ def test_sign_out_closes_with_4401(player):
 def test_revocation_during_the_handshake_closes_with_4401(player, monkeypatch):
     authenticate_token = router.authenticate_token
 
-    def authenticate_then_revoke(runtime, token):
-        caller = authenticate_token(runtime, token)
+    async def authenticate_then_revoke(runtime, token):
+        caller = await authenticate_token(runtime, token)
         with runtime.begin_transaction() as transaction:
             revoke_sessions(transaction, AuthSession.id == caller.session_id)
             # Simulates a revocation event that was relayed before the subscription.
