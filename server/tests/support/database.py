@@ -38,8 +38,11 @@ def record_statements(runtime):
     def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
-    event.listen(runtime.engine, "before_cursor_execute", record_statement)
+    engines = (runtime.engine, runtime.async_read_engine.sync_engine)
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
     try:
         yield statements
     finally:
-        event.remove(runtime.engine, "before_cursor_execute", record_statement)
+        for engine in engines:
+            event.remove(engine, "before_cursor_execute", record_statement)
