@@ -28,7 +28,7 @@ const test = base.extend({
     await openSlotDay(page, slot);
     await getSlotTile(page, '19:00, €150.00').click();
     await tapButton(page, 'Continue');
-    await expect(getVisibleText(page, /Held for/)).toBeVisible();
+    await expect(getVisibleText(page, /\d:\d\d left/)).toBeVisible();
     await use(page);
   },
 });
@@ -270,5 +270,5 @@ test('a hold that times out shows a spinner, then a retry', async ({
   });
   await tapButton(page, 'Try again');
 
-  await expect(getVisibleText(page, /Held for/)).toBeVisible();
+  await expect(getVisibleText(page, /\d:\d\d left/)).toBeVisible();
 });

@@ -1,10 +1,7 @@
 import { API_URL } from '../support/addresses';
+import { createPaidBooking, findSaturdaySlot } from '../support/api';
 import {
-  createComplex,
-  createPaidBooking,
-  findSaturdaySlot,
-} from '../support/api';
-import {
+  createLongNamedField,
   createPendingPayment,
   getCheckoutPath,
   getSlotTile,
@@ -98,12 +95,7 @@ test('bookings', async ({ openApp, player, field }) => {
 });
 
 test('long names and large amounts', async ({ openApp, player, owner }) => {
-  const [field] = await createComplex(owner, {
-    complex: { name: 'Polideportivo Municipal Vicente Calderón' },
-    fields: [
-      { name: 'Campo Central Cubierto Alfredo Di Stéfano', base_price: 123450 },
-    ],
-  });
+  const field = await createLongNamedField(owner);
   const page = await openApp(player, '/fields');
   await captureWithText(page, field.name, 'field-search-long');
   await getVisibleText(page, field.name).click();

@@ -1,4 +1,5 @@
 import { formatDate } from '../../src/utils/time';
+import { createComplex } from './api';
 import { decideOnProcessorPage, tapButton } from './screens';
 
 export const getCheckoutPath = (field, { start, end }) =>
@@ -27,4 +28,15 @@ export async function createPendingPayment(user, field, { start, end }) {
     end,
   });
   return user.post('/payments', { bookingId: id, kind: 'deposit' });
+}
+
+/** Returns a field with a 1,234.50 base price. Its name and its complex's have 40 characters. */
+export async function createLongNamedField(owner) {
+  const [field] = await createComplex(owner, {
+    complex: { name: 'Polideportivo Municipal Vicente Calderón' },
+    fields: [
+      { name: 'Campo Central Cubierto Alfredo Distéfano', base_price: 123450 },
+    ],
+  });
+  return field;
 }

@@ -1,14 +1,18 @@
+import { Children } from 'react';
 import { createStylesHook, spacing } from '../theme';
 import { Notice } from './Notice';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
-/** The rounded bar under a screen's content: a `caption` over a `value`, then its buttons. */
+/**
+ * The rounded bar under a screen's content: a `caption` over a `value`, then its buttons. A button
+ * that does not fit beside them wraps to a full-width row, so an amount is never broken.
+ */
 export function ActionBar({ caption, value, children }) {
   const styles = useStyles();
   return (
-    <Row style={styles.bar}>
-      <Stack fill accessible>
+    <Row wrap style={styles.bar}>
+      <Stack accessible style={styles.summary}>
         {caption && (
           <Text variant="detail" color="muted">
             {caption}
@@ -16,7 +20,10 @@ export function ActionBar({ caption, value, children }) {
         )}
         {value && <Text variant="heading">{value}</Text>}
       </Stack>
-      {children}
+      {Children.map(
+        children,
+        child => child && <Stack style={styles.action}>{child}</Stack>,
+      )}
     </Row>
   );
 }
@@ -37,12 +44,14 @@ const useStyles = createStylesHook(colors => ({
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
     padding: spacing.sm,
-    paddingLeft: spacing.xxl,
     borderRadius: 35,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
+  // Takes nearly all the free width of a row that it shares with a button.
+  summary: { flexGrow: 1000, flexShrink: 1, paddingLeft: spacing.lg },
+  action: { flexGrow: 1, flexShrink: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

@@ -28,9 +28,5 @@ export const AMENITY_OPTIONS = [
   },
 ];
 
-export const AMENITY_LABELS = Object.fromEntries(
-  AMENITY_OPTIONS.map(({ value, label }) => [value, label]),
-);
-
 /** "Field 1 · Arena Chamartín" */
 export const formatFieldName = field => `${field.name} · ${field.complex.name}`;

@@ -22,6 +22,8 @@ export const FILTER_TITLES = {
 
 export const FILTER_NAMES = Object.keys(FILTER_TITLES);
 
+export const MAX_RADIUS_KM = 50;
+
 export const formatRadius = radiusKm => `${radiusKm} km`;
 
 /** Returns the text of each filter in FILTER_NAMES, or undefined for one that is not set. */

@@ -13,20 +13,19 @@ export const describeReplies = ({ outCount, unansweredCount, missingCount }) =>
     missingCount > 0 && `${missingCount} short`,
   ) || 'Everyone has replied';
 
-/** "2 players, one goalkeeper" */
+/** "2 players", "1 goalkeeper" or "1 outfield, 1 goalkeeper" */
 export function describeOpenings({ playerCount, goalkeeperCount }) {
   if (playerCount === 0) {
     return 'No places open';
   }
-  if (goalkeeperCount === playerCount) {
-    return formatCount(goalkeeperCount, 'goalkeeper');
+  if (goalkeeperCount === 0) {
+    return formatCount(playerCount, 'player');
   }
-  const goalkeepers = [null, 'one goalkeeper', 'two goalkeepers'][
-    goalkeeperCount
-  ];
-  return [formatCount(playerCount, 'player'), goalkeepers]
-    .filter(Boolean)
-    .join(', ');
+  const goalkeepers = formatCount(goalkeeperCount, 'goalkeeper');
+  const outfieldCount = playerCount - goalkeeperCount;
+  return outfieldCount
+    ? `${outfieldCount} outfield, ${goalkeepers}`
+    : goalkeepers;
 }
 
 export const formatGuestCost = (cost, currency) =>

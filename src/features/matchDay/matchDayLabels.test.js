@@ -5,7 +5,7 @@ import {
 } from './matchDayLabels';
 
 test.each([
-  [2, 1, '2 players, one goalkeeper', [false, true]],
+  [2, 1, '1 outfield, 1 goalkeeper', [false, true]],
   [1, 0, '1 player', [false]],
   [1, 1, '1 goalkeeper', [true]],
   [0, 0, 'No places open', []],

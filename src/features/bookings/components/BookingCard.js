@@ -14,7 +14,6 @@ import { getToneColorNames, spacing, useColors } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { formatPeriod } from '../../../utils/time';
 import { usePaymentRefresh } from '../../checkout/usePayment';
-import { formatFieldName } from '../../fields/fieldLabels';
 import { BookAgainButton } from '../../rebooking/components/BookAgainButton';
 import {
   findPendingPayment,
@@ -24,13 +23,24 @@ import {
 import { BOOKING_STATUS_PILLS } from '../bookingLabels';
 import { PayButton } from './PayButton';
 
+function CardAction({ booking, onOpen }) {
+  const paymentAction = getPaymentAction(booking);
+  if (paymentAction) {
+    return <PayButton isCompact bookingId={booking.id} {...paymentAction} />;
+  }
+  return booking.status === 'completed' ? (
+    <BookAgainButton isCompact booking={booking} />
+  ) : (
+    <Button isCompact variant="secondary" label="Details" onPress={onOpen} />
+  );
+}
+
 export function BookingCard({ booking }) {
   const colors = useColors();
   const navigation = useNavigation();
   const pill = BOOKING_STATUS_PILLS[booking.status];
   const stripeColor = colors[getToneColorNames(pill.tone).foreground];
   const keyAmount = getKeyAmount(booking);
-  const paymentAction = getPaymentAction(booking);
   const openBooking = () =>
     navigation.navigate('BookingDetail', { bookingId: booking.id });
   usePaymentRefresh(findPendingPayment(booking));
@@ -39,20 +49,25 @@ export function BookingCard({ booking }) {
     <Card isFlush>
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <Touchable onPress={openBooking} style={styles.summary}>
-        <Row>
-          <Stack fill>
-            <Text variant="row">{formatFieldName(booking.field)}</Text>
-          </Stack>
-          <Pill {...pill} />
-        </Row>
+        <Stack>
+          <Row wrap justify="space-between" gap="xs">
+            <Text variant="row" style={styles.name}>
+              {booking.field.name}
+            </Text>
+            <Pill {...pill} />
+          </Row>
+          <Text variant="detail" color="muted">
+            {booking.field.complex.name}
+          </Text>
+        </Stack>
         <InfoStrip
           items={[
             { icon: 'calendar-blank-outline', label: formatPeriod(booking) },
           ]}
         />
       </Touchable>
-      <Row style={styles.footer}>
-        <Stack fill accessible>
+      <Row wrap justify="space-between" style={styles.footer}>
+        <Stack accessible>
           <Text variant="detail" color="muted">
             {keyAmount.label}
           </Text>
@@ -60,23 +75,8 @@ export function BookingCard({ booking }) {
             {formatMoney(keyAmount.amount, booking.currency)}
           </Text>
         </Stack>
-        {paymentAction ? (
-          <PayButton isCompact bookingId={booking.id} {...paymentAction} />
-        ) : (
-          <Button
-            isCompact
-            variant="secondary"
-            label="Details"
-            onPress={openBooking}
-          />
-        )}
+        <CardAction booking={booking} onOpen={openBooking} />
       </Row>
-      <BookAgainButton
-        isCompact
-        booking={booking}
-        variant={paymentAction ? 'secondary' : 'primary'}
-        style={styles.bookAgain}
-      />
     </Card>
   );
 }
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
-  bookAgain: { marginHorizontal: 14, marginBottom: spacing.md },
+  name: { flexShrink: 1 },
 });

@@ -1,15 +1,17 @@
 import { Stack, Text } from '../../../components';
 import { formatPeriod } from '../../../utils/time';
-import { formatFieldName } from '../../fields/fieldLabels';
 
-/** The field and the period, for a dark background. */
+/** The field, its complex and the period, for a dark background. */
 export function BookingTitle({ booking, variant = 'section' }) {
   return (
     <Stack>
       <Text variant={variant} color="onDark" role="heading">
-        {formatFieldName(booking.field)}
+        {booking.field.name}
       </Text>
-      <Text color="onDark">{formatPeriod(booking)}</Text>
+      <Text color="onDark">{booking.field.complex.name}</Text>
+      <Text variant="row" color="onDark">
+        {formatPeriod(booking)}
+      </Text>
     </Stack>
   );
 }

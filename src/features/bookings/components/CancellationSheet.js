@@ -42,7 +42,7 @@ export function CancellationSheet({ booking, isVisible, onClose }) {
     <ConfirmSheet
       isDestructive
       title="Cancel this booking?"
-      message={`${formatPeriod(booking)} goes back on sale.`}
+      message={`You give up ${formatPeriod(booking)}, and anyone can book it.`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep booking"
       isVisible={isVisible}

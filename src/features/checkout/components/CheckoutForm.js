@@ -89,7 +89,7 @@ export function CheckoutForm({ booking, onPaymentError }) {
 
 const styles = StyleSheet.create({
   photo: {
-    paddingTop: 78,
+    paddingTop: 56,
     padding: spacing.lg,
     borderRadius: radii.xl,
   },

@@ -8,7 +8,7 @@ export function HoldCountdown({ secondsLeft }) {
     <Pill
       icon="timer-outline"
       tone={secondsLeft > WARNING_SECONDS ? 'accent' : 'error'}
-      label={`Held for ${formatCountdown(secondsLeft)}`}
+      label={`${formatCountdown(secondsLeft)} left`}
     />
   ) : null;
 }

@@ -15,73 +15,74 @@ import { FORMAT_LABELS, SURFACE_LABELS } from '../fieldLabels';
 import { getHourlyPrices, getLowestPrice } from '../slots';
 import { FreeTimes } from './FreeTimes';
 
-function FieldTags({ field, tone }) {
+function FieldPhoto({ field }) {
   return (
-    <Row justify="space-between" align="flex-start" style={styles.tags}>
-      <Row wrap gap="xs" style={styles.shrink}>
-        <Pill tone={tone} label={FORMAT_LABELS[field.format]} />
-        <Pill tone={tone} label={SURFACE_LABELS[field.surface]} />
+    <Photo image={field.photos[0]} fallbackKey={field.id} style={styles.photo}>
+      <Row justify="space-between" align="flex-start">
+        <Row wrap gap="xs" style={styles.shrink}>
+          <Pill tone="overlay" label={FORMAT_LABELS[field.format]} />
+          <Pill tone="overlay" label={SURFACE_LABELS[field.surface]} />
+        </Row>
+        {field.rating && (
+          <Pill
+            tone="overlay"
+            icon="star"
+            iconColor="primary"
+            label={field.rating.toFixed(1)}
+          />
+        )}
       </Row>
-      {field.rating && (
-        <Pill
-          tone={tone}
-          icon="star"
-          iconColor={tone === 'overlay' ? 'primary' : 'accent'}
-          label={field.rating.toFixed(1)}
-        />
-      )}
-    </Row>
+    </Photo>
   );
 }
 
 function FieldPrice({ field }) {
-  const prices = getHourlyPrices(field);
   return (
-    <Stack align="flex-end">
-      <Text variant="detail" color="muted">
-        {new Set(prices).size > 1 && 'from '}
-        <Text variant="section">
-          {formatShortMoney(getLowestPrice(field), field.currency)}
-        </Text>{' '}
-        /h
-      </Text>
-      <Text variant="detail" color="muted">
-        {field.depositPct}% deposit · +{field.feePct}% fee
-      </Text>
-    </Stack>
+    <Text variant="detail" color="muted">
+      {new Set(getHourlyPrices(field)).size > 1 && 'from '}
+      <Text variant="section">
+        {formatShortMoney(getLowestPrice(field), field.currency)}
+      </Text>{' '}
+      /h
+    </Text>
   );
 }
 
 /** A search result. `date` is the day that was searched for, if any. `isCompact` omits the photo. */
 export function FieldCard({ field, date, isCompact, onPress, onSlotPress }) {
   return (
-    <Card isFlush>
+    <Card isFlush style={styles.card}>
       <Touchable onPress={() => onPress()}>
-        {isCompact ? (
-          <FieldTags field={field} tone="neutral" />
-        ) : (
-          <Photo
-            image={field.photos[0]}
-            fallbackKey={field.id}
-            style={styles.photo}
-          >
-            <FieldTags field={field} tone="overlay" />
-          </Photo>
-        )}
-        <Row align="flex-start" style={styles.summary}>
-          <Stack fill>
-            <Text variant="section" numberOfLines={2}>
-              {field.name}
+        {!isCompact && <FieldPhoto field={field} />}
+        <Stack style={styles.summary}>
+          {isCompact && (
+            <Text variant="caption" color="accent">
+              {joinDetails(
+                FORMAT_LABELS[field.format],
+                SURFACE_LABELS[field.surface],
+              )}
             </Text>
-            <Text variant="detail" color="muted">
+          )}
+          <Row align="baseline">
+            <Stack fill>
+              <Text variant="section" numberOfLines={isCompact ? 1 : 3}>
+                {field.name}
+              </Text>
+            </Stack>
+            <FieldPrice field={field} />
+          </Row>
+          <Row wrap gap={null} justify="space-between" style={styles.details}>
+            <Text variant="detail" color="muted" style={styles.shrink}>
               {joinDetails(
                 field.complex.name,
                 formatDistance(field.distanceKm),
               )}
             </Text>
-          </Stack>
-          <FieldPrice field={field} />
-        </Row>
+            <Text variant="detail" color="muted">
+              {field.depositPct}% deposit · +{field.feePct}% fee
+            </Text>
+          </Row>
+        </Stack>
       </Touchable>
       <FreeTimes field={field} date={date} onPress={onSlotPress} />
     </Card>
@@ -89,8 +90,10 @@ export function FieldCard({ field, date, isCompact, onPress, onSlotPress }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 120 },
-  tags: { paddingHorizontal: 10, paddingTop: 10 },
+  // Cards in the map's row share one height.
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  photo: { height: 120, padding: 10 },
+  details: { columnGap: spacing.md },
   shrink: { flexShrink: 1 },
   summary: {
     paddingHorizontal: 14,

@@ -8,6 +8,7 @@ import {
   QueryState,
   Screen,
   ScreenHeader,
+  SectionHeader,
   Stack,
   Text,
 } from '../../../components';
@@ -23,16 +24,17 @@ import { formatFieldName } from '../fieldLabels';
 import { MAX_SLOT_COUNT } from '../slots';
 import { useLiveSlotGrid } from '../useLiveSlotGrid';
 import { useSlotSelection } from '../useSlotSelection';
+import { AmenityList } from './AmenityList';
 import { FieldSummary } from './FieldSummary';
 import { PhotoGallery } from './PhotoGallery';
 import { SlotGrid } from './SlotGrid';
 import { VenueCard } from './VenueCard';
 
 function ShareButton({ field }) {
-  const { sharing } = useServices();
+  const { apiBaseUrl, sharing } = useServices();
   const [shareField] = useAsyncAction(() =>
     sharing.shareText(
-      `${formatFieldName(field)}\n${field.complex.address}\nkickslot://fields/${field.id}`,
+      `${formatFieldName(field)}\n${field.complex.address}\n${apiBaseUrl}/open/fields/${field.id}`,
     ),
   );
   return (
@@ -53,8 +55,8 @@ function SelectionBar({ slots, currency, onContinue }) {
     <ActionBar
       caption={
         hasSelection
-          ? `${formatMoney(price, currency)} + ${formatMoney(fee, currency)} fee`
-          : `Up to ${MAX_SLOT_COUNT} hours in a row`
+          ? `Incl. ${formatMoney(fee, currency)} fee`
+          : `Up to ${MAX_SLOT_COUNT} hours`
       }
       value={hasSelection ? formatMoney(price + fee, currency) : 'Pick a time'}
     >
@@ -105,7 +107,7 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
   return (
     <Screen isEdgeToEdge>
       <PhotoScreenBody
-        title={formatFieldName(field)}
+        title={field.name}
         actions={
           <>
             <FavouriteButton
@@ -138,9 +140,12 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
         </QueryState>
         <Stack gap="md" style={styles.details}>
           <Text variant="detail" color="muted">
-            {field.depositPct}% deposit · a management fee of {field.feePct}% is
-            added. Tap a booked time to be told if it frees up.
+            A management fee of {field.feePct}% is added, and a deposit of{' '}
+            {field.depositPct}% secures the slot. Tap a booked time to be told
+            if it frees up.
           </Text>
+          <SectionHeader title={field.complex.name} />
+          <AmenityList amenities={field.complex.amenities} />
           <VenueCard complex={field.complex} />
         </Stack>
       </PhotoScreenBody>

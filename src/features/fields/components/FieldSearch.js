@@ -15,7 +15,9 @@ import {
   EMPTY_FILTERS,
   FILTER_NAMES,
   FILTER_TITLES,
+  MAX_RADIUS_KM,
   formatFilters,
+  formatRadius,
   hasActiveFilter,
 } from '../searchFilters';
 import { FieldCard } from './FieldCard';
@@ -51,7 +53,8 @@ function FilterChips({ labels, favouritesOnly, onPress, onToggleFavourites }) {
   );
 }
 
-function NoFields({ regionName, filters, onClearFilters }) {
+function NoFields({ regionName, filters, onChange }) {
+  const clearFilters = () => onChange(EMPTY_FILTERS);
   const { favouritesOnly, ...otherFilters } = filters;
   if (favouritesOnly && !hasActiveFilter(otherFilters)) {
     return (
@@ -60,7 +63,7 @@ function NoFields({ regionName, filters, onClearFilters }) {
         title="No favourites yet"
         message="Open a field and tap its heart to keep it here."
         actionLabel="Show all fields"
-        onAction={onClearFilters}
+        onAction={clearFilters}
       />
     );
   }
@@ -70,13 +73,15 @@ function NoFields({ regionName, filters, onClearFilters }) {
       title="No fields match"
       message="Try another day, a wider time window or fewer filters."
       actionLabel="Clear filters"
-      onAction={onClearFilters}
+      onAction={clearFilters}
     />
   ) : (
     <EmptyState
       icon="soccer-field"
       title="No fields here yet"
-      message={`No venue in ${regionName} takes bookings yet. You can change your region in Profile.`}
+      message={`No venue in ${regionName} takes bookings yet. Look further away, or change your region in Settings.`}
+      actionLabel={`Search within ${formatRadius(MAX_RADIUS_KM)}`}
+      onAction={() => onChange({ ...filters, radius: MAX_RADIUS_KM })}
     />
   );
 }
@@ -130,7 +135,7 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
     <NoFields
       regionName={region.name}
       filters={filters}
-      onClearFilters={() => setFilters(EMPTY_FILTERS)}
+      onChange={setFilters}
     />
   );
   const actions = (

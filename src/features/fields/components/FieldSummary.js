@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Pill, Row, Stack, Text } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { formatCount, formatDistance, joinDetails } from '../../../utils/text';
-import { AMENITY_LABELS, FORMAT_LABELS, SURFACE_LABELS } from '../fieldLabels';
+import { FORMAT_LABELS, SURFACE_LABELS } from '../fieldLabels';
 
 function Rating({ rating, ratingCount }) {
   if (!rating) {
@@ -52,9 +52,6 @@ export function FieldSummary({ field, distanceKm }) {
       <Row wrap gap="xs">
         <Pill tone="accent" label={FORMAT_LABELS[field.format]} />
         <Pill label={SURFACE_LABELS[field.surface]} />
-        {field.complex.amenities.map(amenity => (
-          <Pill key={amenity} label={AMENITY_LABELS[amenity]} />
-        ))}
       </Row>
     </Card>
   );

@@ -2,6 +2,7 @@ import {
   BottomSheet,
   Button,
   ChipGroup,
+  Row,
   Stack,
   Text,
 } from '../../../components';
@@ -9,6 +10,7 @@ import { FORMAT_OPTIONS, SURFACE_OPTIONS } from '../fieldLabels';
 import {
   EMPTY_FILTERS,
   FILTER_TITLES,
+  MAX_RADIUS_KM,
   formatRadius,
   hasActiveFilter,
 } from '../searchFilters';
@@ -20,7 +22,10 @@ const OPTIONS_BY_FILTER = {
   format: [{ label: 'Any format' }, ...FORMAT_OPTIONS],
   radius: [
     { label: 'My region' },
-    ...[2, 5, 10, 25, 50].map(value => ({ value, label: formatRadius(value) })),
+    ...[2, 5, 10, 25, MAX_RADIUS_KM].map(value => ({
+      value,
+      label: formatRadius(value),
+    })),
   ],
 };
 
@@ -56,17 +61,19 @@ export function FilterSheet({ names, isVisible, filters, onChange, onClose }) {
   }
 
   const footer = (
-    <>
-      <Button label="Show fields" onPress={onClose} />
+    <Row>
       {hasManyFilters && hasActiveFilter(filters) && (
         <Button
-          isCompact
-          variant="text"
-          label="Reset filters"
+          variant="secondary"
+          label="Reset"
+          aria-label="Reset filters"
           onPress={() => onChange(EMPTY_FILTERS)}
         />
       )}
-    </>
+      <Stack fill>
+        <Button label="Show fields" onPress={onClose} />
+      </Stack>
+    </Row>
   );
   return (
     <BottomSheet

@@ -22,6 +22,7 @@ export function PhotoGallery({ field }) {
       <ScrollView
         horizontal
         pagingEnabled
+        focusable
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>

@@ -52,7 +52,7 @@ function SlotTileContent({
         >
           {time}
         </Text>
-        <Row gap="xs">
+        <Row wrap gap="xs" justify="center">
           {icon && <Icon name={icon} size={12} color={detailColor} />}
           <Text variant="detail" color={detailColor}>
             {detail}

@@ -1,13 +1,9 @@
 import { Card, ListRow, Stack } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { usePhoneCall } from '../../../hooks/usePhoneCall';
-import { useServices } from '../../../services/ServicesContext';
+import { useDirections } from '../useDirections';
 
 export function VenueCard({ complex }) {
-  const { links } = useServices();
-  const [openDirections] = useAsyncAction(() =>
-    links.openDirections(complex.location),
-  );
+  const openDirections = useDirections(complex.location);
   const callVenue = usePhoneCall(complex.phone);
   return (
     <Card>

@@ -53,7 +53,6 @@ export function GuestRequestCard({ vacancy, request }) {
           subtitle={joinDetails(
             formatGuestPosition(isGoalkeeper),
             formatGuestCost(cost, vacancy.currency),
-            isPending && 'View profile',
           )}
           trailing={isPending ? undefined : false}
           style={styles.fill}

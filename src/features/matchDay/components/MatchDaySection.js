@@ -41,7 +41,7 @@ function GuestsRow({ matchId, vacancy }) {
       <ListRow
         icon="account-search"
         title="Find guest players"
-        subtitle="Short? Ask players nearby"
+        subtitle="Fill places with players nearby"
         onPress={() => navigation.navigate('VacancyForm', { matchId })}
       />
     );

@@ -34,18 +34,23 @@ export function VacancyCard({ vacancy }) {
         ) : (
           <Avatar user={publisher} size={44} />
         )}
-        <Stack fill gap="xs" align="flex-start">
+        <Stack fill>
           <Text variant="row">
             {team?.name ?? `${publisher.nickname}'s match`}
           </Text>
-          <Pill tone="accent" label={describeOpenings(vacancy)} />
+          <Text variant="label" color="accent">
+            Needs {describeOpenings(vacancy)}
+          </Text>
         </Stack>
       </Row>
       <InfoStrip
         items={[
           {
             icon: 'calendar-blank-outline',
-            label: formatDateTime(match.start),
+            label: joinDetails(
+              formatDateTime(match.start),
+              FORMAT_LABELS[vacancy.format],
+            ),
           },
           { icon: 'map-marker', label: match.venueName ?? 'Venue to be set' },
         ]}
@@ -53,7 +58,7 @@ export function VacancyCard({ vacancy }) {
       <Row>
         <Stack fill>
           <Text variant="detail" color="muted">
-            {joinDetails('Per player', FORMAT_LABELS[vacancy.format])}
+            Per player
           </Text>
           <Text variant="section">
             {formatGuestCost(vacancy.cost, vacancy.currency)}

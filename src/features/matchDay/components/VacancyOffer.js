@@ -77,7 +77,7 @@ function RequestBar({ vacancy, isGoalkeeper }) {
   );
   return (
     <ActionBar
-      caption="Per player"
+      caption={formatGuestPosition(isGoalkeeper)}
       value={formatGuestCost(vacancy.cost, vacancy.currency)}
     >
       <Button
@@ -115,11 +115,11 @@ function ParticipantFooter({ vacancy, state }) {
 
 /** A vacancy as shown to anyone who does not manage it. */
 export function VacancyOffer({ vacancy, onRefresh }) {
-  const [chosenPosition, setChosenPosition] = useState(false);
+  const [prefersGoalkeeper, setPrefersGoalkeeper] = useState(false);
   const state = getOfferState(vacancy);
   const positions = listOpenPositions(vacancy);
-  const isGoalkeeper = positions.includes(chosenPosition)
-    ? chosenPosition
+  const isGoalkeeper = positions.includes(prefersGoalkeeper)
+    ? prefersGoalkeeper
     : positions[0];
   const cost = WITHDRAWALS[state] ? vacancy.ownRequest.cost : vacancy.cost;
   return (
@@ -142,7 +142,7 @@ export function VacancyOffer({ vacancy, onRefresh }) {
                 label: formatGuestPosition(value),
               }))}
               value={isGoalkeeper}
-              onChange={setChosenPosition}
+              onChange={setPrefersGoalkeeper}
             />
           </InputFrame>
         )}

@@ -3,12 +3,10 @@ import {
   usePublishVacancyMutation,
 } from '../../../api';
 import {
-  Button,
   Card,
   DiscardGuard,
   EmptyState,
   FormField,
-  FormFooter,
   FormTextField,
   ListRow,
   QueryState,
@@ -16,6 +14,7 @@ import {
   ScreenBody,
   ScreenHeader,
   Stepper,
+  SubmitFooter,
   Text,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -82,14 +81,10 @@ function VacancyForm({ vacancy, defaults, onSubmit }) {
           maxLength={30}
         />
       </ScreenBody>
-      <FormFooter errorMessage={form.formError}>
-        <Button
-          requiresNetwork
-          label={vacancy?.playerCount ? 'Save changes' : 'Publish'}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter
+        form={form}
+        label={vacancy?.playerCount ? 'Save changes' : 'Publish'}
+      />
       <DiscardGuard form={form} />
     </>
   );

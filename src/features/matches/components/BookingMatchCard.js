@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, ListRow } from '../../../components';
+import { LinkCard } from '../../../components';
 import { Crest } from '../../teams/components/Crest';
 import { useBookingMatch } from '../useBookingMatch';
 
@@ -12,17 +11,12 @@ export function BookingMatchCard({ booking }) {
     return null;
   }
   return (
-    <Card isFlush>
-      <ListRow
-        icon="soccer"
-        leading={match.homeTeam && <Crest team={match.homeTeam} />}
-        title={match.title}
-        subtitle="See the match and line-up"
-        onPress={() => navigation.navigate('Match', { matchId: match.id })}
-        style={styles.row}
-      />
-    </Card>
+    <LinkCard
+      icon="soccer"
+      leading={match.homeTeam && <Crest team={match.homeTeam} />}
+      title={match.title}
+      subtitle="See the match and line-up"
+      onPress={() => navigation.navigate('Match', { matchId: match.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({ row: { padding: 14 } });

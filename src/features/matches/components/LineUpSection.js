@@ -17,7 +17,7 @@ function PlayerTags({ entry, team }) {
     entry.user.id === team?.captainId ? 'Captain' : ORIGIN_LABELS[entry.origin];
   return (
     <Stack gap="xs" align="flex-end" style={styles.tags}>
-      {roleLabel && <Pill label={roleLabel} tone="accent" />}
+      {roleLabel && <Pill label={roleLabel} />}
       {entry.reply && <Pill {...REPLY_PILLS[entry.reply]} />}
     </Stack>
   );

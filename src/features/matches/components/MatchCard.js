@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Card,
   Icon,
@@ -15,25 +15,48 @@ import { formatScore, hasTwoTeams } from '../matchLabels';
 import { MatchBand } from './MatchBand';
 
 const CREST_SIZE = 36;
+// The window width, divided by the font scale, below which a name does not fit beside its crest.
+const MIN_INLINE_WIDTH = 360;
+
+function TeamSide({ team, isAway }) {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_INLINE_WIDTH) {
+    return (
+      <Stack fill gap="xs" align="center" style={styles.stacked}>
+        <Crest team={team} size={CREST_SIZE} />
+        <Text variant="label" align="center" numberOfLines={3}>
+          {team.name}
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Row style={[styles.fill, isAway && styles.reversed]}>
+      <Crest team={team} size={CREST_SIZE} />
+      <Text
+        variant="label"
+        align={isAway ? 'right' : 'left'}
+        numberOfLines={3}
+        style={styles.fill}
+      >
+        {team.name}
+      </Text>
+    </Row>
+  );
+}
 
 function Opponents({ match }) {
   const hasScore = match.resultStatus === 'confirmed';
   return (
     <Row>
-      <Crest team={match.homeTeam} size={CREST_SIZE} />
-      <Text variant="label" numberOfLines={3} style={styles.fill}>
-        {match.homeTeam.name}
-      </Text>
+      <TeamSide team={match.homeTeam} />
       <Text
         variant={hasScore ? 'section' : 'caption'}
         color={hasScore ? 'text' : 'muted'}
       >
         {formatScore(match)}
       </Text>
-      <Text variant="label" align="right" numberOfLines={3} style={styles.fill}>
-        {match.awayTeam.name}
-      </Text>
-      <Crest team={match.awayTeam} size={CREST_SIZE} />
+      <TeamSide isAway team={match.awayTeam} />
     </Row>
   );
 }
@@ -86,4 +109,6 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: 14, paddingVertical: spacing.md },
   footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
   fill: { flex: 1 },
+  stacked: { alignSelf: 'flex-start' },
+  reversed: { flexDirection: 'row-reverse' },
 });

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, ListRow } from '../../../components';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { FORMAT_LABELS, SURFACE_LABELS } from '../../fields/fieldLabels';
+import { useDirections } from '../../fields/useDirections';
 import { MatchCalendarRow } from '../../rebooking/components/MatchCalendarRow';
 
 function DirectionsButton({ location }) {
-  const { links } = useServices();
-  const [openDirections] = useAsyncAction(() => links.openDirections(location));
+  const openDirections = useDirections(location);
   return (
     <IconButton icon="directions" label="Directions" onPress={openDirections} />
   );

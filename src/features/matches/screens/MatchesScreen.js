@@ -23,7 +23,6 @@ export function MatchesScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={teamId ? 'Team matches' : 'My matches'} />
       <Tabs
-        variant="segmented"
         options={GROUPS}
         value={group}
         onChange={value => navigation.setParams({ group: value })}
@@ -47,5 +46,5 @@ export function MatchesScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });
