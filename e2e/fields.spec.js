@@ -96,7 +96,7 @@ test("the grid follows another player's booking, and deselects the slot", async 
   await expect(
     getVisibleText(page, 'That time is no longer free'),
   ).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeHidden();
 });
 
 test('two consecutive slots reach checkout as one booking', async ({

@@ -15,6 +15,7 @@ import {
   tapTab,
 } from '../support/screens';
 import { captureScreen, captureWithText, signInDemoUser } from './capture';
+import { captureAtText } from './textAnchor';
 
 test('field search and detail', async ({ openApp }) => {
   const player = await signInDemoUser('dani');
@@ -34,8 +35,7 @@ test('field search and detail', async ({ openApp }) => {
   await getVisibleText(page, '% deposit').first().click();
   await getSlotTile(page, /€/).first().click();
   await captureScreen(page, 'field-detail');
-  await getVisibleText(page, 'Directions').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'field-detail-evening');
+  await captureAtText(page, 'Call the venue', 'field-detail-venue');
 });
 
 test('empty, loading and error states', async ({ openApp, player }) => {

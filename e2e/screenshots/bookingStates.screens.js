@@ -9,6 +9,7 @@ import { createLongNamedField, createPendingPayment } from '../support/booking';
 import { test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
 import { captureWithText } from './capture';
+import { captureAtText } from './textAnchor';
 
 test('one filter without results', async ({ openApp, player, owner }) => {
   await createComplex(owner);
@@ -24,8 +25,7 @@ test('a closed day', async ({ openApp, player, owner }) => {
     complex: { opening_hours: [] },
   });
   const page = await openApp(player, `/fields/${field.id}`);
-  await getVisibleText(page, 'No times on this day').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'No times on this day', 'field-detail-closed');
+  await captureAtText(page, 'No times on this day', 'field-detail-closed');
 });
 
 test('a booking with long names', async ({ openApp, player, owner }) => {
@@ -36,8 +36,7 @@ test('a booking with long names', async ({ openApp, player, owner }) => {
   await captureWithText(page, 'Pay the rest', 'bookings-long');
   await getVisibleText(page, field.name).click();
   await captureWithText(page, 'Paid so far', 'booking-detail-long');
-  await getVisibleText(page, 'Cancel booking').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Cancel booking', 'booking-detail-payments');
+  await captureAtText(page, 'Cancel booking', 'booking-detail-payments');
 });
 
 test('a late cancellation', async ({ openApp, player, field }) => {

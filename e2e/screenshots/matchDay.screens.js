@@ -6,14 +6,8 @@ import {
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton } from '../support/screens';
 import { getBookingMatch } from '../support/teams';
-import { captureScreen, signInDemoUser } from './capture';
-
-async function captureAtText(page, text, name) {
-  const element = getVisibleText(page, text).first();
-  await expect(element).toBeVisible();
-  await element.scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
+import { signInDemoUser } from './capture';
+import { captureAtText } from './textAnchor';
 
 /** Returns the id of the first upcoming match whose `resource` satisfies `isExpected`. */
 async function findMatchId(user, resource, isExpected) {

@@ -5,6 +5,7 @@ import { test } from '../support/fixtures';
 import { createInvitableMatch } from '../support/matchDay';
 import { getVisibleText, tapButton } from '../support/screens';
 import { captureWithText } from './capture';
+import { captureAtText } from './textAnchor';
 
 const LONG_NICKNAME = 'Maximiliana Fernández de la Torre y Ruiz';
 
@@ -33,8 +34,7 @@ test('a match with long names', async ({ openApp, region, owner }) => {
   await captureWithText(page, poster.team.name, 'matches-long');
   await getVisibleText(page, poster.team.name).click();
   await captureWithText(page, 'Line-ups', 'match-long');
-  await getVisibleText(page, 'Captain').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Captain', 'match-long-line-ups');
+  await captureAtText(page, 'Captain', 'match-long-line-ups');
 });
 
 test("a guest's request", async ({ openApp, region, player, owner }) => {
@@ -57,6 +57,5 @@ test("a guest's request", async ({ openApp, region, player, owner }) => {
   await tapButton(guestPage, 'Ask to join');
   await captureWithText(guestPage, 'Withdraw request', 'vacancy-pending');
   await tapButton(page, `Accept ${LONG_NICKNAME}`);
-  await getVisibleText(page, 'Remove').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Remove', 'vacancy-guests');
+  await captureAtText(page, 'Remove', 'vacancy-guests');
 });

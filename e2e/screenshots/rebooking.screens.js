@@ -7,6 +7,7 @@ import { getSlotTile, openSlotDay } from '../support/booking';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
 import { captureWithText, signInDemoUser } from './capture';
+import { captureAtText } from './textAnchor';
 
 test('slot alerts and own slots', async ({
   openApp,
@@ -32,8 +33,7 @@ test('slot alerts and own slots', async ({
   await captureWithText(page, 'This time is booked', 'slot-alert-create');
   await tapButton(page, 'Tell me if it frees up');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await getVisibleText(page, 'Directions').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Alert on', 'slot-alert-grid');
+  await captureAtText(page, 'Alert on', 'slot-alert-grid');
   await getSlotTile(page, '19:00, Alert on').click();
   await captureWithText(page, 'Your alert is on', 'slot-alert-on');
 });
@@ -53,7 +53,6 @@ test('favourites', async ({ openApp, player }) => {
 test('book again', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'), '/bookings');
   await tapTab(page, 'Past');
-  await captureWithText(page, 'Book again', 'book-again-list');
   const buttons = page.getByRole('button', { name: 'Book again' });
   for (const index of [0, 1]) {
     await buttons.nth(index).click();

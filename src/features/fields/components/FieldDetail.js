@@ -21,7 +21,6 @@ import { FavouriteButton } from '../../rebooking/components/FavouriteButton';
 import { SlotAlertSheet } from '../../rebooking/components/SlotAlertSheet';
 import { useTakenSlots } from '../../rebooking/useTakenSlots';
 import { formatFieldName } from '../fieldLabels';
-import { MAX_SLOT_COUNT } from '../slots';
 import { useLiveSlotGrid } from '../useLiveSlotGrid';
 import { useSlotSelection } from '../useSlotSelection';
 import { AmenityList } from './AmenityList';
@@ -50,21 +49,15 @@ function ShareButton({ field }) {
 function SelectionBar({ slots, currency, onContinue }) {
   const price = slots.reduce((sum, slot) => sum + slot.price, 0);
   const fee = slots.reduce((sum, slot) => sum + slot.fee, 0);
-  const hasSelection = slots.length > 0;
   return (
     <ActionBar
-      caption={
-        hasSelection
-          ? `Incl. ${formatMoney(fee, currency)} fee`
-          : `Up to ${MAX_SLOT_COUNT} hours`
-      }
-      value={hasSelection ? formatMoney(price + fee, currency) : 'Pick a time'}
+      caption={`Incl. ${formatMoney(fee, currency)} fee`}
+      value={formatMoney(price + fee, currency)}
     >
       <Button
         requiresNetwork
         label="Continue"
         trailingIcon="arrow-right"
-        isDisabled={!hasSelection}
         onPress={onContinue}
       />
     </ActionBar>
@@ -149,11 +142,13 @@ export function FieldDetail({ fieldId, date, distanceKm, onContinue }) {
           <VenueCard complex={field.complex} />
         </Stack>
       </PhotoScreenBody>
-      <SelectionBar
-        slots={selectedSlots}
-        currency={field.currency}
-        onContinue={submitSelection}
-      />
+      {selectedSlots.length > 0 && (
+        <SelectionBar
+          slots={selectedSlots}
+          currency={field.currency}
+          onContinue={submitSelection}
+        />
+      )}
       <SlotAlertSheet field={field} {...alertSheet} />
     </Screen>
   );

@@ -10,7 +10,12 @@ import {
 import { useIsSocketConnected } from '../../../services/socket/socketHooks';
 import { spacing } from '../../../theme';
 import { getSlotRelation } from '../../rebooking/useTakenSlots';
-import { formatSlotTime, groupSlots, isSlotFree } from '../slots';
+import {
+  MAX_SLOT_COUNT,
+  formatSlotTime,
+  groupSlots,
+  isSlotFree,
+} from '../slots';
 import { SlotTile } from './SlotTile';
 
 function formatAvailability({ slots }) {
@@ -57,14 +62,19 @@ export function SlotGrid({
         value={day.date}
         onChange={selectDate}
       />
-      {groupSlots(day).map(({ title, slots }, index) => (
+      {day.slots.length > 0 && (
+        <Row wrap justify="space-between" style={styles.heading}>
+          <Text variant="detail" color="muted">
+            Pick up to {MAX_SLOT_COUNT} hours in a row
+          </Text>
+          <LiveIndicator />
+        </Row>
+      )}
+      {groupSlots(day).map(({ title, slots }) => (
         <Stack key={title} gap="sm">
-          <Row justify="space-between" style={styles.heading}>
-            <Text variant="section" role="heading">
-              {title}
-            </Text>
-            {index === 0 && <LiveIndicator />}
-          </Row>
+          <Text variant="section" role="heading" style={styles.heading}>
+            {title}
+          </Text>
           <Row wrap gap={null} align="stretch" style={styles.tiles}>
             {slots.map(slot => (
               <SlotTile

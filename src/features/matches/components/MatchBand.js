@@ -1,5 +1,6 @@
 import { Pill, Row, Text } from '../../../components';
 import { createStylesHook, spacing } from '../../../theme';
+import { DarkThemeProvider } from '../../../theme/ThemeProvider';
 import { formatDateTime } from '../../../utils/time';
 
 const STATUS_PILLS = {
@@ -18,7 +19,9 @@ export function MatchBand({ match }) {
       <Text variant="label" color="onDark">
         {match.start ? formatDateTime(match.start) : 'Date to be set'}
       </Text>
-      <Pill {...STATUS_PILLS[match.status]} />
+      <DarkThemeProvider>
+        <Pill {...STATUS_PILLS[match.status]} />
+      </DarkThemeProvider>
     </Row>
   );
 }

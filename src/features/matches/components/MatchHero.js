@@ -13,11 +13,23 @@ function TeamLink({ team }) {
       onPress={() => navigation.push('Team', { teamId: team.id })}
       style={styles.team}
     >
-      <Crest team={team} size={68} />
+      <Crest team={team} size={60} />
       <Text variant="row" color="onDark" align="center" style={styles.teamName}>
         {team.name}
       </Text>
     </Touchable>
+  );
+}
+
+/** Lies between the crests, so that each name has half of the card's width. */
+function Score({ match }) {
+  const styles = useStyles();
+  return (
+    <Stack style={styles.score}>
+      <Text variant="title" color="primary" maxFontSizeMultiplier={1}>
+        {formatScore(match)}
+      </Text>
+    </Stack>
   );
 }
 
@@ -35,13 +47,6 @@ export function MatchHero({ match }) {
       >
         <Row justify="center" align="flex-start" style={styles.teams}>
           {homeTeam && <TeamLink team={homeTeam} />}
-          {hasTwoTeams(match) && (
-            <Stack style={styles.score}>
-              <Text variant="title" color="primary">
-                {formatScore(match)}
-              </Text>
-            </Stack>
-          )}
           {awayTeam && <TeamLink team={awayTeam} />}
           {!homeTeam && !awayTeam && (
             <Text variant="title" color="onDark" style={styles.title}>
@@ -49,17 +54,24 @@ export function MatchHero({ match }) {
             </Text>
           )}
         </Row>
+        {hasTwoTeams(match) && <Score match={match} />}
       </Photo>
     </Card>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  teams: { padding: spacing.lg, paddingTop: 48 },
+  teams: {
+    paddingHorizontal: spacing.xs,
+    paddingTop: 48,
+    paddingBottom: spacing.lg,
+  },
   team: { flex: 1, alignItems: 'center', gap: spacing.sm },
   teamName: { alignSelf: 'stretch' },
   score: {
-    marginTop: spacing.xl,
+    position: 'absolute',
+    top: 62,
+    alignSelf: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: colors.overlay,

@@ -1,18 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGetMatchCalendarLinksQuery } from '../../../api';
-import {
-  BottomSheet,
-  Card,
-  ListRow,
-  QueryState,
-  Text,
-} from '../../../components';
+import { BottomSheet, LinkCard, QueryState, Text } from '../../../components';
 import { CalendarAppRows } from './CalendarAppRows';
 
 const SHEET_TEXTS = {
   scheduled: {
     title: 'Add to calendar',
-    hint: "It won't change by itself. If the match moves, add it again to update the same event. In Google Calendar, edit it there instead.",
+    hint: 'If the match moves, add it again to update the event. In Google Calendar, edit the event yourself.',
   },
   cancelled: {
     title: 'Update my calendar',
@@ -56,13 +50,12 @@ export function CalendarSheet({ match, isVisible, onClose }) {
       <Text variant="detail" color="muted">
         {hint}
       </Text>
-      <Card isHighlighted onPress={openSubscription}>
-        <ListRow
-          icon="calendar-sync"
-          title="Subscribe to all my matches"
-          subtitle="Moves and cancellations then update by themselves"
-        />
-      </Card>
+      <LinkCard
+        icon="calendar-sync"
+        title="Subscribe to all my matches"
+        subtitle="Moves and cancellations then update by themselves"
+        onPress={openSubscription}
+      />
     </BottomSheet>
   );
 }

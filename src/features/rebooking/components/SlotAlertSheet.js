@@ -35,7 +35,7 @@ export function SlotAlertSheet({ field, slot, alert, isVisible, onClose }) {
   return (
     <ConfirmSheet
       {...actionProps}
-      message="If it frees up before it starts, you get one notification that opens checkout. It goes to whoever books first."
+      message="We'll notify you once if it frees up before it starts. Whoever books first gets it."
       isVisible={isVisible}
       onClose={onClose}
     >

@@ -28,8 +28,8 @@ function Introduction() {
         Every match, in your calendar
       </Text>
       <Text color="muted" align="center">
-        Subscribe once with a private link. New matches appear by themselves,
-        and moves and cancellations update the same event.
+        Subscribe once. New matches, moves and cancellations then appear by
+        themselves.
       </Text>
     </Stack>
   );
