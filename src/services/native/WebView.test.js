@@ -19,6 +19,11 @@ const requestUrl = url =>
     .UNSAFE_getByType('WebView')
     .props.onShouldStartLoadWithRequest({ url });
 
+const openWindow = targetUrl =>
+  fireEvent(screen.UNSAFE_getByType('WebView'), 'openWindow', {
+    nativeEvent: { targetUrl },
+  });
+
 beforeEach(() => Linking.openURL.mockReset().mockResolvedValue());
 
 test.each(['https://bank.test/3ds', 'about:srcdoc'])(
@@ -49,6 +54,47 @@ test('a missing bank app shows a message and keeps the page', async () => {
   expect(selectToast(store.getState()).message).toMatch("your bank's app");
   expect(onError).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['https%3A%2F%2Fbank.test%2Fweb', 'https://bank.test/web'],
+  ['file%3A%2F%2F%2Fa.html', 'bank://approve'],
+])(
+  'without the bank app, the fallback %s ends at %s',
+  async (fallbackUrl, expectedUrl) => {
+    await renderWebView();
+    Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
+
+    await act(async () =>
+      requestUrl(
+        `intent://approve#Intent;scheme=bank;S.browser_fallback_url=${fallbackUrl};end`,
+      ),
+    );
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  },
+);
+
+test.each(['https://bank.test/terms', 'bank://approve'])(
+  'a new window for %s opens outside the web view',
+  async url => {
+    await renderWebView();
+
+    openWindow(url);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(url);
+  },
+);
+
+test.each(['', 'about:blank'])(
+  'a new window for "%s" is ignored',
+  async url => {
+    await renderWebView();
+
+    openWindow(url);
+
+    expect(Linking.openURL).not.toHaveBeenCalled();
+  },
+);
 
 test('a local file is neither loaded nor opened', async () => {
   await renderWebView();
