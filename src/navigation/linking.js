@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { signedInRoutes } from './routes';
 import { ownerTabs, playerTabs } from './tabs';
 
@@ -11,6 +12,8 @@ const mapPathsByName = routes =>
 /** A route's `path` serves deep links and the `link` of notifications. */
 export const linking = {
   prefixes: ['kickslot://'],
+  // The default gives up after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: {
