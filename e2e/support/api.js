@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { API_URL } from './addresses';
 
-export const WEEKEND_RULE = {
+const WEEKEND_RULE = {
   weekdays: [6, 7],
   start_hour: 0,
   end_hour: 24,

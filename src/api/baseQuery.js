@@ -10,7 +10,7 @@ import { endSession, selectToken } from '../store/sessionSlice';
  * @property {{field: string, message: string}[]} [validationErrors]
  */
 
-export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 const PROBE_TIMEOUT_MS = 3000;
 

@@ -1,33 +1,11 @@
 import { useState } from 'react';
-import { api, getErrorMessage } from '../api';
+import { getErrorMessage, useUploadImageMutation } from '../api';
 import { useServices } from '../services/ServicesContext';
-
-const UPLOAD_TIMEOUT_MS = 120000;
-
-// The generated `uploadImage` endpoint sends no multipart body and reports no progress.
-const { useUploadImageFileMutation } = api.injectEndpoints({
-  endpoints: build => ({
-    uploadImageFile: build.mutation({
-      query: ({ file, onUploadProgress }) => {
-        const body = new FormData();
-        body.append('file', file);
-        const timeout = UPLOAD_TIMEOUT_MS;
-        return {
-          url: '/images',
-          method: 'POST',
-          body,
-          onUploadProgress,
-          timeout,
-        };
-      },
-    }),
-  }),
-});
 
 /** Picks and uploads one image, then calls `onUploaded(image)`. `progress` is null when idle. */
 export function useImageUpload(onUploaded) {
   const { imagePicker } = useServices();
-  const [uploadImageFile] = useUploadImageFileMutation();
+  const [uploadImage] = useUploadImageMutation();
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
 
@@ -36,9 +14,7 @@ export function useImageUpload(onUploaded) {
     setProgress(0);
     try {
       const onUploadProgress = event => setProgress(event.progress ?? 0);
-      await onUploaded(
-        await uploadImageFile({ file, onUploadProgress }).unwrap(),
-      );
+      await onUploaded(await uploadImage({ file, onUploadProgress }).unwrap());
     } catch (error) {
       const isFileRefused = [413, 422].includes(error.status);
       setFailure({
