@@ -3,5 +3,5 @@
 {% block summary %}You're invited to play for {{ team_name }}.{% endblock %}
 {% block instructions %}
 <p>Install the app and sign up. Then open this link again, or go to Teams, tap “Join with a code” and enter:</p>
-<p style="font-size: min(34px, 7vw); font-weight: 800; letter-spacing: 4px; text-align: center; user-select: all">{{ code }}</p>
+<p class="code">{{ code }}</p>
 {% endblock %}
