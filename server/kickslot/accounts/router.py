@@ -33,7 +33,6 @@ def get_app_config(runtime: AppRuntime) -> AppConfigResponse:
         terms_url=settings.terms_url,
         privacy_url=settings.privacy_url,
         support_url=settings.support_url,
-        public_url=settings.public_url,
     )
 
 

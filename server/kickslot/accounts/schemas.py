@@ -132,4 +132,3 @@ class AppConfigResponse(ResponseModel):
     terms_url: str
     privacy_url: str
     support_url: str
-    public_url: str
