@@ -27,6 +27,7 @@ def add_approved_payment(
     payment = Payment(
         id=uuid4(),
         created_at=approved_at,
+        complex_id=booking.field.complex_id,
         payer_id=payer_id,
         kind=kind,
         status=PaymentStatus.APPROVED,

@@ -32,7 +32,10 @@ class User(Entity):
     """`username`, `nickname` and `region_id` are NULL until onboarding."""
 
     __tablename__ = "users"
-    __table_args__ = (Index(None, "region_id", "nickname", "id"),)
+    __table_args__ = (
+        Index(None, "region_id", "nickname", "id"),
+        UniqueConstraint("id", "region_id"),
+    )
 
     # `email` and `username` are stored in lower case.
     email: Mapped[str] = mapped_column(unique=True)

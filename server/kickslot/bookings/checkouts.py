@@ -27,6 +27,7 @@ def add_payment(
     payment = Payment(
         id=uuid4(),
         created_at=transaction.now,
+        complex_id=booking.field.complex_id,
         payer_id=payer_id,
         kind=kind,
         status=PaymentStatus.PENDING,

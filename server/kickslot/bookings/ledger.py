@@ -52,7 +52,12 @@ def add_refund(
     transaction: Transaction, payment: Payment, amount: int, reason: RefundReason
 ) -> Refund:
     refund = Refund(
-        id=uuid4(), created_at=transaction.now, reason=reason, amount=amount, covered_amount=0
+        id=uuid4(),
+        created_at=transaction.now,
+        complex_id=payment.complex_id,
+        reason=reason,
+        amount=amount,
+        covered_amount=0,
     )
     payment.refunds.append(refund)
     return refund

@@ -70,6 +70,12 @@ class Booking(Entity):
         Index(None, "booker_id", "start_at"),
         Index(None, "hold_expires_at", postgresql_where=text("hold_expires_at IS NOT NULL")),
         Index("ix_bookings_confirmed", "end_at", postgresql_where=text("status = 'confirmed'")),
+        Index(
+            None,
+            "field_id",
+            "released_at",
+            postgresql_where=text("released_at IS NOT NULL AND confirmed_at IS NOT NULL"),
+        ),
     )
 
     reference: Mapped[str] = mapped_column(unique=True)

@@ -47,9 +47,8 @@ def select_entries(complex_: Complex, first_month: date, month_count: int = 1) -
                 refund.label("refund"),
                 net.label("net"),
             )
-            .join_from(Payment, Booking)
-            .join(Field)
-            .where(Field.complex_id == complex_.id, Payment.approved_at.is_not(None))
+            .select_from(Payment)
+            .where(Payment.approved_at.is_not(None))
             .where(occurred_at >= start, occurred_at < end)
         )
 
@@ -58,7 +57,7 @@ def select_entries(complex_: Complex, first_month: date, month_count: int = 1) -
         gross=Payment.amount,
         fee=Payment.platform_amount,
         net=case((IS_AT_VENUE, Payment.amount), else_=Payment.complex_amount),
-    )
+    ).where(Payment.complex_id == complex_.id)
     online_refunds = (
         select_movements(
             Refund.created_at,
@@ -67,12 +66,16 @@ def select_entries(complex_: Complex, first_month: date, month_count: int = 1) -
             net=Refund.complex_amount,
         )
         .join(Refund, Refund.payment_id == Payment.id)
+        .where(Refund.complex_id == complex_.id)
         .where(Refund.reason != RefundReason.AMOUNT_MISMATCH, Refund.amount > 0)
     )
     # The venue owes back what it took for a booking that was then cancelled.
-    venue_refunds = select_movements(
-        Booking.released_at, refund=Payment.amount, net=-Payment.amount
-    ).where(IS_AT_VENUE)
+    venue_refunds = (
+        select_movements(Booking.released_at, refund=Payment.amount, net=-Payment.amount)
+        .join(Booking)
+        .join(Field)
+        .where(Field.complex_id == complex_.id, Booking.confirmed_at.is_not(None), IS_AT_VENUE)
+    )
     return union_all(approvals, online_refunds, venue_refunds).subquery("entries")
 
 

@@ -26,6 +26,7 @@ def add_venue_payment(
         Payment(
             id=uuid4(),
             created_at=transaction.now,
+            complex_id=booking.field.complex_id,
             kind=PaymentKind.PAID_AT_VENUE,
             status=PaymentStatus.APPROVED,
             amount=amount,

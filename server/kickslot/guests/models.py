@@ -2,8 +2,17 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint, select
-from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+from sqlalchemy import (
+    CheckConstraint,
+    Connection,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    event,
+    inspect,
+    update,
+)
+from sqlalchemy.orm import Mapped, Mapper, mapped_column, relationship
 
 from kickslot.accounts.models import User
 from kickslot.core.database import Entity
@@ -18,11 +27,12 @@ class Vacancy(Entity):
         UniqueConstraint("match_id", "side"),
         CheckConstraint("goalkeeper_count BETWEEN 0 AND player_count", name="counts"),
         CheckConstraint("cost >= 0", name="cost"),
+        Index(None, "region_id", "start_at", "id"),
     )
 
     match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id", ondelete="CASCADE"))
     side: Mapped[MatchSide]
-    region_id: Mapped[UUID] = mapped_column(ForeignKey("regions.id"), index=True)
+    region_id: Mapped[UUID] = mapped_column(ForeignKey("regions.id"))
     publisher_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # The places that are still open. `player_count` includes `goalkeeper_count`.
     player_count: Mapped[int]
@@ -31,12 +41,8 @@ class Vacancy(Entity):
     currency: Mapped[str]
     # A guest who leaves reopens no place of a closed vacancy.
     is_closed: Mapped[bool]
-
-    # Lists filter and sort on this subquery. With `Match.start`, PostgreSQL would walk the index of
-    # every upcoming match to find one region's vacancies.
-    start: Mapped[datetime | None] = column_property(
-        select(Match.start).where(Match.id == match_id).correlate_except(Match).scalar_subquery()
-    )
+    # A copy of `Match.start`, so that one index finds a region's next vacancies in order.
+    start: Mapped[datetime | None] = mapped_column("start_at")
 
     match: Mapped[Match] = relationship()
     publisher: Mapped[User] = relationship()
@@ -54,6 +60,13 @@ class Vacancy(Entity):
 
     def find_request(self, user_id: UUID) -> "GuestRequest | None":
         return next((request for request in self.requests if request.user_id == user_id), None)
+
+
+@event.listens_for(Match, "after_update")
+def copy_match_start(mapper: Mapper[Match], connection: Connection, match: Match) -> None:
+    """A listener, because the code that schedules matches is in lower layers."""
+    if inspect(match).attrs.start.history.has_changes():
+        connection.execute(update(Vacancy).filter_by(match_id=match.id).values(start=match.start))
 
 
 class GuestRequestStatus(StrEnum):

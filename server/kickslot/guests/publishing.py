@@ -101,7 +101,7 @@ def publish_vacancy(
     cost = parse_cost(request.cost, match, currency)
     region = get_match_region(transaction, match, side)
     vacancy = find_side_vacancy(transaction, match, side) or Vacancy(
-        created_at=transaction.now, match_id=match.id, side=side
+        created_at=transaction.now, match_id=match.id, side=side, start=match.start
     )
     vacancy.region_id, vacancy.publisher_id, vacancy.is_closed = region.id, user_id, False
     vacancy.player_count, vacancy.goalkeeper_count = request.player_count, request.goalkeeper_count

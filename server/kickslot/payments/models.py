@@ -44,9 +44,19 @@ class Payment(Entity):
         CheckConstraint("amount > 0", name="amount"),
         CheckConstraint("refunded_amount BETWEEN 0 AND amount", name="refunded_amount"),
         Index(None, "next_poll_at", postgresql_where=text("next_poll_at IS NOT NULL")),
+        # Covers the revenue queries, which then read no table rows.
+        Index(
+            None,
+            "complex_id",
+            "approved_at",
+            postgresql_include=["id", "kind", "amount", "platform_amount", "complex_amount"],
+            postgresql_where=text("approved_at IS NOT NULL"),
+        ),
     )
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), index=True)
+    # A copy of the booking's complex, which never changes: a booking moves only within it.
+    complex_id: Mapped[UUID]
     payer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     kind: Mapped[PaymentKind]
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
@@ -85,9 +95,12 @@ class Refund(Entity):
     __table_args__ = (
         CheckConstraint("covered_amount BETWEEN 0 AND amount", name="amount"),
         UniqueConstraint("provider_ref"),
+        Index(None, "complex_id", "created_at"),
     )
 
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    # A copy of `Payment.complex_id`.
+    complex_id: Mapped[UUID]
     reason: Mapped[RefundReason]
     amount: Mapped[int]
     # The part of `amount` that a refund made at the processor returned while this one was pending.

@@ -35,6 +35,7 @@ from kickslot.matches.line_ups import LINE_UPS
 from kickslot.matches.models import Match
 from kickslot.notifications.models import Notification
 from kickslot.notifications.service import EMAIL_TOPIC
+from kickslot.privacy.models import HAS_CHALLENGE_LINK, build_mention_condition
 from kickslot.results.models import ResultReport
 from kickslot.safety.models import Report
 from kickslot.teams.models import Team, TeamMembership
@@ -140,7 +141,7 @@ def redact_column(transaction: Transaction, text_scope: TextScope, pattern: str)
 
 
 def redact_strangers_text(transaction: Transaction, user: User) -> None:
-    """This scans whole tables, so call it before taking any field's lock."""
+    """This reads every text that contains "@", so call it before taking any field's lock."""
     identifiers = list_identifiers(user)
     pattern = build_identifier_pattern(identifiers)
     # A ghost team's contact that names the user can hold their phone number too.
@@ -149,10 +150,11 @@ def redact_strangers_text(transaction: Transaction, user: User) -> None:
     columns = [column for column, _ in list_text_scopes(transaction, user.id, contact_ids=[])]
     for column in (*columns, *PUBLIC_TEXT_COLUMNS):
         has_identifier = or_(*(column.icontains(name, autoescape=True) for name in identifiers))
-        redact_column(transaction, (column, has_identifier), pattern)
+        condition = build_mention_condition(column) & has_identifier
+        redact_column(transaction, (column, condition), pattern)
     # A challenge is announced to a whole region, with a team name that can contain a nickname.
     links = select(func.concat("/challenges/", Challenge.id)).where(Challenge.captain_id == user.id)
-    announcements = (Notification.body, Notification.link.in_(links))
+    announcements = (Notification.body, HAS_CHALLENGE_LINK & Notification.link.in_(links))
     redact_column(transaction, announcements, build_name_pattern(transaction, user))
 
 

@@ -2,11 +2,15 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kickslot.accounts.models import User
 from kickslot.core.database import Base, Entity
+from kickslot.teams.service import IS_ACTIVE_PLAYER
+
+# The few users whom a region's rankings leave out.
+Index("ix_users_unranked", User.region_id, postgresql_where=~IS_ACTIVE_PLAYER)
 
 
 class Rating(Entity):
@@ -45,13 +49,21 @@ class PopularityTotal(Base):
     """A sum of the ledger, written in the same transaction as its entries."""
 
     __tablename__ = "popularity_totals"
+    __table_args__ = (
+        # The cascade moves a user's totals when they change their region.
+        ForeignKeyConstraint(
+            ["user_id", "region_id"], ["users.id", "users.region_id"], onupdate="CASCADE"
+        ),
+        Index(None, "region_id", "period_key", "points", "user_id"),
+    )
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    region_id: Mapped[UUID | None]
     # "all_time", or a month such as "2027-01".
     period_key: Mapped[str] = mapped_column(primary_key=True)
     points: Mapped[int]
 
-    user: Mapped[User] = relationship()
+    user: Mapped[User] = relationship(viewonly=True)
 
 
 class MedalType(StrEnum):

@@ -35,20 +35,23 @@ def get_points(
 
 def add_to_totals(transaction: Transaction, points_by_user_id: dict[UUID, int]) -> None:
     """Writes in `user_id` order, so that concurrent ratings cannot deadlock."""
+    region_time_zone = select(Region.time_zone).where(Region.id == User.region_id)
+    # FOR KEY SHARE keeps each user in their region until the totals are written.
     users = transaction.session.execute(
-        select(User.id, Region.time_zone)
-        .join(Region)
-        .where(User.id.in_(points_by_user_id))
+        select(User.id, User.region_id, region_time_zone.scalar_subquery())
+        .where(User.id.in_(points_by_user_id), User.region_id.is_not(None))
         .order_by(User.id)
+        .with_for_update(read=True, key_share=True)
     )
     statement = insert(PopularityTotal).values(
         [
             {
                 "user_id": user_id,
+                "region_id": region_id,
                 "period_key": get_period_key(period, transaction.now, time_zone),
                 "points": points_by_user_id[user_id],
             }
-            for user_id, time_zone in users
+            for user_id, region_id, time_zone in users
             for period in RankingPeriod
         ]
     )

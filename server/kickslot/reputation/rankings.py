@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.accounts.models import User
@@ -28,11 +28,12 @@ def get_current_period_key(transaction: Transaction, region_id: UUID, period: Ra
 
 
 def build_ranked_condition(region_id: UUID, period_key: str) -> ColumnElement[bool]:
-    """The array makes PostgreSQL look up the region's players instead of scanning all totals."""
-    player_ids = select(User.id).where(User.region_id == region_id, IS_ACTIVE_PLAYER)
+    """Lists the excluded users, since a join would look up every player of the region."""
+    unranked_ids = select(User.id).where(User.region_id == region_id, ~IS_ACTIVE_PLAYER)
     return and_(
+        PopularityTotal.region_id == region_id,
         PopularityTotal.period_key == period_key,
-        PopularityTotal.user_id == any_(func.array(player_ids.scalar_subquery())),
+        PopularityTotal.user_id.not_in(unranked_ids),
     )
 
 
@@ -61,7 +62,7 @@ def fetch_ranking_page(
     is_ranked = build_ranked_condition(region_id, period_key)
     totals, next_cursor = fetch_page(
         transaction.session,
-        select(PopularityTotal).where(is_ranked).options(selectinload(PopularityTotal.user)),
+        select(PopularityTotal).where(is_ranked).options(joinedload(PopularityTotal.user)),
         query,
         [PopularityTotal.points, PopularityTotal.user_id],
         is_descending=True,

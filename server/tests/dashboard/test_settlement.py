@@ -80,7 +80,7 @@ def test_mismatch_refund_is_ignored(runtime, owner, player, processor, field):
 
     with runtime.begin_transaction() as transaction:
         values = {"payment_id": payment_id, "reason": RefundReason.AMOUNT_MISMATCH, "amount": 1}
-        factories.add_entity(transaction, Refund, values)
+        factories.add_entity(transaction, Refund, values | {"complex_id": field.complex_id})
 
     assert list_line_amounts(owner, field) == [(4860, 1200, 0, 3660)]
 

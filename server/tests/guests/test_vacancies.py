@@ -216,6 +216,19 @@ def test_list_statement_count_is_constant(
     assert len(statements) == len(first_statements)
 
 
+def test_vacancy_of_a_moved_match_is_listed_until_the_new_kick_off(
+    owner, other_player, field, match, vacancy, clock, run_jobs
+):
+    start = SATURDAY_EVENING + timedelta(days=1)
+    body = {"fieldId": str(field.id), "start": start.isoformat()}
+    read_json(owner.post(f"/owner/bookings/{match['bookingId']}/move", body))
+    run_jobs()
+
+    clock.set_time(SATURDAY_EVENING)
+
+    assert list_vacancy_ids(other_player) == [vacancy["id"]]
+
+
 def test_list_pages_in_kick_off_order(player, other_player, processor, field, vacancy):
     start = SATURDAY_EVENING - timedelta(hours=1)
     earlier_vacancy = publish_vacancy(player, create_match(player, processor, field, start=start))

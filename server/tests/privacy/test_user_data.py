@@ -15,7 +15,7 @@ def test_every_foreign_key_to_users_has_a_declared_treatment(runtime):
         f"{table.name}.{foreign_key.parent.name}"
         for table in Base.metadata.tables.values()
         for foreign_key in table.foreign_keys
-        if foreign_key.references(User.__table__)
+        if foreign_key.column is User.__table__.c.id
     }
 
     declared_columns = {str(data.column.expression) for data in USER_DATA}

@@ -66,6 +66,16 @@ def test_other_regions_and_inactive_players_are_not_ranked(create_ranked_client,
     assert (list_ranks(client), read_json(client.get("/rankings/me"))["rank"]) == ([1], 1)
 
 
+def test_points_follow_a_player_to_another_region(create_ranked_client, player, runtime):
+    client = create_ranked_client(9)
+    with runtime.begin_transaction() as transaction:
+        other_region = add_region(transaction, name="Valencia")
+
+    read_json(client.patch("/me", {"regionId": str(other_region.id)}))
+
+    assert (list_ranks(player), list_ranks(client)) == ([], [1])
+
+
 def test_statement_count_is_independent_of_the_page_size(create_ranked_client, player, runtime):
     for points in range(1, 6):
         create_ranked_client(points)

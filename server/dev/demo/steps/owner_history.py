@@ -69,6 +69,7 @@ def add_refunded_booking(
         Refund(
             created_at=booking.released_at,
             completed_at=booking.released_at,
+            complex_id=payment.complex_id,
             reason=RefundReason.BOOKING_RELEASED,
             amount=payment.amount,
             platform_amount=-payment.platform_amount,
