@@ -16,7 +16,12 @@ class NextMatch(ResponseModel):
     attendance: AttendanceResponse
 
 
-class HomeResponse(ResponseModel):
+class UnreadCounts(ResponseModel):
+    unread_notification_count: int
+    unread_message_count: int
+
+
+class HomeResponse(UnreadCounts):
     banners: list[BannerResponse]
     # The rating that closes first comes first.
     pending_ratings: list[PendingRating]
@@ -25,8 +30,6 @@ class HomeResponse(ResponseModel):
     upcoming_bookings: Page[BookingResponse]
     challenges: list[ChallengeSummary]
     vacancies: list[VacancySummary]
-    unread_notification_count: int
-    unread_message_count: int
     team_inbox_count: int
     # A finished tournament whose celebration the user has not seen.
     celebration_tournament_id: UUID | None

@@ -35,7 +35,7 @@ ACCOUNT_EXPECTATIONS = {
         list_notifications get_unread_count mark_all_notifications_read
         get_notification_preferences get_calendar_subscription create_calendar_subscription
         revoke_calendar_subscription list_nearby_players list_nearby_teams get_player
-        get_player_profile list_rankings get_own_rank get_home""",
+        get_player_profile list_rankings get_own_rank get_home get_unread_counts""",
     ),
     "update_account": expect_signed_in({"nickname": "Renamed"}),
     "complete_onboarding": Expectation(IGNORED, IGNORED, bodies.ONBOARDING),

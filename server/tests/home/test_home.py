@@ -1,10 +1,11 @@
 from datetime import timedelta
 
 from tests.support.bookings import SATURDAY_EVENING
+from tests.support.chat import add_messages
 from tests.support.client import read_json
 from tests.support.database import record_statements
 from tests.support.match_day import get_attendance, publish_vacancy
-from tests.support.teams import create_match
+from tests.support.teams import create_match, create_team
 
 
 def get_home(client):
@@ -52,6 +53,16 @@ def test_home_previews_two_vacancies(player, other_player, processor, field):
     create_matches_with_vacancies(other_player, processor, field, range(3))
 
     assert get_home(player)["vacancies"] == read_json(player.get("/vacancies"))["items"][:2]
+
+
+def test_unread_counts_equal_those_of_home(runtime, player, other_player, processor, field):
+    create_match(player, processor, field)
+    add_messages(runtime, other_player, create_team(player, other_player).id, "A", "B", "C")
+
+    counts = read_json(player.get("/home/unread-counts"))
+
+    assert counts == {"unreadNotificationCount": 2, "unreadMessageCount": 3}
+    assert counts.items() <= get_home(player).items()
 
 
 def test_statement_count_is_independent_of_the_row_count(runtime, player, processor, field):
