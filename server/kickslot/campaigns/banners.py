@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, Text, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.accounts.authentication import OnboardedCaller
@@ -15,48 +15,56 @@ from kickslot.campaigns.models import (
     CampaignDailyCount,
     CampaignStatus,
 )
-from kickslot.campaigns.schemas import BannerResponse
+from kickslot.campaigns.schemas import BannerResponse, CampaignTargetResponse
 from kickslot.campaigns.service import get_region_date
-from kickslot.campaigns.targets import IS_CAMPAIGN_TARGET, TARGETS, map_targets_by_id
+from kickslot.campaigns.targets import IS_CAMPAIGN_TARGET, TARGETS
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
 from kickslot.media.service import build_image_response
 
 MAX_BANNER_COUNT = 6
 
+# With its LIMIT, this runs once per campaign. A plain join reads every field in the database.
+TARGET = select(TARGETS).where(IS_CAMPAIGN_TARGET).correlate(Campaign).limit(1).lateral("target")
+LIVE_CAMPAIGNS_STATEMENT = (
+    select(Campaign)
+    .join(TARGET, true())
+    .where(
+        Campaign.status == CampaignStatus.ACTIVE,
+        Campaign.hidden_at.is_(None),
+        Campaign.region_ids.contains(bindparam("region_ids")),
+        Campaign.start_date <= bindparam("today"),
+        Campaign.end_date >= bindparam("today"),
+        TARGET.c.is_listed,
+    )
+)
+BANNERS_STATEMENT = (
+    LIVE_CAMPAIGNS_STATEMENT.add_columns(TARGET)
+    .order_by(func.md5(func.concat(Campaign.id, bindparam("shuffle_seed", type_=Text))))
+    .limit(MAX_BANNER_COUNT)
+)
+
 
 def select_live_campaigns(region_id: UUID, today: date) -> Select[Campaign]:
-    return (
-        select(Campaign)
-        .join(TARGETS, IS_CAMPAIGN_TARGET)
-        .where(
-            Campaign.status == CampaignStatus.ACTIVE,
-            Campaign.hidden_at.is_(None),
-            Campaign.region_ids.contains([region_id]),
-            Campaign.start_date <= today,
-            Campaign.end_date >= today,
-            TARGETS.c.is_listed,
-        )
-    )
+    return LIVE_CAMPAIGNS_STATEMENT.params(region_ids=[region_id], today=today)
 
 
 def list_live_banners(transaction: Transaction, user: OnboardedCaller) -> list[BannerResponse]:
     """The order is shuffled per user and day, so that every campaign is first equally often."""
     today = get_region_date(transaction, user.region_id)
-    campaigns = transaction.session.scalars(
-        select_live_campaigns(user.region_id, today)
-        .order_by(func.md5(func.concat(Campaign.id, f"{user.id}{today}")))
-        .limit(MAX_BANNER_COUNT)
-    ).all()
-    targets = map_targets_by_id(transaction, campaigns)
+    parameters = {
+        "region_ids": [user.region_id],
+        "today": today,
+        "shuffle_seed": f"{user.id}{today}",
+    }
     return [
         BannerResponse(
-            id=campaign.id,
-            image=build_image_response(campaign.image_id),
-            headline=campaign.headline,
-            target=targets[campaign.target_id],
+            id=row.Campaign.id,
+            image=build_image_response(row.Campaign.image_id),
+            headline=row.Campaign.headline,
+            target=CampaignTargetResponse.model_validate(row),
         )
-        for campaign in campaigns
+        for row in transaction.session.execute(BANNERS_STATEMENT, parameters)
     ]
 
 

@@ -1,5 +1,6 @@
 """Accepting a challenge, which creates both halves."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -14,7 +15,7 @@ from kickslot.core.errors import ApiError, ConflictError, InvalidRequestError
 from kickslot.core.money import split_amount
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
-from kickslot.matches.team_schedules import find_fixture_conflict, lock_team_schedules
+from kickslot.matches.team_schedules import lock_team_schedules, map_fixture_conflicts
 from kickslot.payments.models import PaymentKind
 from kickslot.teams.models import Team
 from kickslot.teams.service import lock_captained_team
@@ -22,10 +23,9 @@ from kickslot.teams.service import lock_captained_team
 ACCEPTANCE_DURATION = timedelta(minutes=30)
 
 
-def find_refusal(
+def find_eligibility_error(
     transaction: Transaction, challenge: Challenge, team: Team, captain_id: UUID
 ) -> ApiError | None:
-    """Return why `captain_id` cannot accept an open challenge with `team`, or None."""
     if team.id == challenge.team_id or captain_id == challenge.captain_id:
         return InvalidRequestError("own_challenge", "You can't accept your own challenge.")
     if count_failures(challenge, captain_id, transaction.now) >= MAX_FAILURE_COUNT:
@@ -38,8 +38,19 @@ def find_refusal(
             f"A {player_count}-a-side match needs {player_count} players, and {team.name} has "
             f"{team.member_count}. Invite {player_count - team.member_count} more to accept.",
         )
-    booking = challenge.booking
-    return find_fixture_conflict(transaction, [team.id], booking.start, booking.end)
+    return None
+
+
+def list_refusals(
+    transaction: Transaction, challenge: Challenge, teams: Sequence[Team], captain_id: UUID
+) -> list[ApiError | None]:
+    """Return, for each team, why `captain_id` cannot accept an open challenge with it, or None."""
+    booking, team_ids = challenge.booking, [team.id for team in teams]
+    conflicts = map_fixture_conflicts(transaction, team_ids, booking.start, booking.end)
+    return [
+        find_eligibility_error(transaction, challenge, team, captain_id) or conflicts.get(team.id)
+        for team in teams
+    ]
 
 
 def add_acceptance(
@@ -83,7 +94,8 @@ def start_acceptance(
         if (acceptance.team_id, acceptance.captain_id) == (team_id, captain_id):
             return acceptance
         raise ConflictError("challenge_taken", "Another team has just accepted this challenge.")
-    if refusal := find_refusal(transaction, challenge, team, captain_id):
+    [refusal] = list_refusals(transaction, challenge, [team], captain_id)
+    if refusal:
         raise refusal
     acceptance = add_acceptance(transaction, challenge, team, captain_id)
     add_outbox_message(

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kickslot.challenges import state
-from kickslot.challenges.acceptances import find_refusal
+from kickslot.challenges.acceptances import list_refusals
 from kickslot.challenges.models import Acceptance, Challenge
 from kickslot.challenges.schemas import (
     AcceptanceOption,
@@ -111,12 +111,14 @@ def list_acceptance_options(
     transaction: Transaction, challenge: Challenge, user_id: UUID
 ) -> list[AcceptanceOption]:
     statement = select(Team).where(Team.captain_id == user_id).order_by(Team.name, Team.id)
-    options = []
-    for team in transaction.session.scalars(statement):
-        refusal = find_refusal(transaction, challenge, team, user_id)
-        message = refusal.message if refusal else None
-        options.append(AcceptanceOption(team=build_team_summary(team), refusal_message=message))
-    return options
+    teams = transaction.session.scalars(statement).all()
+    refusals = list_refusals(transaction, challenge, teams, user_id) if teams else []
+    return [
+        AcceptanceOption(
+            team=build_team_summary(team), refusal_message=refusal.message if refusal else None
+        )
+        for team, refusal in zip(teams, refusals, strict=True)
+    ]
 
 
 def get_own_half_failure(challenge: Challenge, user_id: UUID, now: datetime) -> bool | None:

@@ -3,7 +3,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Select, and_, cast, func, or_, select, union
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Date,
+    Select,
+    and_,
+    bindparam,
+    cast,
+    func,
+    or_,
+    select,
+    union,
+)
 from sqlalchemy.orm import contains_eager, joinedload, selectinload
 
 from kickslot.bookings.models import Booking
@@ -39,7 +51,7 @@ def select_challenges() -> Select[Challenge]:
     )
 
 
-def build_public_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_public_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return and_(Team.hidden_at.is_(None), ~build_block_condition(user_id, Challenge.captain_id))
 
 
@@ -57,7 +69,7 @@ def build_own_condition(user_id: UUID) -> ColumnElement[bool]:
     return Challenge.id.in_(challenge_ids)
 
 
-def build_open_condition(now: datetime) -> ColumnElement[bool]:
+def build_open_condition(now: BindParameter[datetime]) -> ColumnElement[bool]:
     """The SQL form of `state.get_challenge_status(...) == OPEN`."""
     is_accepted = Challenge.acceptances.any(
         and_(
@@ -74,16 +86,19 @@ def build_open_condition(now: datetime) -> ColumnElement[bool]:
     )
 
 
+NEARBY_CHALLENGES_STATEMENT = select_challenges().where(
+    Challenge.region_id == bindparam("region_id"),
+    Challenge.team_id.not_in(select_team_ids(bindparam("user_id"))),
+    build_open_condition(bindparam("now")),
+    build_public_condition(bindparam("user_id")),
+)
+
+
 def select_nearby_challenges(
     user_id: UUID, region_id: UUID, query: NearbyChallengeQuery, now: datetime
 ) -> Select[Challenge]:
     """Select the region's open challenges of teams that `user_id` is not in."""
-    statement = select_challenges().where(
-        Challenge.region_id == region_id,
-        Challenge.team_id.not_in(select_team_ids(user_id)),
-        build_open_condition(now),
-        build_public_condition(user_id),
-    )
+    statement = NEARBY_CHALLENGES_STATEMENT.params(user_id=user_id, region_id=region_id, now=now)
     if query.level:
         statement = statement.where(Challenge.level == query.level)
     if query.format:

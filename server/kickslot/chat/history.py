@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, func, select
 from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.service import build_user_summary
@@ -11,14 +11,14 @@ from kickslot.core.runtime import Transaction
 from kickslot.safety.models import UserBlock
 
 
-def build_readable_condition(reader_id: UUID) -> ColumnElement[bool]:
+def build_readable_condition(reader_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Whether a `ChatMessage` is neither hidden nor from a user whom `reader_id` has blocked."""
     blocked_ids = select(UserBlock.blocked_id).where(UserBlock.blocker_id == reader_id)
     return and_(ChatMessage.hidden_at.is_(None), ChatMessage.sender_id.not_in(blocked_ids))
 
 
 def build_read_sequence(
-    reader_id: UUID, conversation_id: UUID | SQLColumnExpression[UUID]
+    reader_id: UUID | BindParameter[UUID], conversation_id: UUID | SQLColumnExpression[UUID]
 ) -> ColumnElement[int]:
     """The sequence up to which `reader_id` has read, or 0."""
     marker_sequence = (

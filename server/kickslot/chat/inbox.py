@@ -4,9 +4,10 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
+    BindParameter,
     ScalarSelect,
     SQLColumnExpression,
-    Subquery,
+    bindparam,
     func,
     literal,
     or_,
@@ -37,19 +38,19 @@ from kickslot.teams.service import select_team_ids
 # The app shows "99+", so counting further would only cost time.
 MAX_UNREAD_COUNT = 100
 
+USER_ID: BindParameter[UUID] = bindparam("user_id")
 
-def select_subjects(user_id: UUID) -> Subquery:
-    """Select `id` and `created_at` of the user's teams, and of their matches with a chat row."""
-    return union_all(
-        select(Team.id, Team.created_at).where(Team.id.in_(select_team_ids(user_id))),
-        select(Match.id, Match.created_at)
-        .join(Conversation, Conversation.match_id == Match.id)
-        .where(build_line_up_condition(user_id)),
-    ).subquery("subjects")
+# `id` and `created_at` of the user's teams, and of their matches with a chat row.
+SUBJECTS = union_all(
+    select(Team.id, Team.created_at).where(Team.id.in_(select_team_ids(USER_ID))),
+    select(Match.id, Match.created_at)
+    .join(Conversation, Conversation.match_id == Match.id)
+    .where(build_line_up_condition(USER_ID)),
+).subquery("subjects")
 
 
 def select_unread_count(
-    user_id: UUID, conversation_id: SQLColumnExpression[UUID]
+    user_id: UUID | BindParameter[UUID], conversation_id: SQLColumnExpression[UUID]
 ) -> ScalarSelect[int]:
     unread_messages = (
         select(ChatMessage.id)
@@ -66,49 +67,53 @@ def select_unread_count(
     return select(func.count()).select_from(unread_messages).scalar_subquery()
 
 
+UNREAD_COUNT = select_unread_count(USER_ID, SUBJECTS.c.id)
+UNREAD_TOTAL_STATEMENT = select(func.sum(UNREAD_COUNT)).select_from(SUBJECTS)
+LAST_MESSAGE = aliased(
+    ChatMessage,
+    select(ChatMessage)
+    .where(ChatMessage.conversation_id == SUBJECTS.c.id, build_readable_condition(USER_ID))
+    .order_by(ChatMessage.sequence.desc())
+    .limit(1)
+    .lateral(),
+)
+ACTIVE_AT = func.coalesce(LAST_MESSAGE.created_at, SUBJECTS.c.created_at)
+CONVERSATIONS_STATEMENT = (
+    select(Team, Match, LAST_MESSAGE, UNREAD_COUNT, ACTIVE_AT)
+    .select_from(SUBJECTS)
+    .outerjoin(Team, Team.id == SUBJECTS.c.id)
+    .outerjoin(Match, Match.id == SUBJECTS.c.id)
+    .outerjoin(LAST_MESSAGE, true())
+    .where(or_(Team.id.is_not(None), LAST_MESSAGE.id.is_not(None)))
+    .options(
+        joinedload(LAST_MESSAGE.sender),
+        *map(joinedload, (Match.home_team, Match.away_team, Match.booking)),
+    )
+    .order_by(ACTIVE_AT.desc(), SUBJECTS.c.id.desc())
+    .limit(bindparam("row_count"))
+)
+
+
 def count_unread_messages(
     transaction: Transaction, user_id: UUID, conversation_id: UUID | None
 ) -> int:
     """Count in all of the user's conversations, or only in `conversation_id`."""
-    subjects = select_subjects(user_id)
-    statement = select(func.sum(select_unread_count(user_id, subjects.c.id))).select_from(subjects)
+    statement = UNREAD_TOTAL_STATEMENT
     if conversation_id:
-        statement = statement.where(subjects.c.id == conversation_id)
-    return int(transaction.session.scalar(statement) or 0)
+        statement = statement.where(SUBJECTS.c.id == conversation_id)
+    return int(transaction.session.scalar(statement, {"user_id": user_id}) or 0)
 
 
 def fetch_conversation_page(
     transaction: Transaction, user_id: UUID, query: PageQuery
 ) -> Page[ConversationListItem]:
     """List every team's chat and each match's chat that has a message, latest activity first."""
-    subjects = select_subjects(user_id)
-    last_message = aliased(
-        ChatMessage,
-        select(ChatMessage)
-        .where(ChatMessage.conversation_id == subjects.c.id, build_readable_condition(user_id))
-        .order_by(ChatMessage.sequence.desc())
-        .limit(1)
-        .lateral(),
-    )
-    active_at = func.coalesce(last_message.created_at, subjects.c.created_at)
-    statement = (
-        select(Team, Match, last_message, select_unread_count(user_id, subjects.c.id), active_at)
-        .select_from(subjects)
-        .outerjoin(Team, Team.id == subjects.c.id)
-        .outerjoin(Match, Match.id == subjects.c.id)
-        .outerjoin(last_message, true())
-        .where(or_(Team.id.is_not(None), last_message.id.is_not(None)))
-        .options(
-            joinedload(last_message.sender),
-            *map(joinedload, (Match.home_team, Match.away_team, Match.booking)),
-        )
-        .order_by(active_at.desc(), subjects.c.id.desc())
-        .limit(query.limit + 1)
-    )
+    statement = CONVERSATIONS_STATEMENT
     if query.cursor:
         cursor_key = tuple_(*map(literal, decode_cursor(query.cursor, [datetime, UUID])))
-        statement = statement.where(tuple_(active_at, subjects.c.id) < cursor_key)
-    rows = transaction.session.execute(statement).all()
+        statement = statement.where(tuple_(ACTIVE_AT, SUBJECTS.c.id) < cursor_key)
+    parameters = {"user_id": user_id, "row_count": query.limit + 1}
+    rows = transaction.session.execute(statement, parameters).all()
     items = [
         ConversationListItem(
             **dict(build_conversation_response(transaction, team or match)),

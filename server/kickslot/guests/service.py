@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, or_, select
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, case, func, or_, select
 from sqlalchemy.orm import contains_eager, selectinload
 
 from kickslot.accounts.authentication import OnboardedCaller
@@ -22,6 +22,7 @@ from kickslot.matches.service import build_match_summary
 from kickslot.safety.service import build_block_condition
 from kickslot.teams.models import Team
 from kickslot.teams.service import IS_ACTIVE_PLAYER
+from kickslot.venues.models import Field
 
 IS_HOME_SIDE = Vacancy.side == MatchSide.HOME
 SIDE_TEAM_ID = case((IS_HOME_SIDE, Match.home_team_id), else_=Match.away_team_id)
@@ -41,14 +42,16 @@ def select_vacancies() -> Select[Vacancy]:
         .options(
             match_option.joinedload(Match.home_team),
             match_option.joinedload(Match.away_team),
-            match_option.contains_eager(Match.booking).joinedload(Booking.field),
+            match_option.contains_eager(Match.booking)
+            .joinedload(Booking.field)
+            .lazyload(Field.complex),
             contains_eager(Vacancy.publisher),
             selectinload(Vacancy.requests).joinedload(GuestRequest.user),
         )
     )
 
 
-def build_public_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_public_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Whether `user_id`, who is not in the line-up, may see a row of `select_vacancies`."""
     return (
         IS_ACTIVE_PLAYER
@@ -58,16 +61,19 @@ def build_public_condition(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
+OPEN_VACANCIES_STATEMENT = select_vacancies().where(
+    Vacancy.region_id == bindparam("region_id"),
+    Vacancy.player_count > 0,
+    Vacancy.start > bindparam("now"),
+    Match.cancelled_at.is_(None),
+    Booking.status.is_distinct_from(BookingStatus.CANCELLED),
+    build_public_condition(bindparam("user_id")),
+    ~build_line_up_condition(bindparam("user_id")),
+)
+
+
 def select_open_vacancies(user: OnboardedCaller, now: datetime) -> Select[Vacancy]:
-    return select_vacancies().where(
-        Vacancy.region_id == user.region_id,
-        Vacancy.player_count > 0,
-        Vacancy.start > now,
-        Match.cancelled_at.is_(None),
-        Booking.status.is_distinct_from(BookingStatus.CANCELLED),
-        build_public_condition(user.id),
-        ~build_line_up_condition(user.id),
-    )
+    return OPEN_VACANCIES_STATEMENT.params(user_id=user.id, region_id=user.region_id, now=now)
 
 
 def get_visible_vacancy(transaction: Transaction, user_id: UUID, vacancy_id: UUID) -> Vacancy:

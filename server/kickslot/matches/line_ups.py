@@ -9,7 +9,17 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, literal, or_, select, union_all
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    literal,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -81,6 +91,12 @@ LINE_UPS = (
     )
     .subquery("line_ups")
 )
+LINE_UP_STATEMENT = (
+    select(User, *LINE_UPS.c["side", "origin", "reply", "is_participant"])
+    .join(LINE_UPS, LINE_UPS.c.user_id == User.id)
+    .where(LINE_UPS.c.match_id == bindparam("match_id"))
+    .order_by(collate_name(User.nickname), User.id)
+)
 
 
 @dataclass(frozen=True)
@@ -95,13 +111,7 @@ class LineUpPlayer:
 
 def list_line_up(transaction: Transaction, match_id: UUID) -> list[LineUpPlayer]:
     """Return both sides by nickname, including the players who are not participants."""
-    columns = LINE_UPS.c
-    rows = transaction.session.execute(
-        select(User, columns.side, columns.origin, columns.reply, columns.is_participant)
-        .join(LINE_UPS, columns.user_id == User.id)
-        .where(columns.match_id == match_id)
-        .order_by(collate_name(User.nickname), User.id)
-    )
+    rows = transaction.session.execute(LINE_UP_STATEMENT, {"match_id": match_id})
     return [LineUpPlayer(*row) for row in rows]
 
 
@@ -110,12 +120,12 @@ def list_line_up_ids(transaction: Transaction, match_id: UUID) -> set[UUID]:
     return set(transaction.session.scalars(statement))
 
 
-def build_line_up_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_line_up_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Whether `user_id` is in the line-up of a `Match`, whatever their reply."""
     return Match.id.in_(select(ENTRIES.c.match_id).where(ENTRIES.c.user_id == user_id))
 
 
-def build_visibility_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_visibility_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """A `Match` is visible to its line-up and its teams' members. A fixture is public."""
     return or_(
         Match.tournament_id.is_not(None),

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.service import build_user_summary
@@ -43,9 +43,14 @@ def select_matches() -> Select[Match]:
     )
 
 
+VISIBLE_MATCH_STATEMENT = select_matches().where(
+    Match.id == bindparam("match_id"), build_visibility_condition(bindparam("user_id"))
+)
+
+
 def get_visible_match(transaction: Transaction, user_id: UUID, match_id: UUID) -> Match:
-    statement = select_matches().where(Match.id == match_id, build_visibility_condition(user_id))
-    return require_found(transaction.session.scalar(statement), "match")
+    parameters = {"match_id": match_id, "user_id": user_id}
+    return require_found(transaction.session.scalar(VISIBLE_MATCH_STATEMENT, parameters), "match")
 
 
 def select_listed_matches(user_id: UUID, query: MatchListQuery, now: datetime) -> Select[Match]:

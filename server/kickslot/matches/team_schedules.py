@@ -30,14 +30,25 @@ def select_overlapping_matches(
     )
 
 
+def map_fixture_conflicts(
+    transaction: Transaction, team_ids: Collection[UUID | None], start: datetime, end: datetime
+) -> dict[UUID | None, ConflictError]:
+    """Map each of `team_ids` that has a fixture during the period to its error."""
+    statement = select_overlapping_matches(team_ids, start, end)
+    return {
+        team_id: ConflictError("team_busy", f"This overlaps a fixture: {describe_match(fixture)}.")
+        for fixture in transaction.session.scalars(
+            statement.where(Match.tournament_id.is_not(None))
+        )
+        for team_id in (fixture.home_team_id, fixture.away_team_id)
+        if team_id in team_ids
+    }
+
+
 def find_fixture_conflict(
     transaction: Transaction, team_ids: Collection[UUID | None], start: datetime, end: datetime
 ) -> ConflictError | None:
-    statement = select_overlapping_matches(team_ids, start, end)
-    fixture = transaction.session.scalar(statement.where(Match.tournament_id.is_not(None)).limit(1))
-    if fixture is None:
-        return None
-    return ConflictError("team_busy", f"This overlaps a fixture: {describe_match(fixture)}.")
+    return next(iter(map_fixture_conflicts(transaction, team_ids, start, end).values()), None)
 
 
 def require_no_fixture(

@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 
 from kickslot.core.errors import InvalidFieldError
 from kickslot.core.geography import build_distance_km
@@ -26,7 +27,7 @@ def find_region_at(transaction: Transaction, point: Coordinates) -> Region | Non
     )
 
 
-def build_region_response(region: Region) -> RegionResponse:
+def build_region_response(region: Region | Row[*tuple[Any, ...]]) -> RegionResponse:
     return RegionResponse(
         id=region.id,
         name=region.name,

@@ -1,9 +1,11 @@
 """How near a player is to each medal."""
 
 from collections import Counter
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from kickslot.core.clock import convert_to_local
 from kickslot.core.runtime import Transaction
@@ -34,13 +36,13 @@ def list_thumbs_up_counts(transaction: Transaction, user_id: UUID) -> list[int]:
     return list(transaction.session.scalars(statement))
 
 
-def get_scorer_progress(transaction: Transaction, user_id: UUID) -> tuple[int, int]:
-    """Return the goals of `user_id` and of the leader, in the user's closest running tournament."""
+@cache
+def select_scorer_progress() -> Select[*tuple[Any, ...]]:
     tournament_ids = (
         select(Tournament.id)
         .join(Match, Match.tournament_id == Tournament.id)
         .join(PlayerStat)
-        .where(PlayerStat.user_id == user_id)
+        .where(PlayerStat.user_id == bindparam("user_id"))
         .where(Tournament.status == TournamentStatus.RUNNING, IS_TOURNAMENT_LISTED)
     )
     scorers = (
@@ -50,14 +52,19 @@ def get_scorer_progress(transaction: Transaction, user_id: UUID) -> tuple[int, i
         .group_by(Match.tournament_id, PlayerStat.user_id)
         .subquery()
     )
-    own_goal_count = func.max(scorers.c.goals).filter(scorers.c.user_id == user_id)
+    own_goal_count = func.max(scorers.c.goals).filter(scorers.c.user_id == bindparam("user_id"))
     leader_goal_count = func.max(scorers.c.goals)
-    row = transaction.session.execute(
+    return (
         select(own_goal_count, leader_goal_count)
         .group_by(scorers.c.tournament_id)
         .having(leader_goal_count > 0)
         .order_by(leader_goal_count - own_goal_count)
-    ).first()
+    )
+
+
+def get_scorer_progress(transaction: Transaction, user_id: UUID) -> tuple[int, int]:
+    """Return the goals of `user_id` and of the leader, in the user's closest running tournament."""
+    row = transaction.session.execute(select_scorer_progress(), {"user_id": user_id}).first()
     return (int(row[0]), int(row[1])) if row else (0, 0)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.core.runtime import Transaction
@@ -12,7 +12,7 @@ from kickslot.matches.result_models import PlayerStat
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.realtime.service import publish_change
-from kickslot.reputation.appearances import build_appearance_condition, list_played_weeks
+from kickslot.reputation.appearances import HAS_APPEARED, list_played_weeks
 from kickslot.reputation.models import Medal, MedalType, PopularityEntry, Rating
 from kickslot.reputation.popularity import IS_THUMBS_UP
 from kickslot.reputation.streaks import STREAK_WEEK_COUNT, count_streaks
@@ -33,6 +33,17 @@ MEDAL_MESSAGES = {
     MedalType.TOP_SCORER: ("You won a Top scorer medal", "Nobody in your tournament scored more."),
 }
 
+RECENT_MATCH_IDS = (
+    select(Match.id).where(HAS_APPEARED).order_by(Match.start.desc()).limit(FAIR_PLAY_MATCH_COUNT)
+)
+RECENT_RED_CARD_STATEMENT = select(
+    exists().where(
+        PlayerStat.user_id == bindparam("user_id"),
+        PlayerStat.red > 0,
+        PlayerStat.match_id.in_(RECENT_MATCH_IDS),
+    )
+)
+
 
 def award_medal(
     transaction: Transaction, user_ids: Iterable[UUID], medal_type: MedalType, source_key: str = ""
@@ -51,16 +62,8 @@ def award_medal(
 
 
 def has_recent_red_card(transaction: Transaction, user_id: UUID) -> bool:
-    recent_match_ids = (
-        select(Match.id)
-        .where(build_appearance_condition(user_id, transaction.now))
-        .order_by(Match.start.desc())
-        .limit(FAIR_PLAY_MATCH_COUNT)
-    )
-    has_red_card = exists().where(
-        PlayerStat.user_id == user_id, PlayerStat.red > 0, PlayerStat.match_id.in_(recent_match_ids)
-    )
-    return bool(transaction.session.scalar(select(has_red_card)))
+    parameters = {"user_id": user_id, "now": transaction.now}
+    return bool(transaction.session.scalar(RECENT_RED_CARD_STATEMENT, parameters))
 
 
 def award_fair_play_medals(transaction: Transaction, user_ids: Collection[UUID]) -> None:

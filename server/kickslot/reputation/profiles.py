@@ -1,8 +1,10 @@
 """A player's public profile."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, or_, select, true
+from sqlalchemy import Select, and_, bindparam, case, func, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from kickslot.accounts.models import User
@@ -36,23 +38,26 @@ STAT_TOTAL_COLUMNS = [
         for name in ("goals", "assists", "yellow", "red", "minutes")
     ),
 ]
+IS_OWN_STAT = PlayerStat.user_id == bindparam("user_id")
+STAT_TOTALS_STATEMENT = select(*STAT_TOTAL_COLUMNS).where(IS_OWN_STAT)
+TOURNAMENT_STATS_STATEMENT = (
+    select(Tournament.id, Tournament.name, *STAT_TOTAL_COLUMNS)
+    .join_from(PlayerStat, Match)
+    .join(Tournament, Tournament.id == Match.tournament_id)
+    .where(IS_OWN_STAT, IS_TOURNAMENT_LISTED)
+    .group_by(Tournament.id)
+    .order_by(func.max(Match.start).desc().nulls_last(), Tournament.id)
+    .limit(TOURNAMENT_COUNT)
+)
 
 
 def get_stat_totals(transaction: Transaction, user_id: UUID) -> StatTotals:
-    statement = select(*STAT_TOTAL_COLUMNS).where(PlayerStat.user_id == user_id)
-    return StatTotals.model_validate(transaction.session.execute(statement).one())
+    row = transaction.session.execute(STAT_TOTALS_STATEMENT, {"user_id": user_id}).one()
+    return StatTotals.model_validate(row)
 
 
 def list_tournament_stats(transaction: Transaction, user_id: UUID) -> list[TournamentStatTotals]:
-    rows = transaction.session.execute(
-        select(Tournament.id, Tournament.name, *STAT_TOTAL_COLUMNS)
-        .join_from(PlayerStat, Match)
-        .join(Tournament, Tournament.id == Match.tournament_id)
-        .where(PlayerStat.user_id == user_id, IS_TOURNAMENT_LISTED)
-        .group_by(Tournament.id)
-        .order_by(func.max(Match.start).desc().nulls_last(), Tournament.id)
-        .limit(TOURNAMENT_COUNT)
-    )
+    rows = transaction.session.execute(TOURNAMENT_STATS_STATEMENT, {"user_id": user_id})
     return [
         TournamentStatTotals(
             tournament_id=row.id, tournament_name=row.name, stats=StatTotals.model_validate(row)
@@ -61,35 +66,53 @@ def list_tournament_stats(transaction: Transaction, user_id: UUID) -> list[Tourn
     ]
 
 
-def list_recent_matches(
-    transaction: Transaction, user_id: UUID, viewer_id: UUID
-) -> list[RecentMatch]:
-    """A match that `viewer_id` cannot open is listed only once it has a confirmed result."""
-    is_home = LINE_UPS.c.side == MatchSide.HOME
+@cache
+def select_recent_matches() -> Select[*tuple[Any, ...]]:
+    can_open = func.coalesce(build_visibility_condition(bindparam("viewer_id")), False)
+    # OFFSET 0 keeps the sort inside the subquery, so the joins below stop at the LIMIT.
+    line_ups = (
+        select(LINE_UPS.c.match_id, LINE_UPS.c.side, Match.start.label("start"))
+        .add_columns(can_open.label("can_open"))
+        .join(Match, Match.id == LINE_UPS.c.match_id)
+        .where(LINE_UPS.c.user_id == bindparam("user_id"), LINE_UPS.c.is_participant)
+        .order_by(Match.start.desc(), LINE_UPS.c.match_id)
+        .offset(0)
+        .subquery("own_line_ups")
+    )
+    is_home = line_ups.c.side == MatchSide.HOME
     team_id = case((is_home, Match.home_team_id), else_=Match.away_team_id)
     # With its LIMIT, this runs once per match. A plain join reads every result in the database.
     team_result = (
         select(TEAM_RESULTS)
         .where(TEAM_RESULTS.c.match_id == Match.id, TEAM_RESULTS.c.team_id == team_id)
-        .correlate(Match, LINE_UPS)
+        .correlate(Match, line_ups)
         .limit(1)
         .lateral()
     )
     results = team_result.c
-    can_open = func.coalesce(build_visibility_condition(viewer_id), False)
-    rows = transaction.session.execute(
-        select(Match, is_home.label("is_home"), can_open.label("can_open"))
+    return (
+        select(Match, is_home.label("is_home"), line_ups.c.can_open)
         .add_columns(results.outcome, results.goals_for, results.goals_against)
         .add_columns(PlayerStat.goals, PlayerStat.assists)
-        .join_from(Match, LINE_UPS, LINE_UPS.c.match_id == Match.id)
+        .join_from(Match, line_ups, line_ups.c.match_id == Match.id)
         .outerjoin(team_result, true())
-        .outerjoin(PlayerStat, and_(PlayerStat.match_id == Match.id, PlayerStat.user_id == user_id))
-        .where(LINE_UPS.c.user_id == user_id, LINE_UPS.c.is_participant)
-        .where(build_played_condition(transaction.now), or_(can_open, results.outcome.is_not(None)))
+        .outerjoin(PlayerStat, and_(PlayerStat.match_id == Match.id, IS_OWN_STAT))
+        .where(
+            build_played_condition(bindparam("now")),
+            or_(line_ups.c.can_open, results.outcome.is_not(None)),
+        )
         .options(joinedload(Match.home_team), joinedload(Match.away_team))
-        .order_by(Match.start.desc(), Match.id)
+        .order_by(line_ups.c.start.desc(), line_ups.c.match_id)
         .limit(RECENT_MATCH_COUNT)
     )
+
+
+def list_recent_matches(
+    transaction: Transaction, user_id: UUID, viewer_id: UUID
+) -> list[RecentMatch]:
+    """A match that `viewer_id` cannot open is listed only once it has a confirmed result."""
+    parameters = {"user_id": user_id, "viewer_id": viewer_id, "now": transaction.now}
+    rows = transaction.session.execute(select_recent_matches(), parameters)
     return [
         RecentMatch(
             id=row.Match.id,
@@ -112,7 +135,9 @@ def list_recent_matches(
 def build_profile(
     transaction: Transaction, user_id: UUID, viewer_id: UUID
 ) -> PlayerProfileResponse:
-    statement = select(User).where(User.id == user_id, IS_ACTIVE_PLAYER)
+    statement = (
+        select(User).where(User.id == user_id, IS_ACTIVE_PLAYER).options(joinedload(User.region))
+    )
     user = require_found(transaction.session.scalar(statement), "player")
     time_zone = require_found(user.region, "player").time_zone
     return PlayerProfileResponse(

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import any_, bindparam, exists, func, select, update
 
 from kickslot.core.clock import count_seconds_until
 from kickslot.core.errors import ApiError, ConflictError, ForbiddenError, InvalidFieldError
@@ -13,7 +13,7 @@ from kickslot.matches.models import Match
 from kickslot.matches.service import build_match_summary, get_visible_match, select_matches
 from kickslot.realtime.service import publish_change
 from kickslot.reputation.appearances import (
-    build_appearance_condition,
+    HAS_APPEARED,
     build_played_condition,
     list_participant_ids,
 )
@@ -27,6 +27,18 @@ THUMBS_UP_RECEIVED_TOPIC = "thumbs_up_received"
 RATING_PERIOD = timedelta(hours=72)
 RATING_POINTS = POINTS_BY_REASON[PopularityReason.RATING]
 
+PENDING_MATCH_IDS = select(Match.id).where(
+    HAS_APPEARED,
+    Match.end > bindparam("min_end"),
+    ~exists().where(Rating.match_id == Match.id, Rating.rater_id == bindparam("user_id")),
+)
+# The array has PostgreSQL plan two small joins, which is several times faster than one large one.
+PENDING_MATCHES_STATEMENT = (
+    select_matches()
+    .where(Match.id == any_(func.array(PENDING_MATCH_IDS.correlate(None).scalar_subquery())))
+    .order_by(Match.end, Match.id)
+)
+
 
 def count_seconds_left(match: Match, now: datetime) -> int:
     return count_seconds_until(match.end + RATING_PERIOD, now) if match.end else 0
@@ -35,12 +47,8 @@ def count_seconds_left(match: Match, now: datetime) -> int:
 def list_pending_ratings(transaction: Transaction, user_id: UUID) -> list[PendingRating]:
     """Return the matches that `user_id` can rate, the first to close first."""
     now = transaction.now
-    is_rated = exists().where(Rating.match_id == Match.id, Rating.rater_id == user_id)
-    matches = transaction.session.scalars(
-        select_matches()
-        .where(build_appearance_condition(user_id, now), Match.end > now - RATING_PERIOD, ~is_rated)
-        .order_by(Match.end, Match.id)
-    )
+    parameters = {"user_id": user_id, "now": now, "min_end": now - RATING_PERIOD}
+    matches = transaction.session.scalars(PENDING_MATCHES_STATEMENT, parameters)
     return [
         PendingRating(
             match=build_match_summary(match, now),

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select, tuple_, union_all
+from sqlalchemy import Select, bindparam, case, func, select, tuple_, union_all
 
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import Match, MatchSide, ResultStatus
@@ -44,24 +45,29 @@ def select_side_results(side: MatchSide) -> Select[*tuple[Any, ...]]:
 TEAM_RESULTS = union_all(*map(select_side_results, MatchSide)).subquery("team_results")
 
 
-def list_recent_forms(
-    transaction: Transaction, team_ids: Collection[UUID]
-) -> defaultdict[UUID, list[MatchOutcome]]:
-    """Return each team's last outcomes, oldest first."""
+@cache
+def select_recent_outcomes() -> Select[*tuple[Any, ...]]:
     columns = TEAM_RESULTS.c
     recency = func.row_number().over(
         partition_by=columns.team_id, order_by=(columns.played_at.desc(), columns.match_id)
     )
     results = (
         select(columns.team_id, columns.outcome, recency.label("recency"))
-        .where(columns.team_id.in_(team_ids))
+        .where(columns.team_id.in_(bindparam("team_ids")))
         .subquery()
     )
-    rows = transaction.session.execute(
+    return (
         select(results.c.team_id, results.c.outcome)
         .where(results.c.recency <= FORM_MATCH_COUNT)
         .order_by(results.c.recency.desc())
     )
+
+
+def list_recent_forms(
+    transaction: Transaction, team_ids: Collection[UUID]
+) -> defaultdict[UUID, list[MatchOutcome]]:
+    """Return each team's last outcomes, oldest first."""
+    rows = transaction.session.execute(select_recent_outcomes(), {"team_ids": list(team_ids)})
     forms: defaultdict[UUID, list[MatchOutcome]] = defaultdict(list)
     for team_id, outcome in rows:
         forms[team_id].append(MatchOutcome(outcome))

@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import BindParameter, ColumnElement, SQLColumnExpression, and_, exists, or_, select
 
 from kickslot.core.runtime import Transaction
 from kickslot.safety.models import UserBlock
 
 
 def build_block_condition(
-    user_id: UUID, other_user_id: UUID | SQLColumnExpression[UUID]
+    user_id: UUID | BindParameter[UUID], other_user_id: UUID | SQLColumnExpression[UUID]
 ) -> ColumnElement[bool]:
     """Whether either user has blocked the other."""
     return exists().where(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import BindParameter, Select, and_, or_, select
 
 from kickslot.accounts.models import Role, User
 from kickslot.core.errors import ForbiddenError, InvalidFieldError, require_found
@@ -22,7 +22,7 @@ IS_ACTIVE_PLAYER = and_(
 )
 
 
-def select_team_ids(user_id: UUID) -> Select[UUID]:
+def select_team_ids(user_id: UUID | BindParameter[UUID]) -> Select[UUID]:
     """Select the teams that `user_id` is in now."""
     return select(TeamMembership.team_id).where(
         TeamMembership.user_id == user_id, IS_MEMBERSHIP_CURRENT

@@ -1,8 +1,10 @@
 """Players' totals in one tournament."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kickslot.accounts.models import User
@@ -30,6 +32,33 @@ SUMMED_COLUMNS = (
 )
 
 
+@cache
+def select_leaders(statistic: Statistic) -> Select[*tuple[Any, ...]]:
+    value = RANKING_VALUES[statistic]
+    team_ids = func.array_agg(aggregate_order_by(PlayerStat.team_id, Match.start.desc()))
+    totals = (
+        select(
+            PlayerStat.user_id,
+            func.rank().over(order_by=value.desc()).label("rank"),
+            team_ids[1].label("team_id"),
+            func.count().label("match_count"),
+            *(func.sum(column).label(column.key) for column in SUMMED_COLUMNS),
+        )
+        .join_from(PlayerStat, Match)
+        .where(Match.tournament_id == bindparam("tournament_id"))
+        .group_by(PlayerStat.user_id)
+        .having(value > 0)
+        .subquery()
+    )
+    return (
+        select(User, totals, TEAM_PUBLIC_NAME.label("team_name"))
+        .join_from(User, totals, totals.c.user_id == User.id)
+        .join(Team, Team.id == totals.c.team_id)
+        .where(totals.c.rank <= bindparam("max_rank"))
+        .order_by(totals.c.rank, User.nickname, User.id)
+    )
+
+
 def list_leaders(
     transaction: Transaction,
     tournament_id: UUID,
@@ -37,29 +66,8 @@ def list_leaders(
     max_rank: int = MAX_LEADER_RANK,
 ) -> list[LeaderResponse]:
     """Equal values share a rank. A player who changed teams is listed under the latest."""
-    value = RANKING_VALUES[statistic]
-    team_names = func.array_agg(aggregate_order_by(TEAM_PUBLIC_NAME, Match.start.desc()))
-    totals = (
-        select(
-            PlayerStat.user_id,
-            func.rank().over(order_by=value.desc()).label("rank"),
-            team_names[1].label("team_name"),
-            func.count().label("match_count"),
-            *(func.sum(column).label(column.key) for column in SUMMED_COLUMNS),
-        )
-        .join_from(PlayerStat, Match)
-        .join(Team, Team.id == PlayerStat.team_id)
-        .where(Match.tournament_id == tournament_id)
-        .group_by(PlayerStat.user_id)
-        .having(value > 0)
-        .subquery()
-    )
-    rows = transaction.session.execute(
-        select(User, totals)
-        .join(totals, totals.c.user_id == User.id)
-        .where(totals.c.rank <= max_rank)
-        .order_by(totals.c.rank, User.nickname, User.id)
-    )
+    parameters = {"tournament_id": tournament_id, "max_rank": max_rank}
+    rows = transaction.session.execute(select_leaders(statistic), parameters)
     return [LeaderResponse(**row._asdict(), user=build_user_summary(row.User)) for row in rows]
 
 

@@ -96,16 +96,23 @@ def build_summary(
     )
 
 
-def build_summaries(
-    transaction: Transaction, actor: Actor, tournaments: Sequence[Tournament]
-) -> list[TournamentSummary]:
+def map_round_numbers(
+    transaction: Transaction, tournaments: Sequence[Tournament]
+) -> dict[UUID, int]:
+    """Map each tournament's id to its first round that still needs a result."""
     rows = transaction.session.execute(
         select(Fixture.tournament_id, func.min(Fixture.round_number))
         .join(Fixture.match)
         .where(Fixture.tournament_id.in_([item.id for item in tournaments]), NEEDS_RESULT)
         .group_by(Fixture.tournament_id)
     )
-    round_numbers = dict(rows.all())
+    return dict(rows.all())
+
+
+def build_summaries(
+    transaction: Transaction, actor: Actor, tournaments: Sequence[Tournament]
+) -> list[TournamentSummary]:
+    round_numbers = map_round_numbers(transaction, tournaments)
     own_team_ids = list_own_team_ids(transaction, actor)
     return [
         build_summary(tournament, actor, own_team_ids, round_numbers.get(tournament.id))
@@ -116,9 +123,10 @@ def build_summaries(
 def build_tournament_response(
     transaction: Transaction, actor: Actor, tournament: Tournament
 ) -> TournamentResponse:
-    [summary] = build_summaries(transaction, actor, [tournament])
-    teams = map_team_summaries(tournament)
     own_team_ids = list_own_team_ids(transaction, actor)
+    round_number = map_round_numbers(transaction, [tournament]).get(tournament.id)
+    summary = build_summary(tournament, actor, own_team_ids, round_number)
+    teams = map_team_summaries(tournament)
     is_league = tournament.format == TournamentFormat.LEAGUE
     rows = load_standings(transaction, tournament) if is_league else []
     ties = [] if is_league else list_fixtures(transaction, tournament)

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.factories import add_region
 from tests.support.bookings import SATURDAY_EVENING, create_paid_booking
 from tests.support.challenges import Captain
 from tests.support.client import read_json
@@ -16,6 +17,10 @@ def add_item(runtime, player, create_client, processor, field):
     """Returns a function that adds an item to the list at `path` of `player`."""
     captain = Captain(runtime, player, "North Wolves")
 
+    def create_region(name):
+        with runtime.begin_transaction() as transaction:
+            add_region(transaction, name=name)
+
     def add_item(path, index):
         start = SATURDAY_EVENING + timedelta(days=index)
         other_player = create_client()
@@ -24,6 +29,7 @@ def add_item(runtime, player, create_client, processor, field):
             "/me/blocked-players": lambda: player.put(f"{path}/{other_player.id}"),
             "/nearby/teams": lambda: create_team(other_player),
             "/notifications": lambda: create_paid_booking(player, processor, field, start),
+            "/regions": lambda: create_region(f"Region {index}"),
             "/team-inbox": lambda: other_player.post(f"/teams/{captain.team.id}/requests"),
             "/teams": lambda: create_team(other_player, player),
         }
@@ -45,6 +51,7 @@ def count_items_and_statements(runtime, client, path):
         "/me/blocked-players",
         "/nearby/teams",
         "/notifications",
+        "/regions",
         "/team-inbox",
         "/teams",
     ],

@@ -1,5 +1,6 @@
 from tests.support.bookings import get_slot_status
 from tests.support.client import read_json
+from tests.support.database import record_statements
 
 
 def play_duel(duel, home_score, away_score, goals_by_client=None):
@@ -146,3 +147,16 @@ def test_celebration_is_pending_until_each_participant_sees_it(player, other_pla
 
     assert get_pending_celebration_id(player) is None
     assert get_pending_celebration_id(other_player) == duel.id
+
+
+def test_leaders_statement_count_is_independent_of_the_rows(runtime, player, other_player, duel):
+    match = play_duel(duel, 1, 1, {player: 1})
+    with record_statements(runtime) as initial_statements:
+        player.get(f"{duel.path}/leaders", statistic="goals")
+    players = [{"userId": client.id, "goals": 1} for client in (player, other_player)]
+    read_json(duel.put_result(match, 1, 1, players=players))
+
+    with record_statements(runtime) as statements:
+        leaders = read_json(player.get(f"{duel.path}/leaders", statistic="goals"))["items"]
+
+    assert (len(leaders), len(statements)) == (2, len(initial_statements))
