@@ -17,12 +17,18 @@ function computeRegion(centre, radiusKm) {
 
 export function MapView({ centre, radiusKm, markers, onMarkerPress, onPress }) {
   const mapRef = useRef(null);
+  const previousCentreRef = useRef(centre);
   const { dark } = useTheme();
   const { lat, lng } = centre;
 
-  // A new centre keeps the user's zoom level.
+  // A new centre keeps the user's zoom level. At mount, `animateCamera` would copy a zoom level
+  // that `initialRegion` may not have set yet.
   useEffect(() => {
-    mapRef.current.animateCamera({ center: toLatLng({ lat, lng }) });
+    const previous = previousCentreRef.current;
+    if (previous.lat !== lat || previous.lng !== lng) {
+      previousCentreRef.current = { lat, lng };
+      mapRef.current.animateCamera({ center: toLatLng({ lat, lng }) });
+    }
   }, [lat, lng]);
 
   function handlePress({ nativeEvent: { action, coordinate } }) {

@@ -1,5 +1,6 @@
 import '../../../jest/mockNativeModules';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import NativeMapView from 'react-native-maps';
 import { renderWithProviders } from '../../../jest/renderWithProviders';
 import { MapView } from './MapView';
 
@@ -23,6 +24,19 @@ test('the region spans the radius in both directions', async () => {
     latitudeDelta: expect.closeTo(0.2),
     longitudeDelta: expect.closeTo(0.4),
   });
+});
+
+test('the camera moves only when the centre changes', async () => {
+  const animateCamera = jest.spyOn(NativeMapView.prototype, 'animateCamera');
+  await renderMap();
+
+  screen.rerender(
+    <MapView centre={{ lat: 61, lng: 11 }} radiusKm={11.1} markers={[]} />,
+  );
+
+  expect(animateCamera.mock.calls).toEqual([
+    [{ center: { latitude: 61, longitude: 11 } }],
+  ]);
 });
 
 test('a press on a marker reports its id', async () => {
