@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 from uuid import UUID
 
@@ -83,7 +84,13 @@ CurrentOwner = Annotated[OnboardedCaller, Depends(get_owner_caller)]
 
 
 async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return the key of per-client rate limits. An IPv6 client controls a whole /64 network."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

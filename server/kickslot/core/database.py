@@ -40,6 +40,8 @@ TIMEOUT_OPTIONS = {
 ENGINE_OPTIONS: dict[str, Any] = {
     "max_overflow": 0,
     "pool_timeout": 10,
+    # A compiled ORM statement takes about 130 KB, and the cache prunes at 1.5 times this size.
+    "query_cache_size": 170,
     "hide_parameters": True,
     "json_deserializer": orjson.loads,
     "connect_args": {"options": SESSION_OPTIONS, **TIMEOUT_OPTIONS},

@@ -47,6 +47,8 @@ def configure_logging() -> None:
             "root": {"level": "WARNING", "handlers": ["stderr"]},
             "loggers": {
                 "kickslot": {"level": "INFO"},
+                # Its warnings quote URLs and client addresses.
+                "starlette_admin": {"level": "ERROR"},
                 **{
                     name: {"level": "WARNING", "propagate": True}
                     for name in ("uvicorn", "uvicorn.error", "uvicorn.access")
