@@ -26,3 +26,14 @@ test('dragging a sheet down closes it, and it opens again in place', async ({
   await tapButton(page, 'Filters');
   await expect.poll(() => heading.boundingBox()).toEqual(expectedBox);
 });
+
+test('tapping above a sheet closes it', async ({ openApp, player }) => {
+  const page = await openApp(player, '/settings');
+  const sheet = page.getByRole('dialog', { name: 'Sign out of Kickslot?' });
+  await tapButton(page, /^Sign out/);
+  await sheet.getByRole('button', { name: 'Not now' }).hover();
+
+  await page.mouse.click(195, 200);
+
+  await expect(sheet).toHaveCount(0);
+});

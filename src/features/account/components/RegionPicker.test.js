@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithProviders } from '../../../../jest/renderWithProviders';
 import { RegionPicker } from './RegionPicker';
 
+jest.useFakeTimers();
+
 const CITIES = ['Bilbao', 'Cádiz', 'Gijón', 'León', 'Madrid', 'Málaga', 'Vigo'];
 const regions = CITIES.map(city => ({ id: city, name: 'Centre', city }));
 

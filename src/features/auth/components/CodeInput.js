@@ -3,7 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { Row, Text } from '../../../components';
 import { createStylesHook, radii } from '../../../theme';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
 
 /** Pasted text may be the whole email, which also holds other numbers. */
 function extractDigits(text) {

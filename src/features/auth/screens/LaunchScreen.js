@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { StatusBar, View } from 'react-native';
+import { ActivityIndicator, useTheme } from 'react-native-paper';
 import { QueryState, Stack } from '../../../components';
 import { createStylesHook } from '../../../theme';
 import { Logo } from '../components/Logo';
@@ -7,6 +7,7 @@ import { Logo } from '../components/Logo';
 /** Shown while a stored session's account loads for the first time. */
 export function LaunchScreen({ query }) {
   const styles = useStyles();
+  const theme = useTheme();
   const spinner = (
     <Stack gap="xxl" align="center">
       <Logo />
@@ -15,6 +16,7 @@ export function LaunchScreen({ query }) {
   );
   return (
     <View style={styles.screen}>
+      <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <QueryState query={query} skeleton={spinner}>
         {() => spinner}
       </QueryState>

@@ -1,8 +1,10 @@
 import {
   CardSkeleton,
   QueryState,
+  SavedAtNote,
   Screen,
   ScreenBody,
+  SectionHeader,
   TabHeader,
 } from '../../../components';
 import { useAccount } from '../../account/useAccount';
@@ -43,7 +45,9 @@ export function HomeScreen() {
         <QueryState query={query} skeleton={<CardSkeleton count={2} />}>
           {() => <HomeSections home={home} />}
         </QueryState>
+        <SectionHeader icon="lightning-bolt" title="Shortcuts" />
         <ShortcutGrid />
+        <SavedAtNote query={query} />
       </ScreenBody>
     </Screen>
   );
