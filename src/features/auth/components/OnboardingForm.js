@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { useWatch } from 'react-hook-form';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { api, useCompleteOnboardingMutation } from '../../../api';
 import { Button, FormFooter, Row, ScreenBody } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { spacing } from '../../../theme';
 import { ProfileStep } from './ProfileStep';
 import { RegionStep } from './RegionStep';
@@ -16,22 +17,6 @@ const ONBOARDING_STEPS = [RoleStep, RegionStep, ProfileStep];
 /** An admin's role is already set. */
 export const listOnboardingSteps = role =>
   ONBOARDING_STEPS.filter(step => role !== 'admin' || step !== RoleStep);
-
-function useHardwareBack(stepIndex, onStepChange) {
-  useEffect(() => {
-    if (stepIndex === 0) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onStepChange(stepIndex - 1);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onStepChange, stepIndex]);
-}
 
 export function OnboardingForm({ regions, steps, stepIndex, onStepChange }) {
   const dispatch = useDispatch();
@@ -55,7 +40,11 @@ export function OnboardingForm({ regions, steps, stepIndex, onStepChange }) {
   const regionId = useWatch({ control: form.control, name: 'regionId' });
   const Step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
-  useHardwareBack(stepIndex, onStepChange);
+  const showPreviousStep = useCallback(
+    () => onStepChange(stepIndex - 1),
+    [onStepChange, stepIndex],
+  );
+  useHardwareBack(stepIndex > 0 ? showPreviousStep : null);
 
   return (
     <>
@@ -70,7 +59,7 @@ export function OnboardingForm({ regions, steps, stepIndex, onStepChange }) {
             <Button
               label="Back"
               variant="secondary"
-              onPress={() => onStepChange(stepIndex - 1)}
+              onPress={showPreviousStep}
             />
           )}
           <Button
