@@ -15,7 +15,7 @@ from kickslot.core.clock import convert_to_local
 from kickslot.core.runtime import Transaction
 from kickslot.venues.models import Field
 from kickslot.venues.pricing import compute_total_price
-from kickslot.venues.service import select_listed_fields
+from kickslot.venues.service import LISTED_FIELDS_STATEMENT
 from kickslot.venues.slots import SLOT_DURATION, Slot, iterate_grid_days
 
 ONE_WEEK = timedelta(weeks=1)
@@ -63,8 +63,7 @@ def list_free_periods(transaction: Transaction, booking: Booking) -> list[FreePe
     slot_count = min((booking.end - booking.start) // SLOT_DURATION, MAX_SLOT_COUNT)
     is_own_field = Field.id == booking.field_id
     statement = (
-        select_listed_fields()
-        .add_columns(OCCUPIED_PERIODS_COLUMN)
+        LISTED_FIELDS_STATEMENT.add_columns(OCCUPIED_PERIODS_COLUMN)
         .where(Field.complex_id == booking.field.complex_id)
         .where(Field.format == booking.field.format)
         .order_by(is_own_field.desc(), Field.name, Field.id)

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, update
 
 from kickslot.bookings.descriptions import describe_booking
+from kickslot.bookings.locking import load_booking
 from kickslot.bookings.models import Booking
 from kickslot.core.gateway import ChargeRequest, HostedPage
 from kickslot.core.runtime import Runtime, Transaction
@@ -83,6 +84,6 @@ def open_checkout(runtime: Runtime, charge: ChargeRequest) -> PaymentResponse:
     checkout = runtime.adapters.payment_gateway.create_checkout(charge)
     with runtime.begin_transaction() as transaction:
         store_checkout(transaction, charge.payment_id, checkout)
+        booking = load_booking(transaction, charge.booking_id)
         payment = transaction.session.get_one(Payment, charge.payment_id)
-        booking = transaction.session.get_one(Booking, charge.booking_id)
         return build_payment_response(payment, booking.time_zone)

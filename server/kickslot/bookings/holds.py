@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from kickslot.bookings.events import publish_status_change
 from kickslot.bookings.locking import lock_fields
@@ -23,6 +23,15 @@ from kickslot.venues.slots import Slot, find_slots, iterate_grid_days
 
 CHECKOUT_HOLD_DURATION = timedelta(minutes=10)
 MAX_CHECKOUTS_PER_DAY = 30
+IS_OWN_CHECKOUT = (Booking.booker_id == bindparam("booker_id")) & (
+    Booking.source == BookingSource.CHECKOUT
+)
+CHECKOUT_HOLD_STATEMENT = select(Booking).where(
+    IS_OWN_CHECKOUT, Booking.hold_expires_at > bindparam("now")
+)
+UNPAID_CHECKOUT_COUNT_STATEMENT = select(func.count()).where(
+    IS_OWN_CHECKOUT, Booking.confirmed_at.is_(None), Booking.created_at > bindparam("since")
+)
 
 
 def generate_reference() -> str:
@@ -96,25 +105,14 @@ def create_hold(
 
 
 def find_checkout_hold(transaction: Transaction, booker_id: UUID) -> Booking | None:
-    return transaction.session.scalar(
-        select(Booking).where(
-            Booking.booker_id == booker_id,
-            Booking.source == BookingSource.CHECKOUT,
-            Booking.hold_expires_at > transaction.now,
-        )
-    )
+    parameters = {"booker_id": booker_id, "now": transaction.now}
+    return transaction.session.scalar(CHECKOUT_HOLD_STATEMENT, parameters)
 
 
 def enforce_checkout_limit(transaction: Transaction, booker_id: UUID) -> None:
-    unpaid_checkout_count = transaction.session.scalars(
-        select(func.count()).where(
-            Booking.booker_id == booker_id,
-            Booking.source == BookingSource.CHECKOUT,
-            Booking.confirmed_at.is_(None),
-            Booking.created_at > transaction.now - timedelta(days=1),
-        )
-    ).one()
-    if unpaid_checkout_count >= MAX_CHECKOUTS_PER_DAY:
+    parameters = {"booker_id": booker_id, "since": transaction.now - timedelta(days=1)}
+    unpaid_count = transaction.session.scalars(UNPAID_CHECKOUT_COUNT_STATEMENT, parameters).one()
+    if unpaid_count >= MAX_CHECKOUTS_PER_DAY:
         raise RateLimitError("You can hold 30 slots a day without paying. Try again tomorrow.")
 
 

@@ -6,13 +6,32 @@ The exclusion constraint alone deadlocks under contention, and does not know the
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy.orm import joinedload
 
 from kickslot.bookings.models import Booking, ReleaseReason
 from kickslot.bookings.transitions import release_booking
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
+from kickslot.payments.models import Payment
 from kickslot.venues.models import Field
+
+FIELD_IDS = bindparam("field_ids", type_=ARRAY(Uuid))
+LOCK_STATEMENT = (
+    select(Field.id)
+    .where(Field.id == any_(FIELD_IDS))
+    .order_by(Field.id)
+    .with_for_update(key_share=True)  # FOR NO KEY UPDATE
+)
+OVERDUE_HOLDS_STATEMENT = select(Booking).where(
+    Booking.field_id == any_(FIELD_IDS), Booking.hold_expires_at <= bindparam("now")
+)
+FIELD_ID_STATEMENT = select(Booking.field_id).where(Booking.id == bindparam("booking_id"))
+BOOKING_STATEMENT = (
+    select(Booking)
+    .options(joinedload(Booking.field), joinedload(Booking.payments).joinedload(Payment.refunds))
+    .where(Booking.id == bindparam("booking_id"))
+)
 
 
 def lock_fields(transaction: Transaction, field_ids: Iterable[UUID]) -> None:
@@ -22,29 +41,27 @@ def lock_fields(transaction: Transaction, field_ids: Iterable[UUID]) -> None:
     when next read, since another transaction may have changed them during the wait.
     """
     session = transaction.session
-    unique_field_ids = set(field_ids)
-    session.execute(
-        select(Field.id)
-        .where(Field.id.in_(unique_field_ids))
-        .order_by(Field.id)
-        .with_for_update(key_share=True)  # FOR NO KEY UPDATE
-    )
+    parameters = {"field_ids": list(set(field_ids)), "now": transaction.now}
+    session.execute(LOCK_STATEMENT, parameters)
     session.expire_all()
-    overdue_holds = session.scalars(
-        select(Booking).where(
-            Booking.field_id.in_(unique_field_ids), Booking.hold_expires_at <= transaction.now
-        )
-    )
-    for hold in overdue_holds.all():
+    for hold in session.scalars(OVERDUE_HOLDS_STATEMENT, parameters).all():
         release_booking(transaction, hold, ReleaseReason.HOLD_EXPIRED)
+
+
+def load_booking(transaction: Transaction, booking_id: UUID) -> Booking:
+    """Load a booking with its field, payments and refunds, in one statement."""
+    return transaction.session.scalars(BOOKING_STATEMENT, {"booking_id": booking_id}).unique().one()
 
 
 def lock_booking(transaction: Transaction, booking_id: UUID) -> Booking:
     """Return the current state of a booking, under its field's lock."""
-    booking = require_found(transaction.session.get(Booking, booking_id), "booking")
-    locked_field_id = None
-    # The owner may move the booking to another field during the wait.
-    while booking.field_id != locked_field_id:
-        locked_field_id = booking.field_id
-        lock_fields(transaction, [locked_field_id])
-    return booking
+    field_id = require_found(
+        transaction.session.scalar(FIELD_ID_STATEMENT, {"booking_id": booking_id}), "booking"
+    )
+    while True:
+        lock_fields(transaction, [field_id])
+        booking = load_booking(transaction, booking_id)
+        if booking.field_id == field_id:
+            return booking
+        # The owner moved the booking to another field during the wait.
+        field_id = booking.field_id

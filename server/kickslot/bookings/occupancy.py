@@ -1,9 +1,19 @@
 """What occupies a field during a period."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_, select
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    exists,
+    or_,
+    select,
+)
 
 from kickslot.bookings.models import SECURED_STATUSES, Booking
 from kickslot.core.runtime import Transaction
@@ -28,16 +38,27 @@ def build_active_condition(now: Time) -> ColumnElement[bool]:
     return or_(*secured_conditions, Booking.hold_expires_at > now)
 
 
+PERIOD_PARAMETERS: tuple[BindParameter[Any], ...] = (
+    bindparam("field_id"),
+    bindparam("start"),
+    bindparam("end"),
+)
+OVERLAPPING_BOOKINGS_STATEMENT = (
+    select(Booking)
+    .where(build_overlap_condition(Booking, *PERIOD_PARAMETERS))
+    .where(build_active_condition(bindparam("now")))
+    .order_by(Booking.start)
+)
+IS_BLOCKED_STATEMENT = select(exists().where(build_overlap_condition(Block, *PERIOD_PARAMETERS)))
+
+
 def list_overlapping_bookings(
     transaction: Transaction, field_id: UUID, start: datetime, end: datetime
 ) -> list[Booking]:
-    statement = select(Booking).where(
-        build_overlap_condition(Booking, field_id, start, end),
-        build_active_condition(transaction.now),
-    )
-    return list(transaction.session.scalars(statement.order_by(Booking.start)))
+    parameters = {"field_id": field_id, "start": start, "end": end, "now": transaction.now}
+    return list(transaction.session.scalars(OVERLAPPING_BOOKINGS_STATEMENT, parameters))
 
 
 def is_blocked(transaction: Transaction, field_id: UUID, start: datetime, end: datetime) -> bool:
-    statement = select(exists().where(build_overlap_condition(Block, field_id, start, end)))
-    return transaction.session.scalars(statement).one()
+    parameters = {"field_id": field_id, "start": start, "end": end}
+    return transaction.session.scalars(IS_BLOCKED_STATEMENT, parameters).one()

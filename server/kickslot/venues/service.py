@@ -2,7 +2,7 @@ from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import contains_eager
 
 from kickslot.core.errors import require_found
@@ -33,14 +33,14 @@ FIELD_COLUMNS = (
     Complex.amenities,
 )
 FieldRow = SimpleNamespace
-
-
-def select_listed_fields() -> Select[Field]:
-    return select(Field).join(Complex).options(contains_eager(Field.complex)).where(IS_FIELD_LISTED)
+LISTED_FIELDS_STATEMENT = (
+    select(Field).join(Complex).options(contains_eager(Field.complex)).where(IS_FIELD_LISTED)
+)
+LISTED_FIELD_STATEMENT = LISTED_FIELDS_STATEMENT.where(Field.id == bindparam("field_id"))
 
 
 def find_listed_field(transaction: Transaction, field_id: UUID) -> Field | None:
-    return transaction.session.scalar(select_listed_fields().where(Field.id == field_id))
+    return transaction.session.scalar(LISTED_FIELD_STATEMENT, {"field_id": field_id})
 
 
 def get_owned_complex(transaction: Transaction, owner_id: UUID, complex_id: UUID) -> Complex:
