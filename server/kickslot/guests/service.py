@@ -15,7 +15,11 @@ from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
 from kickslot.guests.models import GuestRequest, GuestRequestStatus, Vacancy
 from kickslot.guests.schemas import GuestRequestResponse, VacancyResponse, VacancySummary
-from kickslot.matches.line_ups import build_line_up_condition, list_line_up_ids
+from kickslot.matches.line_ups import (
+    build_line_up_condition,
+    list_line_up_ids,
+    select_line_up_match_ids,
+)
 from kickslot.matches.models import Match, MatchSide
 from kickslot.matches.results import lock_match
 from kickslot.matches.service import build_match_summary
@@ -68,7 +72,8 @@ OPEN_VACANCIES_STATEMENT = select_vacancies().where(
     Match.cancelled_at.is_(None),
     Booking.status.is_distinct_from(BookingStatus.CANCELLED),
     build_public_condition(bindparam("user_id")),
-    ~build_line_up_condition(bindparam("user_id")),
+    # On `Match.id`, this condition would make PostgreSQL scan the table of matches.
+    Vacancy.match_id.not_in(select_line_up_match_ids(bindparam("user_id"))),
 )
 
 

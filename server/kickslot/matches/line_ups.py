@@ -120,9 +120,13 @@ def list_line_up_ids(transaction: Transaction, match_id: UUID) -> set[UUID]:
     return set(transaction.session.scalars(statement))
 
 
+def select_line_up_match_ids(user_id: UUID | BindParameter[UUID]) -> Select[UUID]:
+    return select(ENTRIES.c.match_id).where(ENTRIES.c.user_id == user_id)
+
+
 def build_line_up_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     """Whether `user_id` is in the line-up of a `Match`, whatever their reply."""
-    return Match.id.in_(select(ENTRIES.c.match_id).where(ENTRIES.c.user_id == user_id))
+    return Match.id.in_(select_line_up_match_ids(user_id))
 
 
 def build_visibility_condition(user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
