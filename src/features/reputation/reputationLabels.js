@@ -26,7 +26,7 @@ export function formatRank(rank) {
 
 export function describeOwnRank({ rank, points, nextRank, nextRankPoints }) {
   if (rank === null) {
-    return 'Play and rate a match to get ranked';
+    return 'Rate a match to get ranked';
   }
   return nextRank === null
     ? 'Top of the region'
@@ -43,13 +43,13 @@ export const MEDALS = {
   mvp: {
     name: 'MVP',
     icon: 'star',
-    rule: 'Get the most thumbs up in a match, and at least 3. It is awarded when rating closes.',
+    rule: 'Have the most thumbs up of a match, and at least 3, when its rating closes.',
     unit: 'thumbs\u00a0up',
   },
   streak: {
     name: 'Streak',
     icon: 'fire',
-    rule: 'Play a match in 5 weeks in a row.',
+    rule: 'Play at least once a week, 5 weeks in a row.',
     unit: 'weeks',
   },
   top_scorer: {
@@ -70,7 +70,7 @@ export function describeMedalProgress({ type, progress, target }) {
 
 export function describeMedalStatus(medal) {
   if (medal.count > 0) {
-    return medal.count === 1 ? 'Earned' : `×${medal.count}`;
+    return medal.count === 1 ? 'Earned' : `Earned ×${medal.count}`;
   }
   return medal.progress > 0 ? describeMedalProgress(medal) : 'Not yet';
 }

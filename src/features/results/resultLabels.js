@@ -1,13 +1,20 @@
 import { formatCount, joinDetails } from '../../utils/text';
 
-/** "2 goals · 1 assist · 1 yellow", without the statistics that are 0. */
-export const describeStatistics = ({ goals, assists, yellow, red }) =>
-  joinDetails(
-    goals > 0 && formatCount(goals, 'goal'),
-    assists > 0 && formatCount(assists, 'assist'),
-    yellow > 0 && `${yellow} yellow`,
-    red > 0 && `${red} red`,
-  );
+/** The `{statistic, label}` of each of the goals, assists and cards that is not 0. */
+export const listStatistics = ({ goals, assists, yellow, red }) =>
+  [
+    goals > 0 && { statistic: 'goals', label: formatCount(goals, 'goal') },
+    assists > 0 && {
+      statistic: 'assists',
+      label: formatCount(assists, 'assist'),
+    },
+    yellow > 0 && { statistic: 'yellow', label: `${yellow} yellow` },
+    red > 0 && { statistic: 'red', label: `${red} red` },
+  ].filter(Boolean);
+
+/** "2 goals · 1 assist · 1 yellow" */
+export const describeStatistics = player =>
+  joinDetails(...listStatistics(player).map(({ label }) => label));
 
 /** "2 days left", "30 hours left" */
 export function formatTimeLeft(seconds) {

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Avatar, Icon, Row, Text, Touchable } from '../../../components';
+import {
+  Avatar,
+  Icon,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { formatRank } from '../reputationLabels';
@@ -10,6 +17,37 @@ export const PODIUM_SIZE = 3;
 // Indexes into the entries, from left to right.
 const COLUMN_ORDER = [1, 0, 2];
 const STEP_HEIGHTS = { 1: 86, 2: 62, 3: 46 };
+
+function PodiumStep({ rank }) {
+  const styles = useStyles();
+  const isLeader = rank === 1;
+  return (
+    <View
+      style={[
+        styles.step,
+        isLeader && styles.leaderStep,
+        { minHeight: STEP_HEIGHTS[rank] },
+      ]}
+    >
+      <Text variant="title" color={isLeader ? 'onPrimary' : 'muted'}>
+        {rank}
+      </Text>
+    </View>
+  );
+}
+
+function VacantColumn({ rank }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.column}>
+      <IconTile icon="account-outline" tone="neutral" size={60} isRound />
+      <Text variant="detail" color="muted" align="center" style={styles.name}>
+        Up for grabs
+      </Text>
+      <PodiumStep rank={rank} />
+    </View>
+  );
+}
 
 function PodiumColumn({ entry: { rank, points, user } }) {
   const styles = useStyles();
@@ -27,37 +65,33 @@ function PodiumColumn({ entry: { rank, points, user } }) {
       ) : (
         <Avatar user={user} size={60} />
       )}
-      <Text variant="row" align="center" numberOfLines={2} style={styles.name}>
+      <Text
+        variant="row"
+        align="center"
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        style={styles.name}
+      >
         {user.nickname}
       </Text>
       <Text variant="label" color="accent">
         {formatCount(points, 'pt')}
       </Text>
-      <View
-        style={[
-          styles.step,
-          isLeader && styles.leaderStep,
-          { height: STEP_HEIGHTS[rank] },
-        ]}
-      >
-        <Text variant="title" color={isLeader ? 'onPrimary' : 'muted'}>
-          {rank}
-        </Text>
-      </View>
+      <PodiumStep rank={rank} />
     </Touchable>
   );
 }
 
 /** The first three `entries`. Players who share a rank stand equally high. */
 export function Podium({ entries }) {
-  const styles = useStyles();
   return (
     <Row align="flex-end">
       {COLUMN_ORDER.map(index =>
         entries[index] ? (
           <PodiumColumn key={index} entry={entries[index]} />
         ) : (
-          <View key={index} style={styles.column} />
+          <VacantColumn key={index} rank={index + 1} />
         ),
       )}
     </Row>
@@ -66,7 +100,7 @@ export function Podium({ entries }) {
 
 const useStyles = createStylesHook(colors => ({
   column: { flex: 1, alignItems: 'center' },
-  name: { marginTop: spacing.xs },
+  name: { alignSelf: 'stretch', marginTop: spacing.xs },
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',

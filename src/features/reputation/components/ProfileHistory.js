@@ -30,7 +30,11 @@ function RecentMatchRow({ match }) {
       icon="soccer"
       leading={opponent && <Crest team={opponent} size={40} />}
       title={opponent ? `vs ${opponent.name}` : match.title}
-      subtitle={joinDetails(formatDate(match.date), describeStatistics(match))}
+      subtitle={joinDetails(
+        formatDate(match.date),
+        opponent && !outcome && 'No confirmed result',
+        describeStatistics(match),
+      )}
       trailing={score}
       onPress={match.canOpen ? openMatch : undefined}
     />

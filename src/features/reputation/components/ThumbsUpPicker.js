@@ -59,7 +59,7 @@ export function ThumbsUpPicker({ lineUp, value, onChange }) {
     );
   }
   return groups.map(([title, entries]) => (
-    <Stack key={title}>
+    <Stack key={title} gap="xs">
       <Text variant="caption" color="muted" role="heading">
         {title}
       </Text>

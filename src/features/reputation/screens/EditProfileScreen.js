@@ -5,13 +5,13 @@ import {
   ChipGroup,
   DiscardGuard,
   FormField,
-  FormFooter,
   FormTextField,
   ImageUploadBox,
   Screen,
   ScreenBody,
   ScreenHeader,
   Stack,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { NicknameField } from '../../account/components/NicknameField';
@@ -114,18 +114,13 @@ export function EditProfileScreen({ navigation }) {
     <Screen>
       <ScreenHeader title="Edit profile" />
       <ScreenBody>
-        <PhotoField form={form} account={account} />
-        <NicknameField form={form} />
-        {account.role === 'player' && <PlayerFields form={form} />}
+        <Stack gap="xl">
+          <PhotoField form={form} account={account} />
+          <NicknameField form={form} />
+          {account.role === 'player' && <PlayerFields form={form} />}
+        </Stack>
       </ScreenBody>
-      <FormFooter errorMessage={form.formError}>
-        <Button
-          requiresNetwork
-          label="Save"
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter form={form} label="Save" />
       <DiscardGuard form={form} />
     </Screen>
   );

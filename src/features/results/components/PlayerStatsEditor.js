@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
+  ChipGroup,
+  ChipScroller,
   ListRow,
   Notice,
   Stack,
@@ -8,6 +11,8 @@ import {
   Tabs,
   Text,
 } from '../../../components';
+import { useHasMinWidth } from '../useHasMinWidth';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import {
   SIDES,
@@ -18,7 +23,7 @@ import {
   sumStatistic,
 } from '../resultDraft';
 import { describeStatistics } from '../resultLabels';
-import { MAX_SCORE } from './ScoreEditor';
+import { MAX_SCORE, PICTURE_MIN_WINDOW_WIDTH } from './ScoreEditor';
 
 const STATISTIC_OPTIONS = [
   { value: 'goals', label: 'Goals' },
@@ -55,6 +60,7 @@ export function PlayerStatsEditor({
 }) {
   const [side, setSide] = useState(initialSide);
   const [statistic, setStatistic] = useState('goals');
+  const hasAvatars = useHasMinWidth(PICTURE_MIN_WINDOW_WIDTH);
   const players = listSidePlayers(draft, side);
   const maxTotal = lockedSide ? getScore(draft, side) : MAX_SCORE;
   const getMax = player =>
@@ -77,12 +83,16 @@ export function PlayerStatsEditor({
         />
       ) : (
         <>
-          <Tabs
-            variant="segmented"
-            options={STATISTIC_OPTIONS}
-            value={statistic}
-            onChange={setStatistic}
-          />
+          <Stack style={styles.statistics}>
+            <ChipScroller>
+              <ChipGroup
+                label="Statistic"
+                options={STATISTIC_OPTIONS}
+                value={statistic}
+                onChange={setStatistic}
+              />
+            </ChipScroller>
+          </Stack>
           <Stack>
             {statistic === 'goals' && (
               <Text variant="detail" color="muted">
@@ -92,7 +102,7 @@ export function PlayerStatsEditor({
             {players.map(player => (
               <ListRow
                 key={player.userId}
-                leading={<Avatar user={player.user} size={36} />}
+                leading={hasAvatars && <Avatar user={player.user} size={36} />}
                 title={player.user.nickname}
                 subtitle={joinDetails(
                   player.minutes ? `${player.minutes} min` : "Didn't play",
@@ -119,3 +129,7 @@ export function PlayerStatsEditor({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  statistics: { marginHorizontal: -spacing.lg, marginBottom: -spacing.md },
+});

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useGetMatchQuery, useGetMatchResultQuery } from '../../../api';
 import {
-  Button,
   DiscardGuard,
   EmptyState,
-  FormFooter,
   FormTextField,
   Notice,
   QueryState,
   ScreenBody,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { hasTwoTeams } from '../../matches/matchLabels';
@@ -85,14 +84,7 @@ function LoadedResultForm({
         />
         <Notice tone="neutral" message={note} />
       </ScreenBody>
-      <FormFooter errorMessage={form.formError}>
-        <Button
-          requiresNetwork
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter form={form} label={submitLabel} />
       <DiscardGuard form={form} />
     </>
   );

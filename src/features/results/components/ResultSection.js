@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useGetMatchResultQuery } from '../../../api';
 import {
   Card,
@@ -50,37 +49,41 @@ function describeWalkover(match, absence) {
 
 function DisputedVersions({ match, reports }) {
   return reports.map(({ id, side, result, reason }) => (
-    <Fragment key={id}>
-      <Text variant="caption" color="muted">
+    <Card key={id}>
+      <Text variant="caption" color="accent">
         According to {getTeam(match, side).name}
       </Text>
-      <ResultSummary match={match} result={result} />
       <Notice tone="neutral" icon="format-quote-open" message={reason} />
-    </Fragment>
+      <ResultSummary match={match} result={result} />
+    </Card>
   ));
 }
 
 function ResultCard({ match, resultState }) {
   const { status, result, reports, absence } = resultState;
+  const isDisputed = status === 'disputed';
   return (
-    <Card>
-      <Row justify="space-between">
-        <Text variant="section" role="heading">
-          Result
-        </Text>
-        <Pill {...STATUS_PILLS[status]} />
-      </Row>
-      {status === 'disputed' ? (
-        <DisputedVersions match={match} reports={reports} />
-      ) : (
-        result && <ResultSummary match={match} result={result} />
-      )}
-      {absence && <Text color="muted">{describeWalkover(match, absence)}</Text>}
-      {status !== 'confirmed' && (
-        <Text color="muted">{describeNextStep(match, resultState)}</Text>
-      )}
-      <ResultActions match={match} resultState={resultState} />
-    </Card>
+    <>
+      <Card>
+        <Row justify="space-between">
+          <Text variant="section" role="heading">
+            Result
+          </Text>
+          <Pill {...STATUS_PILLS[status]} />
+        </Row>
+        {result && !isDisputed && (
+          <ResultSummary match={match} result={result} />
+        )}
+        {absence && (
+          <Text color="muted">{describeWalkover(match, absence)}</Text>
+        )}
+        {status !== 'confirmed' && (
+          <Text color="muted">{describeNextStep(match, resultState)}</Text>
+        )}
+        <ResultActions match={match} resultState={resultState} />
+      </Card>
+      {isDisputed && <DisputedVersions match={match} reports={reports} />}
+    </>
   );
 }
 

@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '../../../components';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getScore, getTeam } from '../resultDraft';
-import { describeStatistics } from '../resultLabels';
+import { listStatistics } from '../resultLabels';
+import { StatisticTags } from './StatisticTags';
 
 /** The players of `side` with a goal, an assist or a card, scorers first. */
 function listNotablePlayers(match, result, side) {
@@ -11,8 +13,11 @@ function listNotablePlayers(match, result, side) {
       user,
       ...result.players.find(({ userId }) => userId === user.id),
     }))
-    .filter(describeStatistics)
-    .sort((first, second) => second.goals - first.goals);
+    .filter(player => listStatistics(player).length > 0)
+    .sort(
+      (first, second) =>
+        second.goals - first.goals || second.assists - first.assists,
+    );
 }
 
 function SideSummary({ match, result, side }) {
@@ -25,20 +30,18 @@ function SideSummary({ match, result, side }) {
         <Row accessible>
           <Stack fill>
             <Text variant="row">{team.name}</Text>
+            {shootoutScore !== null && (
+              <Text variant="detail" color="muted">
+                {shootoutScore} on penalties
+              </Text>
+            )}
           </Stack>
-          {shootoutScore !== null && (
-            <Text variant="detail" color="muted">
-              {shootoutScore} on penalties
-            </Text>
-          )}
           <Text variant="title">{getScore(result, side)}</Text>
         </Row>
         {listNotablePlayers(match, result, side).map(player => (
-          <Row key={player.userId} accessible wrap justify="space-between">
-            <Text>{player.user.nickname}</Text>
-            <Text variant="detail" color={player.goals ? 'accent' : 'muted'}>
-              {describeStatistics(player)}
-            </Text>
+          <Row key={player.userId} accessible wrap>
+            <Text style={styles.name}>{player.user.nickname}</Text>
+            <StatisticTags player={player} />
           </Row>
         ))}
       </Stack>
@@ -52,3 +55,5 @@ export function ResultSummary({ match, result }) {
     <SideSummary key={side} match={match} result={result} side={side} />
   ));
 }
+
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1 } });

@@ -1,19 +1,19 @@
-import { useWindowDimensions } from 'react-native';
 import { Card, Row, Stack, Stepper, Text } from '../../../components';
+import { useHasMinWidth } from '../useHasMinWidth';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getMinScore, getScore, getTeam } from '../resultDraft';
 
 export const MAX_SCORE = 99;
-// Below this width, at the standard font size, the team's name needs the crest's space.
-const CREST_MIN_WIDTH = 360;
+// In a narrower window, the name beside a stepper needs the width of its crest or avatar.
+export const PICTURE_MIN_WINDOW_WIDTH = 360;
 
 function SideScore({ team, children }) {
-  const { width, fontScale } = useWindowDimensions();
+  const hasCrest = useHasMinWidth(PICTURE_MIN_WINDOW_WIDTH);
   return (
     <Row gap="md">
-      {width / fontScale >= CREST_MIN_WIDTH && <Crest team={team} size={36} />}
+      {hasCrest && <Crest team={team} size={36} />}
       <Stack fill>
-        <Text variant="row">{team.name}</Text>
+        <Text variant={hasCrest ? 'row' : 'label'}>{team.name}</Text>
       </Stack>
       {children}
     </Row>
@@ -51,7 +51,7 @@ export function ScoreEditor({ match, draft, onChange, isLocked }) {
       {!isLocked && (
         <Text variant="detail" color="muted">
           {isLimitedByPlayers
-            ? "To lower it, remove a player's goal or assist."
+            ? "To lower a score, first remove a goal or an assist from that team's players below."
             : 'Include own goals, but not a shoot-out.'}
         </Text>
       )}
