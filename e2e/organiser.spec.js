@@ -16,7 +16,12 @@ async function setTimeAndVenue(page, date) {
   await tapButton(page, /^Day/);
   await page.getByLabel('Pick a date').fill(date);
   await tapButton(page, 'Done');
+  await expect(page.getByLabel('Pick a date')).toBeHidden();
+  await tapButton(page, /^Kick-off/);
+  await page.getByRole('radio', { name: '30' }).click();
+  await tapButton(page, 'Done');
   await tapButton(page, 'Save');
+  await expect(getVisibleText(page, '19:30–20:30')).toBeVisible();
 }
 
 async function getDateFromToday(organiser, path, dayOffset) {
@@ -73,13 +78,16 @@ test('an organiser postpones a fixture, deducts a point and withdraws a team', a
   await tapButton(page, 'Back');
 
   await tapButton(page, 'Manage tournament');
-  await tapButton(page, 'Deduct points: Ants');
+  await tapButton(page, /^Deduct points/);
+  await page.getByRole('radio', { name: 'Ants' }).click();
   await page.getByLabel('Reason').fill('Unpaid fee');
-  await tapButton(page, 'Deduct points');
+  await tapButton(page, 'Deduct');
   await expect(getVisibleText(page, '1 point deducted')).toBeVisible();
-  await tapButton(page, 'Withdraw: Cats');
-  await tapButton(page, 'Withdraw team');
-  await expect(page.getByLabel('Withdraw: Cats')).toBeHidden();
+  await expect(page.getByLabel('Reason')).toBeHidden();
+  await tapButton(page, /^Withdraw a team/);
+  await page.getByRole('radio', { name: 'Cats' }).click();
+  await tapButton(page, 'Withdraw Cats');
+  await expect(page.getByRole('heading', { name: 'Withdrawn' })).toBeVisible();
   await tapButton(page, 'Back');
 
   await tapTab(page, 'Table');

@@ -22,7 +22,8 @@ test('league', async ({ openApp }) => {
   await tapTab(page, 'Scorers');
   await captureWithText(page, '8 matches', 'league-scorers');
   await page.getByRole('radio', { name: 'Cards' }).click();
-  await captureWithText(page, 'yellow', 'league-cards');
+  await page.getByLabel('1 red').first().waitFor();
+  await captureScreen(page, 'league-cards');
 });
 
 test('knockout', async ({ openApp }) => {
@@ -61,8 +62,13 @@ test('organising a league', async ({ openApp }) => {
   const page = await openTournament(openApp, 'carmen', 'Madrid City League');
   await tapButton(page, 'Manage tournament');
   await captureWithText(page, 'Details, cover', 'tournament-management');
-  await tapButton(page, 'Deduct points: Río Rovers');
-  await captureWithText(page, 'Reason', 'tournament-deduction');
+  await tapButton(page, /^Deduct points/);
+  await tapButton(page, 'Deduct');
+  await captureWithText(page, 'required', 'tournament-deduction');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Withdraw a team/);
+  await page.getByRole('radio', { name: 'Old Boots' }).last().click();
+  await captureWithText(page, 'Withdraw Old Boots', 'tournament-withdrawal');
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
   await tapTab(page, 'Fixtures');
@@ -80,6 +86,8 @@ test('organising a fixture', async ({ openApp }) => {
   await tapButton(page, 'Not now');
   await tapButton(page, 'Change time or venue');
   await captureWithText(page, 'Minutes of play', 'fixture-schedule');
+  await tapButton(page, /^Kick-off/);
+  await captureWithText(page, 'Kick-off at', 'fixture-kick-off');
 });
 
 test('no tournament', async ({ openApp }) => {

@@ -9,6 +9,17 @@ export async function finishMatch(match) {
   await advanceClock((Date.parse(match.end) - Date.parse(now)) / 1000 + 60);
 }
 
+/** Dates a fixture yesterday, so that its result is due. */
+export async function backdateFixture(organiser, match) {
+  const { now } = await advanceClock(0);
+  const yesterday = new Date(Date.parse(now) - 24 * HOUR_SECONDS * 1000);
+  await organiser.put(`/fixtures/${match.id}/schedule`, {
+    date: yesterday.toISOString().slice(0, 10),
+    time: '12:00',
+    venueName: 'Town park',
+  });
+}
+
 /** Starts a league of the two captains' new teams. Its only match was played yesterday. */
 export async function createPlayedFixture(organiser, captains) {
   const tournament = await organiser.post('/tournaments', {
@@ -22,12 +33,6 @@ export async function createPlayedFixture(organiser, captains) {
   }
   await organiser.post(`${path}/fixtures`);
   const [{ match }] = (await organiser.get(`${path}/fixtures`)).items;
-  const { now } = await advanceClock(0);
-  const yesterday = new Date(Date.parse(now) - 24 * HOUR_SECONDS * 1000);
-  await organiser.put(`/fixtures/${match.id}/schedule`, {
-    date: yesterday.toISOString().slice(0, 10),
-    time: '12:00',
-    venueName: 'Town park',
-  });
+  await backdateFixture(organiser, match);
   return { tournamentPath: path, matchPath: `/matches/${match.id}` };
 }

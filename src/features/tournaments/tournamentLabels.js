@@ -1,4 +1,4 @@
-import { formatCount, joinDetails } from '../../utils/text';
+import { formatCount } from '../../utils/text';
 
 export const TIE_BREAK_DESCRIPTIONS = {
   goal_difference: 'goal difference, goals scored, then head-to-head points',
@@ -34,11 +34,13 @@ export function describeProgress(tournament) {
 
 export const joinTeamNames = teams => teams.map(({ name }) => name).join(' & ');
 
-export const formatSignedNumber = value =>
-  value > 0 ? `+${value}` : String(value).replace('-', '−');
+export const formatNumber = value => String(value).replace('-', '−');
 
-export const describeDeduction = ({ team, points }) =>
-  joinDetails(team.name, `−${formatCount(points, 'point')}`);
+export const formatSignedNumber = value =>
+  value > 0 ? `+${value}` : formatNumber(value);
+
+export const formatDeductedPoints = points =>
+  `${formatCount(points, 'point')} deducted`;
 
 export const isOwnTeam = (tournament, team) =>
   tournament.ownTeams.some(({ id }) => id === team?.id);

@@ -3,7 +3,7 @@ import { Row, Stack, Text } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { FixtureCard } from './FixtureCard';
 
-const CARD_WIDTH = 204;
+const CARD_WIDTH = 228;
 
 /** A tie beside the two ties that feed it, so the tree aligns at any text size. */
 function BracketNode({ tournament, rounds, roundIndex, tieIndex }) {
@@ -50,9 +50,14 @@ export function Bracket({ tournament }) {
   const rounds = Array.from({ length: tournament.roundCount }, (_, index) =>
     tournament.bracket.filter(({ roundNumber }) => roundNumber === index + 1),
   );
+  if (rounds.length === 1) {
+    return <FixtureCard tournament={tournament} fixture={rounds[0][0]} />;
+  }
   return (
     <ScrollView
       horizontal
+      focusable
+      showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >

@@ -99,7 +99,7 @@ export function CelebrationPoster({ celebration, ref }) {
         <Stack gap="sm" align="center" style={styles.headline}>
           <Icon name="trophy" size={136} color="primary" />
           <Text variant="caption" color="accent" align="center">
-            {champions.length > 0 ? `${name} champions` : `${name} has ended`}
+            {champions.length > 0 ? `${name} · Champions` : `${name} has ended`}
           </Text>
           {champions.map(({ team }) => (
             <Row key={team.id} gap="md">

@@ -31,16 +31,19 @@ const EMPTY_FIXTURE_STATES = {
   },
 };
 
-const getTabOptions = ({ format }) => [
-  { value: 'overview', label: format === 'league' ? 'Table' : 'Bracket' },
-  { value: 'pending', label: 'Fixtures' },
-  { value: 'played', label: 'Results' },
-  { value: 'leaders', label: 'Scorers' },
-];
+const getTabOptions = ({ format, status }) =>
+  [
+    { value: 'overview', label: format === 'league' ? 'Table' : 'Bracket' },
+    status === 'running' && { value: 'pending', label: 'Fixtures' },
+    { value: 'played', label: 'Results' },
+    { value: 'leaders', label: 'Scorers' },
+  ].filter(Boolean);
 
 /** A started tournament. One list serves every tab, so the cover stays mounted. */
 export function Competition({ tournament, query }) {
-  const [tab, setTab] = useState('overview');
+  // Finishing returns to the overview, which the celebration links to.
+  const [selectedTabs, setSelectedTabs] = useState({});
+  const tab = selectedTabs[tournament.status] ?? 'overview';
   const { isScrolled, scrollProps } = usePhotoScroll();
   const isFixtureTab = tab in EMPTY_FIXTURE_STATES;
   const fixturesQuery = useSavedQuery(
@@ -77,7 +80,9 @@ export function Competition({ tournament, query }) {
               <Tabs
                 options={getTabOptions(tournament)}
                 value={tab}
-                onChange={setTab}
+                onChange={value =>
+                  setSelectedTabs({ [tournament.status]: value })
+                }
               />
             </Stack>
           }

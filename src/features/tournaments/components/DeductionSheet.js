@@ -1,37 +1,40 @@
 import { useDeductPointsMutation } from '../../../api';
-import { FormTextField } from '../../../components';
+import { FormField, FormTextField } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { FormSheet } from './FormSheet';
 import { StepperField } from './StepperField';
+import { TeamChips } from './TeamChips';
 
-/** `selection` is a `useSheetSelection` of a team. */
-export function DeductionSheet({ tournament, selection }) {
+export function DeductionSheet({ tournament, isVisible, onClose }) {
   const [deductPoints] = useDeductPointsMutation();
   const form = useApiForm({
-    defaultValues: { points: 1, reason: '' },
-    async onSubmit(values) {
+    defaultValues: { teamId: null, points: 1, reason: '' },
+    async onSubmit(pointDeductionRequest) {
       await deductPoints({
         tournamentId: tournament.id,
-        pointDeductionRequest: { ...values, teamId: selection.item.id },
+        pointDeductionRequest,
       }).unwrap();
       form.reset();
-      selection.close();
+      onClose();
     },
   });
   return (
     <FormSheet
       form={form}
-      title={`Deduct from ${selection.item?.name}`}
-      submitLabel="Deduct points"
-      isVisible={selection.isVisible}
-      onClose={selection.close}
+      title="Deduct points"
+      submitLabel="Deduct"
+      isVisible={isVisible}
+      onClose={onClose}
     >
+      <FormField form={form} name="teamId" label="Team">
+        {input => <TeamChips tournament={tournament} {...input} />}
+      </FormField>
       <StepperField form={form} name="points" label="Points" min={1} max={99} />
       <FormTextField
         form={form}
         name="reason"
         label="Reason"
-        placeholder="Fielded an unregistered player"
+        placeholder="Unregistered player"
         hint="Everyone sees it under the table."
       />
     </FormSheet>

@@ -50,4 +50,6 @@ export function DraftTournament({ tournament, query }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

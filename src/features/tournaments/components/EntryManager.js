@@ -3,7 +3,7 @@ import {
   useAdmitTournamentEntryMutation,
   useSetEntrySeedMutation,
 } from '../../../api';
-import { IconButton, ListRow } from '../../../components';
+import { IconButton, ListRow, Notice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { listEntries } from '../tournamentLabels';
@@ -79,11 +79,18 @@ export function EntryManager({ tournament }) {
           <ListRow
             icon="plus"
             title="Add a team by name"
-            subtitle="Teams on Kickslot ask to enter from their Leagues tab."
+            subtitle="For a team that isn't on Kickslot"
             onPress={() => setIsAddingTeam(true)}
           />
         )}
       </RowCard>
+      {tournament.isOpenForEntry && (
+        <Notice
+          tone="neutral"
+          icon="share-variant"
+          message="Captains on Kickslot ask to enter from this page. Share it with them."
+        />
+      )}
       <GhostTeamSheet
         tournament={tournament}
         isVisible={isAddingTeam}

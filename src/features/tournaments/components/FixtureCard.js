@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Card, IconTile, Pill, Row, Stack, Text } from '../../../components';
 import { joinDetails } from '../../../utils/text';
-import { formatDateTime } from '../../../utils/time';
+import { formatDate, formatDateTime, formatTime } from '../../../utils/time';
 import { hasTwoTeams } from '../../matches/matchLabels';
+import { getScore, getTeam } from '../../results/resultDraft';
 import { Crest } from '../../teams/components/Crest';
 import { isOwnTeam } from '../tournamentLabels';
 
 const CREST_SIZE = 26;
 const STATUS_PILLS = {
-  reported: { label: 'Reported', tone: 'info' },
+  reported: { label: 'Reported', tone: 'warning' },
   disputed: { label: 'Disputed', tone: 'error' },
   in_progress: { label: 'Playing now', tone: 'success' },
   finished: { label: 'Result due', tone: 'warning' },
@@ -25,25 +26,53 @@ function getPill({ match, absence }) {
   return STATUS_PILLS[match.resultStatus] ?? STATUS_PILLS[match.status];
 }
 
-function describeSchedule(match, isCompact) {
+function describeUndatedMatch({ status, resultStatus, homeTeam, awayTeam }) {
+  if (status === 'cancelled') {
+    return Boolean(homeTeam) === Boolean(awayTeam)
+      ? 'Not played'
+      : 'Straight through';
+  }
+  return resultStatus === 'confirmed' ? 'Not played' : 'Date to be set';
+}
+
+function describeSchedule(match, isCompact, hasKickOffColumn) {
   if (match.status === 'cancelled' || match.status === 'unscheduled') {
-    const isOver =
-      match.status === 'cancelled' || match.resultStatus === 'confirmed';
-    return isOver ? 'Not played' : 'Date to be set';
+    return describeUndatedMatch(match);
   }
   return joinDetails(
-    formatDateTime(match.start),
+    !hasKickOffColumn && formatDateTime(match.start),
     !isCompact && match.venueName,
+  );
+}
+
+/** Only a knockout tie has a `winnerTeamId`. */
+function hasLost({ match, winnerTeamId }, side) {
+  if (winnerTeamId !== null) {
+    return winnerTeamId !== getTeam(match, side)?.id;
+  }
+  return (
+    match.resultStatus === 'confirmed' &&
+    getScore(match, side) < Math.max(match.homeScore, match.awayScore)
+  );
+}
+
+function KickOff({ start }) {
+  return (
+    <Stack align="flex-end">
+      <Text variant="heading">{formatTime(start)}</Text>
+      <Text variant="detail" color="muted">
+        {formatDate(start)}
+      </Text>
+    </Stack>
   );
 }
 
 /** @param {{side: 'home'|'away'}} props */
 function TeamLine({ fixture, side }) {
-  const { match, winnerTeamId } = fixture;
-  const team = match[`${side}Team`];
+  const { match } = fixture;
+  const team = getTeam(match, side);
   const shootoutScore = match[`${side}ShootoutScore`];
-  const isOut = winnerTeamId !== null && winnerTeamId !== team?.id;
-  const color = team && !isOut ? 'text' : 'muted';
+  const color = team && !hasLost(fixture, side) ? 'text' : 'muted';
   return (
     <Row>
       {team ? (
@@ -61,7 +90,7 @@ function TeamLine({ fixture, side }) {
       </Text>
       {match.resultStatus === 'confirmed' && (
         <Text variant="section" color={color}>
-          {match[`${side}Score`]}
+          {getScore(match, side)}
           {shootoutScore !== null && ` (${shootoutScore})`}
         </Text>
       )}
@@ -69,11 +98,13 @@ function TeamLine({ fixture, side }) {
   );
 }
 
-/** Opens the match once both teams are known. `isCompact` leaves out the venue. */
+/** Opens the match once both teams are known. `isCompact` leaves out the venue and the kick-off column. */
 export function FixtureCard({ tournament, fixture, isCompact }) {
   const navigation = useNavigation();
   const { match } = fixture;
   const pill = getPill(fixture);
+  const hasKickOffColumn =
+    !isCompact && match.status === 'scheduled' && match.resultStatus === 'none';
   const openMatch = () => navigation.push('Match', { matchId: match.id });
   return (
     <Card
@@ -83,11 +114,16 @@ export function FixtureCard({ tournament, fixture, isCompact }) {
       onPress={hasTwoTeams(match) ? openMatch : undefined}
     >
       <Stack gap="sm">
-        <TeamLine fixture={fixture} side="home" />
-        <TeamLine fixture={fixture} side="away" />
+        <Row gap="md">
+          <Stack fill gap="sm">
+            <TeamLine fixture={fixture} side="home" />
+            <TeamLine fixture={fixture} side="away" />
+          </Stack>
+          {hasKickOffColumn && <KickOff start={match.start} />}
+        </Row>
         <Row>
           <Text variant="detail" color="muted" style={styles.fill}>
-            {describeSchedule(match, isCompact)}
+            {describeSchedule(match, isCompact, hasKickOffColumn)}
           </Text>
           {pill && <Pill {...pill} />}
         </Row>

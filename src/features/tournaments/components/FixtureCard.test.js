@@ -36,6 +36,18 @@ test('an unconfirmed score is not shown', async () => {
   expect(screen.queryByText('2')).toBeNull();
 });
 
+test('an upcoming match shows its kick-off', async () => {
+  renderFixture({ status: 'scheduled', resultStatus: 'none' });
+
+  expect(await screen.findByText('19:00')).toBeVisible();
+});
+
+test('a team with a bye goes straight through', async () => {
+  renderFixture({ status: 'cancelled', resultStatus: 'none', awayTeam: null });
+
+  expect(await screen.findByText('Straight through')).toBeVisible();
+});
+
 test.each([
   ['cancelled', 'Bye'],
   ['unscheduled', 'To be decided'],

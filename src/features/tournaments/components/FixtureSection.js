@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from '../../../components';
+import { LinkCard } from '../../../components';
 import { hasTwoTeams } from '../../matches/matchLabels';
 import { describeFormat } from '../tournamentLabels';
 import { useSavedTournament } from '../useSavedTournament';
 import { FixtureActions } from './FixtureActions';
-import { RowCard } from './RowCard';
 
 function TournamentRows({ match }) {
   const navigation = useNavigation();
@@ -18,14 +17,12 @@ function TournamentRows({ match }) {
   return (
     <>
       {canManage && <FixtureActions match={match} today={tournament.today} />}
-      <RowCard>
-        <ListRow
-          icon="trophy-outline"
-          title={tournament?.name ?? 'Tournament'}
-          subtitle={tournament && describeFormat(tournament)}
-          onPress={() => navigation.navigate('Tournament', { tournamentId })}
-        />
-      </RowCard>
+      <LinkCard
+        icon="trophy-outline"
+        title={tournament?.name ?? 'Tournament'}
+        subtitle={tournament && describeFormat(tournament)}
+        onPress={() => navigation.navigate('Tournament', { tournamentId })}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ export function GhostTeamSheet({ tournament, isVisible, onClose }) {
   return (
     <FormSheet
       form={form}
-      title="A team that isn't on Kickslot"
+      title="Add a team"
       submitLabel="Add team"
       isVisible={isVisible}
       onClose={onClose}
@@ -28,12 +28,14 @@ export function GhostTeamSheet({ tournament, isVisible, onClose }) {
         form={form}
         name="name"
         label="Team name"
+        placeholder="Old Boots"
         autoCapitalize="words"
       />
       <FormTextField
         form={form}
         name="contact"
         label="Contact (optional)"
+        placeholder="A name and a phone number"
         hint="Only Kickslot's admins can read it."
       />
     </FormSheet>

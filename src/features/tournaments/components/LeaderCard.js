@@ -1,31 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Avatar, Card, Icon, Row, Stack, Text } from '../../../components';
+import { Avatar, Card, Row, Stack, Text } from '../../../components';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useAccount } from '../../account/useAccount';
+import { StatisticIcon } from '../../results/components/StatisticTags';
+import { listStatistics } from '../../results/resultLabels';
 
-function Total({ leader, statistic }) {
-  if (statistic === 'cards') {
-    return (
-      <Stack align="flex-end">
-        {leader.red > 0 && (
-          <Text variant="label" color="error">
-            {leader.red} red
-          </Text>
-        )}
-        {leader.yellow > 0 && (
-          <Text variant="label" color="accent">
-            {leader.yellow} yellow
-          </Text>
-        )}
-      </Stack>
-    );
-  }
+function Totals({ leader, statistic }) {
+  const { yellow, red } = leader;
+  const totals = listStatistics(
+    statistic === 'cards'
+      ? { yellow, red }
+      : { [statistic]: leader[statistic] },
+  );
   return (
-    <Row accessible aria-label={`${leader[statistic]} ${statistic}`}>
-      <Text variant="heading">{leader[statistic]}</Text>
-      <Icon name={statistic === 'goals' ? 'soccer' : 'shoe-cleat'} />
-    </Row>
+    <Stack align="flex-end">
+      {totals.map(total => (
+        <Row
+          key={total.statistic}
+          accessible
+          role="img"
+          aria-label={total.label}
+        >
+          <Text variant="heading">{leader[total.statistic]}</Text>
+          <StatisticIcon statistic={total.statistic} size={20} />
+        </Row>
+      ))}
+    </Stack>
   );
 }
 
@@ -52,24 +53,20 @@ export function LeaderCard({ leader, statistic, caption }) {
               {caption}
             </Text>
           )}
-          <Text variant="row">
-            {joinDetails(user.nickname, caption && teamName)}
+          <Text variant="row">{user.nickname}</Text>
+          <Text variant="detail" color="muted">
+            {teamName}
           </Text>
           {!caption && (
-            <>
-              <Text variant="detail" color="muted">
-                {teamName}
-              </Text>
-              <Text variant="detail" color="muted">
-                {joinDetails(
-                  formatCount(matchCount, 'match', 'matches'),
-                  minutes > 0 && `${minutes} min`,
-                )}
-              </Text>
-            </>
+            <Text variant="detail" color="muted">
+              {joinDetails(
+                formatCount(matchCount, 'match', 'matches'),
+                minutes > 0 && `${minutes}\u00a0min`,
+              )}
+            </Text>
           )}
         </Stack>
-        <Total leader={leader} statistic={statistic} />
+        <Totals leader={leader} statistic={statistic} />
       </Row>
     </Card>
   );

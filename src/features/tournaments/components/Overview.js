@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card, Icon, IconTile, Row, Stack, Text } from '../../../components';
+import { Card, Icon, Row, Stack, Text } from '../../../components';
 import { joinTeamNames } from '../tournamentLabels';
 import { AboutSection } from './AboutSection';
 import { Bracket } from './Bracket';
@@ -16,7 +16,7 @@ function ChampionsCard({ tournament }) {
       }
     >
       <Row gap="md">
-        <IconTile icon="trophy" size={40} isRound />
+        <Icon name="trophy" size={40} color="accent" />
         <Stack fill>
           <Text variant="caption" color="accent">
             Champions
@@ -48,11 +48,7 @@ export function Overview({ tournament }) {
         <LeaderCard
           leader={topScorer}
           statistic="goals"
-          caption={
-            tiedScorers.length > 0
-              ? `Top scorer, level with ${tiedScorers.length} more`
-              : 'Top scorer'
-          }
+          caption={tiedScorers.length > 0 ? 'Joint top scorer' : 'Top scorer'}
         />
       )}
       <AboutSection tournament={tournament} />

@@ -1,33 +1,13 @@
-import {
-  useRestorePointsMutation,
-  useWithdrawTournamentEntryMutation,
-} from '../../../api';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  ListRow,
-  Row,
-  SectionHeader,
-} from '../../../components';
+import { useState } from 'react';
+import { useRestorePointsMutation } from '../../../api';
+import { Button, ListRow } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { formatCount } from '../../../utils/text';
-import { describeDeduction, listEntries } from '../tournamentLabels';
-import { useSheetSelection } from '../useSheetSelection';
+import { joinDetails } from '../../../utils/text';
+import { formatDeductedPoints, listEntries } from '../tournamentLabels';
 import { DeductionSheet } from './DeductionSheet';
 import { EntryRow } from './EntryRow';
 import { RowCard } from './RowCard';
-
-const WITHDRAWAL_MESSAGES = {
-  league:
-    "Their results leave the table, and their remaining matches are cancelled. You can't undo this.",
-  knockout: "Their next opponent wins by walkover. You can't undo this.",
-};
-
-function describeDeductedPoints({ standings }, team) {
-  const points = standings.find(row => row.team.id === team.id)?.deductedPoints;
-  return points > 0 && `${formatCount(points, 'point')} deducted`;
-}
+import { WithdrawalSheet } from './WithdrawalSheet';
 
 function DeductionRow({ tournament, deduction }) {
   const [restorePoints] = useRestorePointsMutation();
@@ -37,17 +17,18 @@ function DeductionRow({ tournament, deduction }) {
       deductionId: deduction.id,
     }).unwrap(),
   );
+  const description = formatDeductedPoints(deduction.points);
   return (
     <ListRow
-      title={describeDeduction(deduction)}
-      subtitle={deduction.reason}
+      title={deduction.team.name}
+      subtitle={joinDetails(description, deduction.reason)}
       trailing={
         <Button
           isCompact
           requiresNetwork
           variant="secondary"
           label="Undo"
-          aria-label={`Undo: ${describeDeduction(deduction)}`}
+          aria-label={`Undo: ${description} from ${deduction.team.name}`}
           isLoading={isPending}
           onPress={undoDeduction}
         />
@@ -56,73 +37,56 @@ function DeductionRow({ tournament, deduction }) {
   );
 }
 
-function TeamAction({ label, team, selection }) {
-  return (
-    <Button
-      isCompact
-      requiresNetwork
-      variant="secondary"
-      label={label}
-      aria-label={`${label}: ${team.name}`}
-      onPress={() => selection.open(team)}
-    />
-  );
-}
-
 /** Point deductions and withdrawals in a running tournament. */
 export function SanctionSections({ tournament }) {
-  const [withdrawTournamentEntry] = useWithdrawTournamentEntryMutation();
-  const deduction = useSheetSelection();
-  const withdrawal = useSheetSelection();
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const closeSheet = () => setVisibleSheet(null);
   return (
     <>
+      <RowCard>
+        {tournament.format === 'league' && (
+          <ListRow
+            icon="minus-circle-outline"
+            title="Deduct points"
+            subtitle="With a reason that everyone sees"
+            onPress={() => setVisibleSheet('deduction')}
+          />
+        )}
+        <ListRow
+          icon="exit-run"
+          title="Withdraw a team"
+          subtitle="For the rest of the tournament"
+          onPress={() => setVisibleSheet('withdrawal')}
+        />
+      </RowCard>
       <RowCard title="Deductions">
-        {tournament.deductions.map(item => (
+        {tournament.deductions.map(deduction => (
           <DeductionRow
-            key={item.id}
+            key={deduction.id}
             tournament={tournament}
-            deduction={item}
+            deduction={deduction}
           />
         ))}
       </RowCard>
-      <SectionHeader title="Teams" />
-      {listEntries(tournament, 'admitted').map(({ team }) => (
-        <Card key={team.id}>
-          <EntryRow
-            team={team}
-            note={describeDeductedPoints(tournament, team)}
-          />
-          <Row wrap>
-            {tournament.format === 'league' && (
-              <TeamAction
-                label="Deduct points"
-                team={team}
-                selection={deduction}
-              />
-            )}
-            <TeamAction label="Withdraw" team={team} selection={withdrawal} />
-          </Row>
-        </Card>
-      ))}
+      <RowCard title="Teams">
+        {listEntries(tournament, 'admitted').map(({ team }) => (
+          <EntryRow key={team.id} team={team} />
+        ))}
+      </RowCard>
       <RowCard title="Withdrawn">
         {listEntries(tournament, 'withdrawn').map(({ team }) => (
           <EntryRow key={team.id} team={team} />
         ))}
       </RowCard>
-      <DeductionSheet tournament={tournament} selection={deduction} />
-      <ConfirmSheet
-        isDestructive
-        isVisible={withdrawal.isVisible}
-        title={`Withdraw ${withdrawal.item?.name}?`}
-        message={WITHDRAWAL_MESSAGES[tournament.format]}
-        confirmLabel="Withdraw team"
-        onConfirm={() =>
-          withdrawTournamentEntry({
-            tournamentId: tournament.id,
-            teamId: withdrawal.item.id,
-          }).unwrap()
-        }
-        onClose={withdrawal.close}
+      <DeductionSheet
+        tournament={tournament}
+        isVisible={visibleSheet === 'deduction'}
+        onClose={closeSheet}
+      />
+      <WithdrawalSheet
+        tournament={tournament}
+        isVisible={visibleSheet === 'withdrawal'}
+        onClose={closeSheet}
       />
     </>
   );

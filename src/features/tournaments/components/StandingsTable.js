@@ -3,29 +3,40 @@ import { useWindowDimensions } from 'react-native';
 import { Card, Row, Stack, Text, Touchable } from '../../../components';
 import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
+import { useHasMinWidth } from '../../results/useHasMinWidth';
 import { Crest } from '../../teams/components/Crest';
 import {
-  describeDeduction,
+  formatDeductedPoints,
+  formatNumber,
   formatSignedNumber,
   isOwnTeam,
   listEntries,
   TIE_BREAK_DESCRIPTIONS,
 } from '../tournamentLabels';
 
-// Below this width, at the standard font size, the optional columns are left out.
-const FULL_TABLE_MIN_WIDTH = 310;
+// In a narrower window, the optional columns are left out.
+const FULL_TABLE_MIN_WINDOW_WIDTH = 350;
 const COLUMNS = [
-  { title: 'P', key: 'matchCount', width: 20 },
-  { title: 'W', key: 'winCount', width: 20, isOptional: true },
-  { title: 'D', key: 'drawCount', width: 20, isOptional: true },
-  { title: 'L', key: 'lossCount', width: 20, isOptional: true },
-  { title: 'GD', key: 'goalDifference', width: 32, format: formatSignedNumber },
-  { title: 'Pts', key: 'points', width: 32, variant: 'row' },
+  { title: 'P', width: 22, format: row => row.matchCount },
+  { title: 'W', width: 22, format: row => row.winCount, isOptional: true },
+  { title: 'D', width: 22, format: row => row.drawCount, isOptional: true },
+  { title: 'L', width: 22, format: row => row.lossCount, isOptional: true },
+  {
+    title: 'GD',
+    width: 32,
+    format: row => formatSignedNumber(row.goalDifference),
+  },
+  { title: 'Pts', width: 36, format: formatPoints, variant: 'row' },
 ];
 
+/** An asterisk refers to a deduction's note. */
+function formatPoints({ points, deductedPoints }) {
+  return `${formatNumber(points)}${deductedPoints > 0 ? '*' : ''}`;
+}
+
 function useColumns() {
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width / fontScale >= FULL_TABLE_MIN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isWide = useHasMinWidth(FULL_TABLE_MIN_WINDOW_WIDTH);
   return COLUMNS.filter(column => isWide || !column.isOptional).map(column => ({
     ...column,
     style: { width: column.width * fontScale },
@@ -52,11 +63,10 @@ function StandingsRow({ row, columns, isOwn }) {
       <Crest team={row.team} size={24} />
       <Text variant="label" numberOfLines={2} style={styles.name}>
         {row.team.name}
-        {row.deductedPoints > 0 && ' *'}
       </Text>
-      {columns.map(({ key, format = String, variant, style }) => (
-        <Text key={key} variant={variant} align="center" style={style}>
-          {format(row[key])}
+      {columns.map(({ title, format, variant, style }) => (
+        <Text key={title} variant={variant} align="center" style={style}>
+          {format(row)}
         </Text>
       ))}
     </Touchable>
@@ -69,7 +79,8 @@ export function StandingsTable({ tournament }) {
   const notes = [
     `Ties: ${TIE_BREAK_DESCRIPTIONS[tournament.tieBreak]}.`,
     ...tournament.deductions.map(
-      deduction => `* ${describeDeduction(deduction)}: ${deduction.reason}`,
+      ({ team, points, reason }) =>
+        `* ${team.name}, ${formatDeductedPoints(points)}: ${reason}`,
     ),
     ...listEntries(tournament, 'withdrawn').map(
       ({ team }) => `${team.name} withdrew, so their results don't count.`,

@@ -25,7 +25,17 @@ test("the organiser's tie-break is stated", async () => {
 test('a deduction is shown with its reason', async () => {
   renderTable({ deductions: [{ team, points: 2, reason: 'Unpaid fee' }] });
 
-  expect(await screen.findByText(/−2 points: Unpaid fee/)).toBeVisible();
+  expect(
+    await screen.findByText(/2 points deducted: Unpaid fee/),
+  ).toBeVisible();
+});
+
+test('an asterisk marks points after a deduction', async () => {
+  renderTable({
+    standings: [{ team, position: 1, points: -2, deductedPoints: 2 }],
+  });
+
+  expect(await screen.findByText('−2*')).toBeVisible();
 });
 
 test('a withdrawal is explained', async () => {

@@ -1,22 +1,30 @@
 import { useState } from 'react';
 import { useGenerateFixturesMutation } from '../../../api';
-import { ActionBar, Button, ConfirmSheet } from '../../../components';
+import { Button, ConfirmSheet, FormFooter, Text } from '../../../components';
 import { formatCount } from '../../../utils/text';
+
+const MIN_TEAM_COUNT = 2;
 
 export function StartFooter({ tournament }) {
   const [generateFixtures] = useGenerateFixturesMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { id: tournamentId, teamCount, maxTeamCount } = tournament;
+  const { id: tournamentId, teamCount } = tournament;
+  const needsTeams = teamCount < MIN_TEAM_COUNT;
   return (
     <>
-      <ActionBar caption="Teams" value={`${teamCount} of ${maxTeamCount}`}>
+      <FormFooter>
+        {needsTeams && (
+          <Text variant="detail" color="muted" align="center">
+            It takes at least {MIN_TEAM_COUNT} teams to start.
+          </Text>
+        )}
         <Button
           requiresNetwork
           label="Generate fixtures"
-          isDisabled={teamCount < 2}
+          isDisabled={needsTeams}
           onPress={() => setIsConfirming(true)}
         />
-      </ActionBar>
+      </FormFooter>
       <ConfirmSheet
         isVisible={isConfirming}
         title={`Start with ${formatCount(teamCount, 'team')}?`}

@@ -35,10 +35,10 @@ export function TournamentCover({ tournament }) {
 
 export function CoverActions({ tournament }) {
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const { apiBaseUrl, sharing } = useServices();
   const [shareTournament] = useAsyncAction(() =>
     sharing.shareText(
-      `Follow ${tournament.name} on Kickslot: kickslot://tournaments/${tournament.id}`,
+      `Follow ${tournament.name} on Kickslot: ${apiBaseUrl}/open/tournaments/${tournament.id}`,
     ),
   );
   return (

@@ -1,8 +1,8 @@
 import { differenceInMinutes } from 'date-fns';
-import { useWatch } from 'react-hook-form';
 import { useScheduleFixtureMutation } from '../../../api';
 import {
   FormDateField,
+  FormField,
   FormTextField,
   Notice,
   Screen,
@@ -11,57 +11,50 @@ import {
 import { useApiForm } from '../../../hooks/useApiForm';
 import { formatTime, getDatePart } from '../../../utils/time';
 import { FormBody } from '../components/FormBody';
+import { KickOffField } from '../components/KickOffField';
 import { StepperField } from '../components/StepperField';
 
 const getDefaultValues = ({ start, end, venueName }, today) => ({
   date: start ? getDatePart(start) : today,
-  hour: start ? Number(formatTime(start).slice(0, 2)) : 19,
-  minute: start ? Number(formatTime(start).slice(3)) : 0,
+  time: start ? formatTime(start) : '19:00',
   durationMinutes: start ? differenceInMinutes(end, start) : 60,
   venueName: venueName ?? '',
 });
-
-const joinTime = (hour, minute) =>
-  [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
 
 export function FixtureScheduleScreen({ navigation, route }) {
   const { match, today } = route.params;
   const [scheduleFixture] = useScheduleFixtureMutation();
   const form = useApiForm({
     defaultValues: getDefaultValues(match, today),
-    async onSubmit({ hour, minute, ...values }) {
+    async onSubmit(fixtureScheduleRequest) {
       await scheduleFixture({
         matchId: match.id,
-        fixtureScheduleRequest: { ...values, time: joinTime(hour, minute) },
+        fixtureScheduleRequest,
       }).unwrap();
       navigation.goBack();
     },
   });
-  const chosenMinute = useWatch({ control: form.control, name: 'minute' });
   return (
     <Screen>
       <ScreenHeader title="Time and venue" subtitle={match.title} />
       <FormBody form={form} submitLabel="Save">
+        <Notice
+          tone={match.bookingId ? 'warning' : 'info'}
+          message={
+            match.bookingId
+              ? 'A change frees the slot reserved for this match, and reserves no new one. To take another of your slots, postpone the match and schedule its round.'
+              : 'This reserves no slot. To use your own fields, schedule the round from Fixtures.'
+          }
+        />
         <FormDateField
           form={form}
           name="date"
           label="Day"
           hint="For a match that was already played, pick that day."
         />
-        <StepperField
-          form={form}
-          name="hour"
-          label="Kick-off"
-          max={23}
-          formatValue={hour => joinTime(hour, chosenMinute)}
-        />
-        <StepperField
-          form={form}
-          name="minute"
-          label="Minutes past the hour"
-          max={55}
-          step={5}
-        />
+        <FormField form={form} name="time">
+          {input => <KickOffField {...input} />}
+        </FormField>
         <StepperField
           form={form}
           name="durationMinutes"
@@ -75,14 +68,6 @@ export function FixtureScheduleScreen({ navigation, route }) {
           name="venueName"
           label="Venue"
           placeholder="Town park, pitch 2"
-        />
-        <Notice
-          tone={match.bookingId ? 'warning' : 'info'}
-          message={
-            match.bookingId
-              ? 'A change frees the slot reserved for this match, and reserves no new one. To take another of your slots, postpone the match and schedule its round.'
-              : 'This reserves no slot. To use your own fields, schedule the round from Fixtures.'
-          }
         />
       </FormBody>
     </Screen>

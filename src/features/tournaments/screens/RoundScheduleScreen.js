@@ -11,10 +11,9 @@ import {
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { joinDetails } from '../../../utils/text';
-import { formatHour } from '../../../utils/time';
+import { HourField } from '../../ownerSchedule/components/HourField';
 import { useComplexesQuery } from '../../ownerVenues/useComplexes';
 import { FormBody } from '../components/FormBody';
-import { StepperField } from '../components/StepperField';
 
 const listFieldOptions = complexes =>
   complexes.flatMap(complex =>
@@ -57,13 +56,11 @@ function RoundScheduleForm({
         label="Day"
         minimumDate={tournament.today}
       />
-      <StepperField
-        form={form}
-        name="startHour"
-        label="Earliest kick-off"
-        max={23}
-        formatValue={formatHour}
-      />
+      <FormField form={form} name="startHour">
+        {input => (
+          <HourField label="Earliest kick-off" maxHour={23} {...input} />
+        )}
+      </FormField>
       <FormField form={form} name="fieldIds" label="Fields">
         {input => (
           <ChipGroup isMultiple label="Fields" options={options} {...input} />
