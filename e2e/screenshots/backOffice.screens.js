@@ -8,8 +8,10 @@ import {
 } from '../support/backOffice';
 import { test } from '../support/fixtures';
 import { tapButton } from '../support/screens';
+import { checkAccessibility } from './accessibility';
 
-const OUTPUT_DIRECTORY = `build/screenshots/${DESKTOP_SIZE.width}x${DESKTOP_SIZE.height}`;
+// An admin's Profile tab opens the back-office in the phone's browser.
+const PHONE_SIZE = { width: 390, height: 844 };
 const TRANSITION_MS = 200;
 
 // The section, the link to follow in its list, and the dialog to open there.
@@ -25,14 +27,24 @@ const PAGES = [
   ['audit-log', 'Audit log'],
 ];
 
+/** Saves the whole page on a phone and in both themes on a desktop, and checks each with axe. */
 async function capturePage(page, name) {
   await page.waitForLoadState();
-  for (const colorScheme of ['dark', 'light']) {
+  const hasOpenDialog = await page.getByRole('dialog').isVisible();
+  for (const [size, colorScheme] of [
+    [PHONE_SIZE, 'light'],
+    [DESKTOP_SIZE, 'dark'],
+    [DESKTOP_SIZE, 'light'],
+  ]) {
+    const fileName = `${size.width}x${size.height}/admin-${name}-${colorScheme}`;
+    await page.setViewportSize(size);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_MS);
     await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/admin-${name}-${colorScheme}.png`,
+      fullPage: !hasOpenDialog,
+      path: `build/screenshots/${fileName}.png`,
     });
+    await checkAccessibility(page, fileName);
   }
 }
 

@@ -108,6 +108,21 @@ document.addEventListener('click', ({ target }) => {
   target.closest('[data-close]')?.closest('dialog').close();
 });
 
+/** Copies each column's heading to its cells, for the stacked layout on a phone. */
+function labelCells(table) {
+  const headings = table.tHead.rows[0].cells;
+  for (const cell of table.querySelectorAll('td')) {
+    const label = headings[cell.cellIndex].textContent;
+    if (label) {
+      cell.dataset.label = label;
+    }
+  }
+}
+
+document.addEventListener('DOMContentLoaded', () =>
+  document.querySelectorAll('.card-table').forEach(labelCells),
+);
+
 const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
 function applyColorScheme() {
   document.documentElement.dataset.bsTheme = darkSchemeQuery.matches

@@ -4,6 +4,7 @@
 .caption { color: var(--muted); font-size: 11px; font-weight: 600; letter-spacing: 0.06em; text-transform: uppercase; }
 .heading .caption { color: var(--accent); }
 .detail { color: var(--muted); font-size: 13px; }
+.detail a { text-decoration: underline; }
 .number { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
 
 .stack { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 16px; }
@@ -14,12 +15,13 @@
 td .actions { flex-wrap: nowrap; justify-content: flex-end; }
 .toolbar { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px; margin-bottom: 16px; }
 .search { display: flex; flex: 0 1 440px; gap: 8px; }
+.search .btn { flex: none; }
 .search input { background: var(--card); }
 
 .chip { padding: 8px 16px; border: 1px solid var(--border); border-radius: 999px; background: var(--card); color: var(--text); font-size: 14px; font-weight: 600; }
 .chip:hover { text-decoration: none; }
 .chip[aria-current] { border-color: var(--primary); background: var(--accent-tint); color: var(--accent); }
-.pill { display: inline-block; padding: 3px 10px; border-radius: 999px; background: color-mix(in srgb, currentcolor 9%, transparent); font-size: 12px; font-weight: 600; line-height: 18px; vertical-align: middle; white-space: nowrap; }
+.pill { display: inline-block; padding: 3px 10px; border-radius: 999px; background: color-mix(in srgb, currentcolor 9%, var(--card)); font-size: 12px; font-weight: 600; line-height: 18px; vertical-align: middle; white-space: nowrap; }
 .tone-muted { color: var(--muted); }
 .tone-success { color: var(--success); }
 .tone-warning { color: var(--warning); }
@@ -32,9 +34,9 @@ a.tile:hover, .tile.is-urgent { border-color: var(--primary); }
 .tile strong { font-size: 32px; font-weight: 800; line-height: 1.2; }
 .tile .icon-tile { margin-bottom: 12px; }
 
-.item { display: flex; align-items: center; gap: 12px; padding: 12px 20px; color: var(--text); }
+.item { display: flex; flex-wrap: wrap; align-items: center; justify-content: flex-end; gap: 8px 12px; padding: 12px 20px; color: var(--text); }
 .item + .item { border-top: 1px solid var(--border); }
-.item-text { flex: 1; min-width: 0; }
+.item-text { flex: 1 1 140px; min-width: 0; }
 a.item:hover { background: var(--inset); text-decoration: none; }
 .item.is-reported { box-shadow: inset 3px 0 var(--primary); background: var(--accent-tint); }
 .user-text { white-space: pre-line; }
@@ -60,9 +62,10 @@ a.item:hover { background: var(--inset); text-decoration: none; }
 .scoreboard { display: grid; grid-template-columns: 1fr auto 1fr; align-items: center; gap: 20px; font-weight: 600; }
 .scoreboard > :first-child { text-align: right; }
 .scoreboard strong { font-size: 36px; font-weight: 800; text-align: center; }
-.statistics input { width: 52px; min-height: 36px; margin-left: auto; padding: 4px; text-align: center; }
+.statistics input { width: 52px; min-height: 36px; margin-inline: auto; padding: 4px; text-align: center; }
 .statistics td { padding: 4px 6px; }
 .statistics th { padding-inline: 6px; }
+.statistics th.number { text-align: center; }
 
 dialog { width: min(520px, 100vw - 32px); padding: 24px; border: 1px solid var(--border); border-radius: 24px; background: var(--card); color: var(--text); font-size: 15px; font-weight: 400; text-align: left; white-space: normal; }
 dialog::backdrop { background: rgb(0 0 0 / 55%); }
@@ -77,3 +80,17 @@ dialog form > .actions { justify-content: flex-end; margin-top: 20px; }
 .standalone h1 { margin: 28px 0 6px; font-size: 25px; font-weight: 800; }
 .standalone p { color: var(--muted); }
 .standalone .btn { width: 100%; min-height: 48px; margin-top: 16px; }
+
+/* On a phone, a table's row is a block of labelled values. backoffice.js sets `data-label`. */
+@media (width < 768px) {
+  .card-table, .card-table tbody { display: block; overflow-wrap: anywhere; }
+  .card-table thead, .card-table td:empty { display: none; }
+  .card-table tr { display: flex; flex-wrap: wrap; gap: 8px 20px; padding: 14px 20px; }
+  .card-table tr + tr { border-top: 1px solid var(--border); }
+  .table.card-table tbody tr td { padding: 0; border: 0; text-align: left; }
+  .card-table td:first-child { flex-basis: 100%; }
+  .card-table td + td[data-label]::before { display: block; color: var(--muted); font-size: 11px; font-weight: 600; text-transform: uppercase; content: attr(data-label); }
+  .statistics td, .table.statistics th { padding-inline: 2px; font-size: 13px; }
+  .table.statistics th { font-size: 11px; letter-spacing: 0; text-transform: none; }
+  .statistics input { width: 42px; }
+}

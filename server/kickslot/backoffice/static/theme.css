@@ -59,8 +59,11 @@ a, a:hover { color: var(--accent); }
 .btn-danger, .btn-danger:hover, .btn-danger:disabled { background: #c62828; color: #fff; }
 
 .form-label { margin-bottom: 6px; font-size: 14px; font-weight: 600; }
-.form-control, .form-select { min-height: 44px; box-shadow: none; font-size: 15px; }
+.form-control, .form-select { min-height: 44px; box-shadow: none; font-size: 16px; }
+.form-control::placeholder { color: var(--muted); }
 .form-control:focus, .form-select:focus { border-color: var(--accent); outline: 0; box-shadow: 0 0 0 1px var(--accent); }
+.form-control.is-invalid { padding-right: 12px; background-image: none; }
+.form-select.form-select.is-invalid:not([multiple], [size]) { --tblr-form-select-bg-icon: none; padding-right: 36px; }
 .form-hint { color: var(--muted); font-size: 13px; }
 .invalid-feedback { display: block; font-size: 13px; }
 input[type='checkbox'] { width: 18px; height: 18px; accent-color: var(--primary); }
@@ -68,9 +71,10 @@ input[type='checkbox'] { width: 18px; height: 18px; accent-color: var(--primary)
 .form-error.alert { margin: 12px 0 0; }
 
 .card { border-radius: 16px; box-shadow: none; overflow: hidden; }
-.card-header { gap: 12px; min-height: 60px; padding-block: 10px; background: none; }
-.card-title { flex: 1; font-size: 17px; font-weight: 600; }
+.card-header { flex-wrap: wrap; gap: 8px 12px; min-height: 60px; padding-block: 10px; background: none; }
+.card-title { flex: 1 1 100px; font-size: 17px; font-weight: 600; }
 .card-footer { background: none; }
+.table { overflow-wrap: break-word; }
 .table thead th { background: none; color: var(--muted); font-size: 11px; font-weight: 600; white-space: nowrap; }
 .table td { padding-block: 12px; vertical-align: middle; }
 .table a { color: var(--text); font-weight: 600; }

@@ -14,11 +14,11 @@
 
 {# The players of `version` who scored, assisted or were booked. #}
 {% macro highlights(version) %}
-{% for player in players %}
+{% for player in players | sort(attribute="side", reverse=true) %}
   {% for stat in version.players if stat.user_id == player.user.id and (stat.goals or stat.assists or stat.yellow or stat.red) %}
   <div class="item py-2">
-    <span class="item-text">{{ player.user | user }} <span class="detail">{{ match[player.side ~ "_team"].name }}</span></span>
-    {% for name, label in STATISTICS.items() if name != "minutes" and stat[name] %}<span class="pill tone-muted">{{ label }} {{ stat[name] }}</span>{% endfor %}
+    <span class="item-text">{{ player.user | user }} <span class="detail ms-1">{{ match[player.side ~ "_team"].name }}</span></span>
+    {% for name in STATISTICS if name != "minutes" and stat[name] %}<span class="pill tone-muted">{{ stat[name] }} {{ name.removesuffix("s") if stat[name] == 1 else name }}</span>{% endfor %}
   </div>
   {% endfor %}
 {% endfor %}

@@ -8,9 +8,8 @@
   {% endif %}
 {% endset %}
 {% call ui.card("Table", deduction_button) %}
-  {% call(row) ui.table(["#", "Team", ">Played", ">Won", ">Drawn", ">Lost", ">Goals", ">Points"], tournament.standings) %}
-    <td class="text-nowrap">{{ row.position }}</td>
-    <td>{{ ui.team_link(row.team) }}</td>
+  {% call(row) ui.table(["Team", ">Played", ">Won", ">Drawn", ">Lost", ">Goals", ">Points"], tournament.standings) %}
+    <td><div class="d-flex align-items-center gap-3"><span class="number">{{ row.position }}</span>{{ ui.team_link(row.team) }}</div></td>
     {% for value in [row.match_count, row.win_count, row.draw_count, row.loss_count, row.goals_for ~ "–" ~ row.goals_against] %}<td class="number">{{ value }}</td>{% endfor %}
     <td class="number"><b>{{ row.points }}</b></td>
   {% endcall %}
