@@ -27,7 +27,8 @@ export function ProfileCard({ user, subtitle, bio, points }) {
   const isNicknameShort = user.nickname.length <= MAX_SHORT_NICKNAME_LENGTH;
   const hasPointsColumn =
     useHasMinWidth(POINTS_COLUMN_MIN_WINDOW_WIDTH) && isNicknameShort;
-  const isBioInline = Boolean(bio) && bio.length <= MAX_INLINE_BIO_LENGTH;
+  const isBioInline =
+    hasPointsColumn && Boolean(bio) && bio.length <= MAX_INLINE_BIO_LENGTH;
   const pointsElement = points !== undefined && (
     <Points points={points} isColumn={hasPointsColumn} />
   );

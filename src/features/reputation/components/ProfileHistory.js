@@ -32,7 +32,7 @@ function RecentMatchRow({ match }) {
       title={opponent ? `vs ${opponent.name}` : match.title}
       subtitle={joinDetails(
         formatDate(match.date),
-        opponent && !outcome && 'No confirmed result',
+        opponent && !outcome && 'No result yet',
         describeStatistics(match),
       )}
       trailing={score}

@@ -4,6 +4,7 @@ import { listPageItems, useListRankingsInfiniteQuery } from '../../../api';
 import {
   EmptyState,
   PaginatedList,
+  RowSkeleton,
   Screen,
   ScreenHeader,
   Tabs,
@@ -67,6 +68,7 @@ export function RankingsScreen({ navigation }) {
       <PaginatedList
         key={period}
         query={query}
+        skeleton={<RowSkeleton />}
         data={entries.slice(PODIUM_SIZE)}
         header={entries.length > 0 ? <Podium entries={entries} /> : null}
         renderItem={renderEntry}

@@ -8,10 +8,9 @@ import { listStatistics } from '../../results/resultLabels';
 
 function Totals({ leader, statistic }) {
   const { yellow, red } = leader;
+  const isCards = statistic === 'cards';
   const totals = listStatistics(
-    statistic === 'cards'
-      ? { yellow, red }
-      : { [statistic]: leader[statistic] },
+    isCards ? { yellow, red } : { [statistic]: leader[statistic] },
   );
   return (
     <Stack align="flex-end">
@@ -22,7 +21,9 @@ function Totals({ leader, statistic }) {
           role="img"
           aria-label={total.label}
         >
-          <Text variant="heading">{leader[total.statistic]}</Text>
+          <Text variant={isCards ? 'label' : 'heading'}>
+            {isCards ? total.label : leader[total.statistic]}
+          </Text>
           <StatisticIcon statistic={total.statistic} size={20} />
         </Row>
       ))}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useListTournamentLeadersQuery } from '../../../api';
 import {
-  CardSkeleton,
   ChipGroup,
   EmptyState,
   QueryState,
+  RowSkeleton,
   Stack,
 } from '../../../components';
 import { useSavedQuery } from '../../../hooks/useSavedQuery';
@@ -30,7 +30,7 @@ export function Leaders({ tournament }) {
         value={statistic}
         onChange={setStatistic}
       />
-      <QueryState query={query} skeleton={<CardSkeleton />}>
+      <QueryState query={query} skeleton={<RowSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

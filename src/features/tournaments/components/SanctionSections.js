@@ -48,7 +48,7 @@ export function SanctionSections({ tournament }) {
           <ListRow
             icon="minus-circle-outline"
             title="Deduct points"
-            subtitle="With a reason that everyone sees"
+            subtitle="You can undo it later"
             onPress={() => setVisibleSheet('deduction')}
           />
         )}
