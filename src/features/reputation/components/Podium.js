@@ -66,11 +66,9 @@ function PodiumColumn({ entry: { rank, points, user } }) {
         <Avatar user={user} size={60} />
       )}
       <Text
-        variant="row"
+        variant="label"
         align="center"
         numberOfLines={2}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
         style={styles.name}
       >
         {user.nickname}

@@ -2,21 +2,59 @@ import { useState } from 'react';
 import {
   BottomSheet,
   Button,
-  ChipGroup,
+  Row,
   SelectField,
+  Stack,
   Text,
+  Touchable,
 } from '../../../components';
+import { createStylesHook, MIN_TOUCH_SIZE, radii } from '../../../theme';
 
 const MINUTE_STEP = 5;
 
-const listOptions = (optionCount, step) =>
-  Array.from({ length: optionCount }, (_, index) => {
-    const value = String(index * step).padStart(2, '0');
-    return { value, label: value };
-  });
+const listTwoDigitNumbers = (count, step) =>
+  Array.from({ length: count }, (_, index) =>
+    String(index * step).padStart(2, '0'),
+  );
 
-const HOUR_OPTIONS = listOptions(24, 1);
-const MINUTE_OPTIONS = listOptions(60 / MINUTE_STEP, MINUTE_STEP);
+const HOURS = listTwoDigitNumbers(24, 1);
+const MINUTES = listTwoDigitNumbers(60 / MINUTE_STEP, MINUTE_STEP);
+
+function NumberGrid({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm">
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Row
+        wrap
+        gap={null}
+        role="radiogroup"
+        aria-label={label}
+        style={styles.grid}
+      >
+        {options.map(option => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.cell, option === value && styles.selectedCell]}
+          >
+            <Text
+              variant="row"
+              align="center"
+              color={option === value ? 'onPrimary' : 'text'}
+            >
+              {option}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
 
 /** `value` is "HH:mm". */
 export function KickOffField({ value, onChange }) {
@@ -37,21 +75,15 @@ export function KickOffField({ value, onChange }) {
         onClose={closeSheet}
         footer={<Button label="Done" onPress={closeSheet} />}
       >
-        <Text variant="caption" color="muted">
-          Hour
-        </Text>
-        <ChipGroup
+        <NumberGrid
           label="Hour"
-          options={HOUR_OPTIONS}
+          options={HOURS}
           value={hour}
           onChange={newHour => onChange(`${newHour}:${minute}`)}
         />
-        <Text variant="caption" color="muted">
-          Minutes
-        </Text>
-        <ChipGroup
+        <NumberGrid
           label="Minutes"
-          options={MINUTE_OPTIONS}
+          options={MINUTES}
           value={minute}
           onChange={newMinute => onChange(`${hour}:${newMinute}`)}
         />
@@ -59,3 +91,15 @@ export function KickOffField({ value, onChange }) {
     </>
   );
 }
+
+const useStyles = createStylesHook(colors => ({
+  grid: { borderRadius: radii.md, backgroundColor: colors.inset },
+  cell: {
+    flexGrow: 1,
+    flexBasis: '16%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+  selectedCell: { backgroundColor: colors.primary },
+}));
