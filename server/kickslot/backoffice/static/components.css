@@ -85,10 +85,12 @@ dialog form > .actions { justify-content: flex-end; margin-top: 20px; }
 @media (width < 768px) {
   .card-table, .card-table tbody { display: block; overflow-wrap: anywhere; }
   .card-table thead, .card-table td:empty { display: none; }
-  .card-table tr { display: flex; flex-wrap: wrap; gap: 8px 20px; padding: 14px 20px; }
+  .card-table tr { display: grid; grid-template-columns: minmax(0, 3fr) minmax(0, 2fr); gap: 8px 12px; padding: 14px 20px; }
+  .card-table tr:has(> .number + .number + .number) { grid-template-columns: repeat(6, auto); }
+  .card-table td .actions { justify-content: flex-start; }
   .card-table tr + tr { border-top: 1px solid var(--border); }
   .table.card-table tbody tr td { padding: 0; border: 0; text-align: left; }
-  .card-table td:first-child { flex-basis: 100%; }
+  .card-table td:first-child { grid-column: 1 / -1; }
   .card-table td + td[data-label]::before { display: block; color: var(--muted); font-size: 11px; font-weight: 600; text-transform: uppercase; content: attr(data-label); }
   .statistics td, .table.statistics th { padding-inline: 2px; font-size: 13px; }
   .table.statistics th { font-size: 11px; letter-spacing: 0; text-transform: none; }

@@ -27,7 +27,7 @@
 
 {% macro card(title=none, actions="") %}
 <section class="card">
-  {% if title %}<div class="card-header"><h2 class="card-title">{{ title }}</h2>{{ actions }}</div>{% endif %}
+  {% if title %}<div class="card-header"><h2 class="card-title">{{ title }}</h2><div class="actions">{{ actions }}</div></div>{% endif %}
   {{ caller() }}
 </section>
 {% endmacro %}
