@@ -1,4 +1,4 @@
-"""Runs contended checkouts under faults, waits for recovery, and checks the invariants."""
+"""Runs contended checkouts and challenges under faults, then checks the invariants."""
 
 import shutil
 import signal
@@ -13,13 +13,16 @@ from tempfile import TemporaryDirectory
 import click
 from sqlalchemy import exists, or_, select
 
+from dev import factories
 from dev.clock import DevClock
 from faults.cluster import Cluster, run_cluster
 from faults.entry import create_stand_ins
 from faults.invariants import INVARIANTS, load_records, summarize_records
 from faults.processes import SERVER_DIRECTORY
-from faults.traffic import Checkout, Traffic, add_slots_and_players
+from faults.scenarios import Scenario, add_scenarios
+from faults.traffic import Traffic, add_slots
 from kickslot.bookings.models import Booking
+from kickslot.challenges.posting import HOLD_DURATION
 from kickslot.core.models import OutboxMessage
 from kickslot.core.runtime import Runtime
 from kickslot.payments.models import Payment
@@ -27,29 +30,29 @@ from kickslot.payments.polling import APPROVED_POLL_DELAY
 from kickslot.runtime_factory import create_celery, create_runtime
 
 LOG_DIRECTORY = SERVER_DIRECTORY.parent / "build" / "faults"
-CONCURRENT_CHECKOUT_COUNT = 24
+CONCURRENT_SCENARIO_COUNT = 24
 FAULT_ROUND_COUNT = 2
-# The clock advances with each checkout, so holds expire and retries become due during the run.
+# The clock advances with each scenario, so holds expire and retries become due during the run.
 CLOCK_STEP = timedelta(seconds=3)
 RECOVERY_TIMEOUT_SECONDS = 600
 RECOVERY_CHECK_SECONDS = 5
 
 
-def run_checkouts(cluster: Cluster, checkouts: list[Checkout], clock: DevClock, seed: int) -> None:
-    """Inject the faults in random order, spread evenly over the checkouts."""
+def run_scenarios(cluster: Cluster, scenarios: list[Scenario], clock: DevClock, seed: int) -> None:
+    """Inject the faults in random order, spread evenly over the scenarios."""
     faults = cluster.list_faults() * FAULT_ROUND_COUNT
     Random(seed).shuffle(faults)
-    fault_interval = len(checkouts) // (len(faults) + 2)
+    fault_interval = len(scenarios) // (len(faults) + 2)
     cluster.settings.timeout_flag_path.touch()
-    executor = ThreadPoolExecutor(CONCURRENT_CHECKOUT_COUNT)
+    executor = ThreadPoolExecutor(CONCURRENT_SCENARIO_COUNT)
     try:
-        futures = [executor.submit(checkout.run_scenario) for checkout in checkouts]
+        futures = [executor.submit(scenario) for scenario in scenarios]
         for finished_count, future in enumerate(as_completed(futures), start=1):
             future.result()
             clock.advance_time(CLOCK_STEP)
             if faults and finished_count % fault_interval == 0:
                 name, inject_fault = faults.pop()
-                click.echo(f"{sum(item.done() for item in futures):5} checkouts done: {name}")
+                click.echo(f"{sum(item.done() for item in futures):5} scenarios done: {name}")
                 inject_fault()
     finally:
         executor.shutdown(cancel_futures=True)
@@ -67,8 +70,8 @@ def has_due_work(runtime: Runtime) -> bool:
 
 
 def wait_for_recovery(runtime: Runtime, clock: DevClock) -> None:
-    """Make every poll and retry due, and wait for the workers. This process runs no job."""
-    clock.advance_time(APPROVED_POLL_DELAY)
+    """Make every hold, poll and retry due, and wait for the workers. This process runs no job."""
+    clock.advance_time(max(HOLD_DURATION, APPROVED_POLL_DELAY))
     deadline = time.monotonic() + RECOVERY_TIMEOUT_SECONDS
     while time.monotonic() < deadline:
         was_idle = not has_due_work(runtime)
@@ -108,10 +111,11 @@ def run_experiment(cluster: Cluster, checkout_count: int, seed: int) -> bool:
     stand_ins = create_stand_ins(settings)
     runtime = create_runtime(settings, stand_ins.build_adapters(), create_celery(settings))
     with runtime.begin_transaction() as transaction:
-        slots, tokens = add_slots_and_players(transaction, checkout_count)
-    traffic = Traffic(list(cluster.apis_by_url), stand_ins.gateway, slots)
-    checkouts = [Checkout(traffic, index, token, seed) for index, token in enumerate(tokens)]
-    run_checkouts(cluster, checkouts, stand_ins.clock, seed)
+        region = factories.add_region(transaction)
+        slots = add_slots(transaction, region, 2 * checkout_count)
+        traffic = Traffic(list(cluster.apis_by_url), stand_ins.gateway, slots)
+        scenarios = add_scenarios(transaction, region, traffic, checkout_count, seed)
+    run_scenarios(cluster, scenarios, stand_ins.clock, seed)
     traffic.wait_for_webhooks()
     click.echo("Waiting for recovery…")
     cluster.wait_until_ready()

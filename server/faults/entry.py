@@ -17,7 +17,13 @@ from dev.adapters import DevAdapters, create_dev_adapters
 from dev.processor.gateway import FakeGateway
 from dev.settings import DevSettings
 from kickslot.app import create_app
-from kickslot.core.gateway import ChargeRequest, GatewayError, HostedPage, ProcessorPayment
+from kickslot.core.gateway import (
+    ChargeRequest,
+    GatewayError,
+    HostedPage,
+    ProcessorPayment,
+    ProcessorStatus,
+)
 from kickslot.core.logs import configure_logging
 from kickslot.core.runtime import Adapters
 from kickslot.worker import create_worker
@@ -67,6 +73,24 @@ class UnreliableGateway(FakeGateway):
     ) -> None:
         with self.inject_timeouts():
             super().create_transfer(transfer_id, payout_account_id, amount, currency)
+
+    def find_checkout(self, payment_id: UUID) -> HostedPage | None:
+        with self.inject_timeouts():
+            return super().find_checkout(payment_id)
+
+    def create_mandate(
+        self, mandate_id: UUID, amount: int, currency: str, return_url: str
+    ) -> HostedPage:
+        with self.inject_timeouts():
+            return super().create_mandate(mandate_id, amount, currency, return_url)
+
+    def get_mandate(self, mandate_ref: str) -> ProcessorStatus:
+        with self.inject_timeouts():
+            return super().get_mandate(mandate_ref)
+
+    def charge_mandate(self, mandate_ref: str, charge: ChargeRequest) -> HostedPage:
+        with self.inject_timeouts():
+            return super().charge_mandate(mandate_ref, charge)
 
 
 def create_stand_ins(settings: FaultSettings) -> DevAdapters:

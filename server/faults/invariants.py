@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
 from dev.models import FakeResource, FakeTransfer
-from kickslot.bookings.models import SECURED_STATUSES, UNCONFIRMED_STATUSES, Booking
+from kickslot.bookings.models import SECURED_STATUSES, UNCONFIRMED_STATUSES, Booking, BookingSource
 from kickslot.core.gateway import ProcessorStatus
 from kickslot.core.models import OutboxMessage
 from kickslot.payments.models import Payment
@@ -34,7 +34,7 @@ def load_records(session: Session, processor_session: Session) -> Records:
     ).all()
     captures = processor_session.scalars(
         select(FakeResource)
-        .where(FakeResource.status == ProcessorStatus.APPROVED)
+        .where(FakeResource.status == ProcessorStatus.APPROVED, FakeResource.ref.startswith("pay_"))
         .options(selectinload(FakeResource.refunds))
     )
     return Records(
@@ -57,17 +57,27 @@ def find_double_bookings(records: Records) -> Iterator[str]:
             yield f"booking_ids={earlier.id},{later.id}"
 
 
+def compute_booking_amount(records: Records, booking: Booking) -> int:
+    return sum(
+        compute_retained_amount(records.captures.get(payment.id)) for payment in booking.payments
+    )
+
+
 def find_unmatched_money(records: Records) -> Iterator[str]:
     """The processor keeps money for exactly the confirmed bookings, and at most their totals."""
     for payment_id in records.captures.keys() - records.payments.keys():
         yield f"unknown payment: payment_id={payment_id}"
     for booking in records.bookings:
-        amount = sum(
-            compute_retained_amount(records.captures.get(payment.id))
-            for payment in booking.payments
-        )
+        amount = compute_booking_amount(records, booking)
         if (booking.status in SECURED_STATUSES) != (amount > 0) or amount > booking.total:
             yield f"booking_id={booking.id}, status={booking.status}, retained_amount={amount}"
+
+
+def find_partly_paid_challenges(records: Records) -> Iterator[str]:
+    for booking in records.bookings:
+        amount = compute_booking_amount(records, booking)
+        if booking.source == BookingSource.CHALLENGE and amount not in (0, booking.total):
+            yield f"booking_id={booking.id}, total={booking.total}, retained_amount={amount}"
 
 
 def find_repeated_refunds(records: Records) -> Iterator[str]:
@@ -120,6 +130,7 @@ def find_ledger_differences(records: Records) -> Iterator[str]:
 INVARIANTS = {
     "no slot is confirmed twice": find_double_bookings,
     "every approved payment has its booking or its refund": find_unmatched_money,
+    "a challenge keeps both halves or neither": find_partly_paid_challenges,
     "no refund is made twice": find_repeated_refunds,
     "no hold, refund or outbox message is stuck": find_stuck_work,
     "the ledger equals the processor's": find_ledger_differences,
@@ -128,9 +139,9 @@ INVARIANTS = {
 
 def summarize_records(records: Records) -> dict[str, object]:
     payments = records.payments.values()
-    outcomes = [str(booking.release_reason or booking.status) for booking in records.bookings]
+    outcomes = [f"{row.source} {row.release_reason or row.status}" for row in records.bookings]
     return {
-        "bookings": dict(Counter(outcomes)),
+        "bookings": dict(Counter(sorted(outcomes))),
         "approved payments": len(records.captures),
         "refunds": dict(Counter(str(row.reason) for item in payments for row in item.refunds)),
         "ledger total": sum(payment.net_amount for payment in payments),

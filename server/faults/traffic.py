@@ -1,8 +1,7 @@
-"""Players who compete for the same slots, and a processor with unreliable webhooks."""
+"""Players who call the API with retries, and a processor with unreliable webhooks."""
 
 import time
-from collections.abc import Sequence
-from contextlib import suppress
+from collections.abc import Iterator, Mapping, Sequence
 from datetime import datetime, timedelta
 from random import Random
 from threading import Timer
@@ -16,48 +15,36 @@ from dev.processor.gateway import FakeGateway
 from dev.processor.webhooks import sign_webhook
 from kickslot.accounts.models import Role
 from kickslot.checkout.router import WEBHOOK_PATH
-from kickslot.core.gateway import GatewayError, ProcessorStatus
+from kickslot.core.gateway import ProcessorStatus
 from kickslot.core.runtime import Transaction
+from kickslot.regions.models import Region
 
 RETRY_TIMEOUT_SECONDS = 180
 MAX_DELAY_SECONDS = 2
 # The slots start days ahead, so that a cancellation refunds everything.
 SLOT_HOURS = range(4 * 24, 8 * 24)
-SCENARIO_WEIGHTS = {
-    "pay": 35,
-    "pay_after_leaving": 25,
-    "pay_twice": 7,
-    "pay_after_rejection": 8,
-    "cancel": 10,
-    "refund_at_processor": 5,
-    "reject": 5,
-    "abandon": 5,
-}
 
 Slot = tuple[UUID, datetime]
+JsonObject = dict[str, Any]
 
 
-def add_slots_and_players(
-    transaction: Transaction, checkout_count: int
-) -> tuple[list[Slot], list[str]]:
-    """Return the slots, neighbouring hours in order, and one player's token per checkout."""
-    region = factories.add_region(transaction)
+def add_slots(transaction: Transaction, region: Region, slot_count: int) -> list[Slot]:
+    """Return at least `slot_count` slots, neighbouring hours in order."""
     owner = factories.add_user(transaction, region, role=Role.OWNER)
     current_hour = transaction.now.replace(minute=0, second=0, microsecond=0)
     slots: list[Slot] = []
-    while len(slots) < 2 * checkout_count:
+    while len(slots) < slot_count:
         complex_ = factories.add_complex(
             transaction, owner, region, opening_hours=factories.build_opening_hours(0, 24)
         )
         # An odd price exercises rounding.
         field = factories.add_field(transaction, complex_, base_price=5005 + len(slots))
         slots += [(field.id, current_hour + timedelta(hours=hour)) for hour in SLOT_HOURS]
-    players = [factories.add_user(transaction, region) for _ in range(checkout_count)]
-    return slots, [factories.issue_fixed_token(transaction, player) for player in players]
+    return slots
 
 
 class Traffic:
-    """What all checkouts share."""
+    """What all players share."""
 
     def __init__(self, api_urls: Sequence[str], gateway: FakeGateway, slots: list[Slot]) -> None:
         self.api_urls = api_urls
@@ -95,17 +82,15 @@ class Traffic:
             timer.join()
 
 
-class Checkout:
-    """One player's attempt to book, from the hold to the processor's decision."""
+class Player:
+    """One user of the app, and their decisions on the processor's page."""
 
-    def __init__(self, traffic: Traffic, index: int, token: str, seed: int) -> None:
+    def __init__(self, traffic: Traffic, token: str, random: Random) -> None:
         self.traffic = traffic
         self.headers = {"Authorization": f"Bearer {token}"}
-        self.random = Random(f"{seed}:{index}")
-        # Concurrent checkouts have close indexes, so they ask for the same few slots.
-        self.slot_index = index
+        self.random = random
 
-    def call_api(self, path: str, body: object = None) -> dict[str, Any] | None:
+    def call_api(self, path: str, body: object = None) -> JsonObject | None:
         """Retry as the app does. Return None if the API refuses."""
         deadline = time.monotonic() + RETRY_TIMEOUT_SECONDS
         while time.monotonic() < deadline:
@@ -116,57 +101,21 @@ class Checkout:
             time.sleep(0.3)
         raise TimeoutError(f"API did not recover: path={path}, seconds={RETRY_TIMEOUT_SECONDS}")
 
-    def open_payment(self, booking_id: str, kind: str) -> dict[str, Any] | None:
-        return self.call_api("/payments", {"bookingId": booking_id, "kind": kind})
-
-    def hold_and_open_payment(self) -> dict[str, Any]:
-        """Try nearby slots until one is held and its checkout is open."""
+    def iterate_slot_ranges(self, slot_index: int) -> Iterator[JsonObject]:
+        """Concurrent players have close values of `slot_index`, so they compete."""
         slots = self.traffic.slots
         for attempt_index in range(len(slots)):
             offset = self.random.randint(-8, 8) + attempt_index
-            field_id, start = slots[(self.slot_index + offset) % len(slots)]
+            field_id, start = slots[(slot_index + offset) % len(slots)]
             end = start + timedelta(hours=self.random.choice([1, 1, 2]))
-            body = {"fieldId": str(field_id), "start": start.isoformat(), "end": end.isoformat()}
-            booking = self.call_api("/bookings", body)
-            kind = self.random.choice(["deposit", "full"])
-            if booking and (payment := self.open_payment(booking["id"], kind)):
-                return payment
-        raise RuntimeError(f"no slot could be held: slot_index={self.slot_index}")
+            yield {"fieldId": str(field_id), "start": start.isoformat(), "end": end.isoformat()}
 
-    def decide_payment(self, payment: dict[str, Any], status: ProcessorStatus) -> None:
+    def decide_payment(self, payment: JsonObject, status: ProcessorStatus) -> None:
         self.traffic.gateway.decide_resource(payment["providerRef"], status)
         self.traffic.schedule_webhooks(payment["providerRef"], self.random)
 
-    def refund_at_processor(self, payment: dict[str, Any]) -> None:
-        amount = payment["amount"] // self.random.choice([1, 3])
-        # The processor refuses if Kickslot has already refunded the payment.
-        with suppress(GatewayError):
-            self.traffic.gateway.create_refund(None, payment["providerRef"], amount)
-        self.traffic.schedule_webhooks(payment["providerRef"], self.random)
+    def choose_scenario(self, weights: Mapping[str, int]) -> str:
+        return self.random.choices(list(weights), list(weights.values()))[0]
 
     def wait_randomly(self) -> None:
         time.sleep(self.random.uniform(0, MAX_DELAY_SECONDS))
-
-    def run_scenario(self) -> None:
-        (scenario,) = self.random.choices(list(SCENARIO_WEIGHTS), list(SCENARIO_WEIGHTS.values()))
-        payment = self.hold_and_open_payment()
-        booking_id = payment["bookingId"]
-        if scenario in ("reject", "pay_after_rejection"):
-            self.decide_payment(payment, ProcessorStatus.REJECTED)
-            self.wait_randomly()
-        if scenario in ("reject", "abandon"):
-            return
-        if scenario == "pay_after_leaving":
-            self.call_api(f"/bookings/{booking_id}/release")
-            self.wait_randomly()
-        if scenario == "pay_twice":
-            other_kind = "full" if payment["kind"] == "deposit" else "deposit"
-            if other_payment := self.open_payment(booking_id, other_kind):
-                self.decide_payment(other_payment, ProcessorStatus.APPROVED)
-        self.decide_payment(payment, ProcessorStatus.APPROVED)
-        if scenario == "cancel":
-            self.wait_randomly()
-            self.call_api(f"/bookings/{booking_id}/cancel")
-        if scenario == "refund_at_processor":
-            self.wait_randomly()
-            self.refund_at_processor(payment)
