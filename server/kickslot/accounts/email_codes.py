@@ -59,11 +59,12 @@ def send_email_code(
     runtime: Runtime, email: str, purpose: EmailCodePurpose, client_address: str
 ) -> None:
     """Sends the email directly, because an outbox row would store the code in plain text."""
+    limit = RateLimitItemPerHour(runtime.settings.email_codes_per_client_hour)
     enforce_rate_limit(
         runtime,
-        RateLimitItemPerHour(runtime.settings.email_codes_per_client_hour),
+        limit,
         f"email_codes:{client_address}",
-        "Too many codes were requested from this network in the last hour. Try again later.",
+        f"This network can ask for {limit.amount} codes an hour. Try again later.",
     )
     with runtime.begin_transaction() as transaction:
         code = create_email_code(transaction, email, purpose)

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 
 from kickslot.accounts.models import Role, User
 from kickslot.accounts.service import get_display_name
-from kickslot.core.errors import ConflictError, ForbiddenError
+from kickslot.core.errors import ConflictError, ForbiddenError, InvalidRequestError
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.teams.events import (
@@ -33,7 +33,7 @@ def require_player_role(user: User) -> None:
 def require_vacancy(team: Team) -> None:
     if team.member_count >= MAX_ROSTER_SIZE:
         message = f"{team.name} is full. A team has at most {MAX_ROSTER_SIZE} players."
-        raise ConflictError("roster_full", message)
+        raise InvalidRequestError("roster_full", message)
 
 
 def add_member(transaction: Transaction, team: Team, user: User) -> None:

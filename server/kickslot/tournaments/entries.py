@@ -4,7 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from kickslot.core.errors import ConflictError, InvalidFieldError, require_found
+from kickslot.core.errors import (
+    ConflictError,
+    InvalidFieldError,
+    InvalidRequestError,
+    require_found,
+)
 from kickslot.core.runtime import Transaction
 from kickslot.teams.models import Team, TeamColor
 from kickslot.teams.service import get_visible_team, require_captain
@@ -32,7 +37,7 @@ def has_vacancy(tournament: Tournament) -> bool:
 def require_vacancy(tournament: Tournament) -> None:
     if not has_vacancy(tournament):
         message = f"This tournament is full: it takes {tournament.max_team_count} teams."
-        raise ConflictError("tournament_full", message)
+        raise InvalidRequestError("tournament_full", message)
 
 
 def lock_draft(transaction: Transaction, tournament_id: UUID) -> Tournament:
