@@ -1,9 +1,12 @@
 """The production entry point: settings from the environment, and the real adapters."""
 
+import sys
+
 from celery import Celery
 from fastapi import FastAPI
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
+from uvicorn.config import STARTUP_FAILURE
 
 from kickslot.app import create_app
 from kickslot.core.clock import SystemClock
@@ -19,9 +22,12 @@ def load_settings() -> ProductionSettings:
         return ProductionSettings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit("\n".join(["Invalid environment variables:", *problems])) from None
+        message = "\n".join(["Invalid environment variables:", *problems])
     except SettingsError as error:
-        raise SystemExit(f"Invalid JSON in an environment variable: {error}") from None
+        message = f"Invalid JSON in an environment variable: {error}"
+    print(message, file=sys.stderr)
+    # With `--workers`, Uvicorn restarts a process that exits with any other code, without end.
+    raise SystemExit(STARTUP_FAILURE)
 
 
 def create_adapters(settings: ProductionSettings) -> Adapters:
