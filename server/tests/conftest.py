@@ -11,6 +11,8 @@ from kickslot.accounts.models import Role
 from kickslot.app import create_app
 from kickslot.core.database import create_database_engine
 from kickslot.core.runtime import Adapters
+from tests.authorization.scenario import Scenario
+from tests.authorization.snapshots import insert_snapshot
 from tests.support.client import ApiClient
 from tests.support.clock import START_TIME, FixedClock
 from tests.support.database import create_test_settings, delete_all_rows
@@ -138,3 +140,18 @@ def create_field(runtime, owner, region):
 @pytest.fixture
 def field(create_field):
     return create_field(price_rules=[WEEKEND_RULE])
+
+
+@pytest.fixture(scope="session")
+def recorded_scenario(session_client):
+    runtime = session_client.app.state.runtime
+    delete_all_rows(runtime.engine)
+    runtime.rate_limiter.storage.reset()
+    runtime.adapters.clock.set_time(START_TIME)
+    return Scenario(session_client)
+
+
+@pytest.fixture
+def scenario(recorded_scenario, runtime):
+    insert_snapshot(runtime.engine, recorded_scenario.snapshot)
+    return recorded_scenario

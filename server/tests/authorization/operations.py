@@ -15,17 +15,27 @@ class Operation:
     path: str
     definition: dict
 
-    def send_request(self, client, ids, body, path_ids):
-        path = self.path.format_map(ids | {name: ids[key] for name, key in path_ids.items()})
-        params = {
-            parameter["name"]: REQUIRED_QUERY_VALUES[parameter["name"]]
-            for parameter in self.definition.get("parameters", [])
-            if parameter["in"] == "query" and parameter["required"]
-        }
+    def build_request(self, ids, body, path_ids):
+        values = REQUIRED_QUERY_VALUES | ids | {name: ids[key] for name, key in path_ids.items()}
+        request = {"path": {}, "query": {}}
+        for parameter in self.definition.get("parameters", []):
+            if parameter["required"]:
+                request[parameter["in"]][parameter["name"]] = str(values[parameter["name"]])
         if "multipart/form-data" in self.definition.get("requestBody", {}).get("content", {}):
-            return client.request(self.method, path, files={"file": build_png()})
-        content = json.loads(Template(json.dumps(body)).substitute(ids))
-        return client.request(self.method, path, params=params, json=content)
+            request["files"] = {"file": build_png()}
+        elif body is not None:
+            request["body"] = json.loads(Template(json.dumps(body)).substitute(ids))
+        return request
+
+    def send_request(self, client, ids, body, path_ids):
+        request = self.build_request(ids, body, path_ids)
+        return client.request(
+            self.method,
+            self.path.format_map(request["path"]),
+            params=request["query"],
+            json=request.get("body"),
+            files=request.get("files"),
+        )
 
 
 OPERATIONS = {

@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 
-from sqlalchemy import select
+from sqlalchemy import Text, cast, func, literal, select, union_all
 
 from dev import factories
 from kickslot.accounts.models import Role, User
@@ -86,6 +86,18 @@ class Caller:
         return random.choice(all_ids) if all_ids else None
 
 
+def list_ids_by_table(runtime):
+    models = [mapper.class_ for mapper in Base.registry.mappers]
+    queries = [
+        select(literal(model.__tablename__), func.array_agg(cast(model.id, Text)))
+        for model in models
+        if issubclass(model, Entity)
+    ]
+    with runtime.begin_read() as transaction:
+        rows = transaction.session.execute(union_all(*queries))
+        return {table: row_ids or [] for table, row_ids in sorted(rows)}
+
+
 def create_callers(client, runtime):
     with runtime.begin_transaction() as transaction:
         session = transaction.session
@@ -97,12 +109,7 @@ def create_callers(client, runtime):
             "new_user": factories.add_user(transaction, region, region_id=None, onboarded_at=None),
             "anonymous": None,
         }
-        models = [mapper.class_ for mapper in Base.registry.mappers]
-        ids_by_table = {
-            model.__tablename__: [str(row_id) for row_id in session.scalars(select(model.id))]
-            for model in models
-            if issubclass(model, Entity)
-        }
+    ids_by_table = list_ids_by_table(runtime)
     callers = {
         role: Caller(client, runtime, user, ids_by_table) for role, user in users_by_role.items()
     }

@@ -72,3 +72,25 @@ def iterate_edge_variants(value, path=()):
             yield leaf_path, [[variant, *value[1:]] for variant in variants]
     elif edge_values := list_edge_values(value):
         yield path, edge_values
+
+
+def iterate_merged_variants(request, generated_requests):
+    """Yield copies of `request` that take one query parameter or body property from another."""
+    for part in ("query", "body"):
+        items = [item for other in generated_requests for item in (other.get(part) or {}).items()]
+        for name, value in {repr(item): item for item in items}.values():
+            yield {**request, part: {**request.get(part, {}), name: value}}
+
+
+def iterate_edge_requests(requests):
+    """Put each edge value at each leaf once, in the first of `requests` that has that leaf."""
+    variants_by_path = {}
+    for request in requests:
+        variants_by_path = dict(iterate_edge_variants(request)) | variants_by_path
+    for variants in variants_by_path.values():
+        yield from variants
+
+
+def iterate_malformed_cursor_requests(request):
+    for cursor in MALFORMED_CURSORS:
+        yield {**request, "query": {**request["query"], "cursor": cursor}}

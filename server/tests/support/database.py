@@ -28,6 +28,8 @@ def delete_all_rows(engine):
     tables = list_tables()
     deletions = [f"t{index} AS (DELETE FROM {table})" for index, table in enumerate(tables)]
     with engine.begin() as connection:
+        # Otherwise each foreign key's check is planned again for every row.
+        connection.execute(text("SET LOCAL plan_cache_mode = auto"))
         connection.execute(text(f"WITH {', '.join(deletions)} SELECT"))
 
 
