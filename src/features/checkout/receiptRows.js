@@ -13,6 +13,8 @@ function listBalanceRows(booking, payment) {
   // The balance is not the debt of a player who paid a share.
   const balanceLabel =
     payment.kind === 'teammate_share' ? 'Left on the booking' : 'Left to pay';
+  const waivedAmount =
+    booking.status === 'cancelled' ? booking.total - booking.paidAmount : 0;
   return [
     { label: 'Other payments', amount: -otherPaidAmount },
     {
@@ -21,6 +23,7 @@ function listBalanceRows(booking, payment) {
       color: 'success',
     },
     { label: 'Refunded', amount: payment.refundedAmount, isSigned: true },
+    { label: 'Cancelled, not owed', amount: -waivedAmount },
     { label: balanceLabel, amount: booking.balance, isTotal: true },
   ];
 }

@@ -13,19 +13,17 @@ export const describeReplies = ({ outCount, unansweredCount, missingCount }) =>
     missingCount > 0 && `${missingCount} short`,
   ) || 'Everyone has replied';
 
-/** "2 players", "1 goalkeeper" or "1 outfield, 1 goalkeeper" */
+/** "Needs 2 players", "Needs 1 goalkeeper" or "Needs 1 outfield, 1 goalkeeper" */
 export function describeOpenings({ playerCount, goalkeeperCount }) {
   if (playerCount === 0) {
     return 'No places open';
   }
   if (goalkeeperCount === 0) {
-    return formatCount(playerCount, 'player');
+    return `Needs ${formatCount(playerCount, 'player')}`;
   }
-  const goalkeepers = formatCount(goalkeeperCount, 'goalkeeper');
   const outfieldCount = playerCount - goalkeeperCount;
-  return outfieldCount
-    ? `${outfieldCount} outfield, ${goalkeepers}`
-    : goalkeepers;
+  const outfieldText = outfieldCount ? `${outfieldCount} outfield, ` : '';
+  return `Needs ${outfieldText}${formatCount(goalkeeperCount, 'goalkeeper')}`;
 }
 
 export const formatGuestCost = (cost, currency) =>

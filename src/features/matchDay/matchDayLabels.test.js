@@ -5,9 +5,9 @@ import {
 } from './matchDayLabels';
 
 test.each([
-  [2, 1, '1 outfield, 1 goalkeeper', [false, true]],
-  [1, 0, '1 player', [false]],
-  [1, 1, '1 goalkeeper', [true]],
+  [2, 1, 'Needs 1 outfield, 1 goalkeeper', [false, true]],
+  [1, 0, 'Needs 1 player', [false]],
+  [1, 1, 'Needs 1 goalkeeper', [true]],
   [0, 0, 'No places open', []],
 ])(
   '%i places with %i in goal read "%s"',

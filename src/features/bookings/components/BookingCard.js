@@ -49,17 +49,15 @@ export function BookingCard({ booking }) {
     <Card isFlush>
       <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
       <Touchable onPress={openBooking} style={styles.summary}>
-        <Stack>
-          <Row wrap justify="space-between" gap="xs">
-            <Text variant="row" style={styles.name}>
-              {booking.field.name}
+        <Row wrap justify="space-between" align="flex-start">
+          <Stack style={styles.names}>
+            <Text variant="row">{booking.field.name}</Text>
+            <Text variant="detail" color="muted">
+              {booking.field.complex.name}
             </Text>
-            <Pill {...pill} />
-          </Row>
-          <Text variant="detail" color="muted">
-            {booking.field.complex.name}
-          </Text>
-        </Stack>
+          </Stack>
+          <Pill {...pill} />
+        </Row>
         <InfoStrip
           items={[
             { icon: 'calendar-blank-outline', label: formatPeriod(booking) },
@@ -90,5 +88,6 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
-  name: { flexShrink: 1 },
+  // The status wraps under the names when it would leave them less than `flexBasis`.
+  names: { flexGrow: 1, flexBasis: 140 },
 });

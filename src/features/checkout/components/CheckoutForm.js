@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -9,7 +8,7 @@ import {
   ScreenBody,
   Stack,
 } from '../../../components';
-import { radii, spacing } from '../../../theme';
+import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { BookingTitle } from '../../bookings/components/BookingTitle';
 import { CancellationTerms } from '../../bookings/components/CancellationTerms';
@@ -37,6 +36,7 @@ function listPaymentOptions({ total, depositDue, depositPct, currency }) {
 }
 
 export function CheckoutForm({ booking, onPaymentError }) {
+  const styles = useStyles();
   const { field, currency } = booking;
   const options = listPaymentOptions(booking);
   const [kind, setKind] = useState(options[0].kind);
@@ -46,12 +46,13 @@ export function CheckoutForm({ booking, onPaymentError }) {
     <>
       <ScreenBody>
         <Photo
-          hasScrim
           image={field.photos[0]}
           fallbackKey={field.id}
           style={styles.photo}
         >
-          <BookingTitle booking={booking} />
+          <Stack style={styles.title}>
+            <BookingTitle booking={booking} />
+          </Stack>
         </Photo>
         <Card>
           <PriceBreakdown booking={booking} />
@@ -87,10 +88,11 @@ export function CheckoutForm({ booking, onPaymentError }) {
   );
 }
 
-const styles = StyleSheet.create({
-  photo: {
-    paddingTop: 56,
-    padding: spacing.lg,
-    borderRadius: radii.xl,
+const useStyles = createStylesHook(colors => ({
+  photo: { paddingTop: 56, borderRadius: radii.xl },
+  title: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.overlay,
   },
-});
+}));

@@ -150,6 +150,7 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
       <IconButton
         icon="tune-variant"
         label="Filters"
+        variant={hasActiveFilter(filters) ? 'primary' : 'default'}
         onPress={() => openSheet(FILTER_NAMES)}
       />
     </>

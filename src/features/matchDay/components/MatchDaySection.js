@@ -51,7 +51,7 @@ function GuestsRow({ matchId, vacancy }) {
     <ListRow
       icon="account-search"
       title="Guest players"
-      subtitle={`${vacancy.playerCount ? 'Wanted: ' : ''}${describeOpenings(vacancy)}`}
+      subtitle={describeOpenings(vacancy)}
       trailing={
         pendingCount > 0 ? (
           <Pill tone="warning" label={formatCount(pendingCount, 'request')} />

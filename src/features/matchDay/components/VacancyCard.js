@@ -39,7 +39,7 @@ export function VacancyCard({ vacancy }) {
             {team?.name ?? `${publisher.nickname}'s match`}
           </Text>
           <Text variant="label" color="accent">
-            Needs {describeOpenings(vacancy)}
+            {describeOpenings(vacancy)}
           </Text>
         </Stack>
       </Row>
