@@ -39,3 +39,17 @@ test("a share does not show the booking's balance as the player's debt", () => {
 
   expect(amounts.at(-1)).toEqual(['Left on the booking', 4405]);
 });
+
+test("a cancelled booking's rows add up to nothing left to pay", () => {
+  const amounts = listAmounts(
+    { status: 'cancelled', paidAmount: 2703, balance: 0 },
+    { kind: 'full', amount: 5405, refundedAmount: 2702 },
+  );
+
+  expect(amounts).toEqual([
+    ['Paid in full', -5405],
+    ['Refunded', 2702],
+    ['Cancelled, not owed', -2702],
+    ['Left to pay', 0],
+  ]);
+});
