@@ -4,7 +4,12 @@ import {
   useListNearbyPlayersInfiniteQuery,
   useListNearbyTeamsInfiniteQuery,
 } from '../../../api';
-import { Card, EmptyState, PaginatedList } from '../../../components';
+import {
+  Card,
+  EmptyState,
+  PaginatedList,
+  RowSkeleton,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { TeamCard } from '../../teams/components/TeamCard';
@@ -31,6 +36,7 @@ export function NearbyPlayerList({ search }) {
     <PaginatedList
       query={useListNearbyPlayersInfiniteQuery({ search })}
       keyboardDismissMode="on-drag"
+      skeleton={<RowSkeleton />}
       renderItem={player => (
         <Card isFlush>
           <PlayerRow
@@ -61,6 +67,7 @@ export function NearbyTeamList({ search }) {
     <PaginatedList
       query={useListNearbyTeamsInfiniteQuery({ search })}
       keyboardDismissMode="on-drag"
+      skeleton={<RowSkeleton />}
       renderItem={team => <TeamCard team={team} />}
       empty={
         search ? (

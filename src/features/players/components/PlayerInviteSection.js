@@ -8,7 +8,7 @@ import {
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { Crest } from '../../teams/components/Crest';
-import { describeRoster } from '../../teams/components/TeamCard';
+import { describeRoster } from '../../teams/teamLabels';
 
 function InviteButton({ team, username }) {
   const [inviteToTeam] = useInviteToTeamMutation();

@@ -24,7 +24,7 @@ export function PlayerList({ users, renderAccessory }) {
               user={user}
               title={isSelf ? `${user.nickname} (you)` : user.nickname}
               trailing={false}
-              style={styles.player}
+              style={[styles.player, isSelf && styles.ownPlayer]}
             />
             {renderAccessory(user)}
           </Row>
@@ -37,13 +37,13 @@ export function PlayerList({ users, renderAccessory }) {
 const OWN_EDGE_WIDTH = 3;
 
 const useStyles = createStylesHook(colors => ({
-  row: { paddingLeft: spacing.md, paddingRight: spacing.sm },
+  row: { paddingRight: spacing.md },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   own: {
-    paddingLeft: spacing.md - OWN_EDGE_WIDTH,
     borderLeftWidth: OWN_EDGE_WIDTH,
     borderLeftColor: colors.primary,
     backgroundColor: colors.accentTint,
   },
-  player: { flex: 1, paddingVertical: spacing.sm },
+  player: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  ownPlayer: { paddingLeft: spacing.md - OWN_EDGE_WIDTH },
 }));

@@ -26,7 +26,10 @@ export function PlayersNearbyScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Players nearby" subtitle={region.name} />
+      <ScreenHeader
+        title={tab === 'teams' ? 'Teams nearby' : 'Players nearby'}
+        subtitle={region.name}
+      />
       <Stack gap="md" style={styles.filters}>
         <Tabs
           variant="segmented"
@@ -53,5 +56,5 @@ export function PlayersNearbyScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -2,11 +2,19 @@ import { View } from 'react-native';
 import { createStylesHook, radii } from '../../../theme';
 import { Crest } from './Crest';
 
+const RING_SIZE = 108;
+const RING_WIDTH = 3;
+const SHIELD_SIZE = 68;
+
+/** An uploaded crest fills the ring. */
 export function CrestRing({ team }) {
   const styles = useStyles();
   return (
     <View style={styles.ring}>
-      <Crest team={team} size={68} />
+      <Crest
+        team={team}
+        size={team.crest ? RING_SIZE - 2 * RING_WIDTH : SHIELD_SIZE}
+      />
     </View>
   );
 }
@@ -16,10 +24,11 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    width: 108,
-    height: 108,
+    overflow: 'hidden',
+    width: RING_SIZE,
+    height: RING_SIZE,
     borderRadius: radii.full,
-    borderWidth: 3,
+    borderWidth: RING_WIDTH,
     borderColor: colors.primary,
     backgroundColor: colors.inset,
   },

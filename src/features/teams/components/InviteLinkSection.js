@@ -57,7 +57,7 @@ export function InviteLinkSection({ team }) {
   return (
     <Stack gap="md">
       <Stack>
-        <Text variant="row">Invite by link</Text>
+        <Text variant="label">Invite by link</Text>
         <Text variant="detail" color="muted">
           Anyone with the link or its code can join, until you revoke it.
         </Text>

@@ -29,7 +29,7 @@ function UsernameForm({ teamId }) {
       <FormTextField
         form={form}
         name="username"
-        label="Username"
+        label="Invite by username"
         icon="at"
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, ListRow } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { PlayerRow } from '../../players/components/PlayerRow';
+import { describeRoster } from '../teamLabels';
 import { Crest } from './Crest';
 import { PendingActions } from './PendingActions';
-import { describeRoster } from './TeamCard';
 
 /** An invitation to the user, or a request to the user's team. */
 export function PendingCard({ kind, team, user }) {

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Pill, Text } from '../../../components';
 import { PlayerList } from '../../players/components/PlayerList';
 import { MemberMenu } from './MemberMenu';
@@ -44,6 +45,7 @@ export function RosterSection({ team }) {
                 userId={user.id}
                 variant="text"
                 label="Withdraw"
+                style={styles.withdrawButton}
                 aria-label={`Withdraw the invitation to ${user.nickname}`}
               />
             )}
@@ -53,3 +55,5 @@ export function RosterSection({ team }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ withdrawButton: { paddingHorizontal: 0 } });

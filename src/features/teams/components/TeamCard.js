@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card, Icon, Pill, Row, Stack, Text } from '../../../components';
-import { formatCount } from '../../../utils/text';
 import { useAccount } from '../../account/useAccount';
+import { describeRoster } from '../teamLabels';
 import { Crest } from './Crest';
 
-export const describeRoster = team =>
-  team.isGhost ? 'Not on Kickslot' : formatCount(team.memberCount, 'player');
-
-/**
- * Opens the team. The Captain tag refers to `playerId`, or to the user without it. `children` go
- * before the chevron, and must not be controls.
- */
-export function TeamCard({ team, playerId, children }) {
+/** Opens the team. The Captain tag refers to `playerId`, or to the user without it. */
+export function TeamCard({ team, playerId }) {
   const navigation = useNavigation();
   const account = useAccount();
   return (
@@ -30,7 +24,6 @@ export function TeamCard({ team, playerId, children }) {
             </Text>
           </Row>
         </Stack>
-        {children}
         <Icon name="chevron-right" color="muted" />
       </Row>
     </Card>

@@ -3,10 +3,10 @@ import {
   Button,
   DiscardGuard,
   FormField,
-  FormFooter,
   FormTextField,
   ImageUploadBox,
   ScreenBody,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { ColorPicker } from './ColorPicker';
@@ -42,7 +42,7 @@ export function TeamForm({ team = NEW_TEAM, submitLabel, onSubmit }) {
           form={form}
           name="crest"
           label="Crest"
-          hint="Without an image, the crest is your initials on the team's colour."
+          hint="Without an image, the crest shows the team's initials and colour."
         >
           {({ value, onChange }) =>
             value ? (
@@ -58,14 +58,7 @@ export function TeamForm({ team = NEW_TEAM, submitLabel, onSubmit }) {
           }
         </FormField>
       </ScreenBody>
-      <FormFooter errorMessage={form.formError}>
-        <Button
-          requiresNetwork
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter form={form} label={submitLabel} />
       <DiscardGuard form={form} />
     </>
   );

@@ -5,11 +5,12 @@ import {
   useListMyTeamsInfiniteQuery,
 } from '../../../api';
 import {
-  Button,
+  ActionTile,
   EmptyState,
   IconButton,
   PaginatedList,
   Row,
+  RowSkeleton,
   Screen,
   ScreenHeader,
   SectionHeader,
@@ -17,6 +18,7 @@ import {
   Tabs,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { formatBadgeCount } from '../../../utils/text';
 import { ConversationList } from '../../chat/components/ConversationList';
 import { useUnreadMessageCount } from '../../chat/useUnreadMessageCount';
 import { JoinCodeSheet } from '../components/JoinCodeSheet';
@@ -47,27 +49,22 @@ function TeamList({ navigation, inboxQuery }) {
     <>
       <PaginatedList
         query={{ ...teamsQuery, refetch }}
+        skeleton={<RowSkeleton />}
         renderItem={team => <TeamCard team={team} />}
         header={
           <Stack gap="md">
-            <Row wrap>
-              <Button
-                isCompact
-                variant="secondary"
+            <Row align="stretch">
+              <ActionTile
                 icon="ticket-confirmation-outline"
                 label="Join with a code"
                 onPress={() => setIsEnteringCode(true)}
-                style={styles.shortcut}
               />
-              <Button
-                isCompact
-                variant="secondary"
+              <ActionTile
                 icon="magnify"
                 label="Find a team"
                 onPress={() =>
                   navigation.navigate('PlayersNearby', { tab: 'teams' })
                 }
-                style={styles.shortcut}
               />
             </Row>
             {inboxItems.length > 0 && <InboxSection items={inboxItems} />}
@@ -92,14 +89,13 @@ function TeamList({ navigation, inboxQuery }) {
 }
 
 const formatTabLabel = (name, newCount) =>
-  newCount > 0 ? `${name} · ${newCount > 99 ? '99+' : newCount} new` : name;
+  newCount > 0 ? `${name} · ${formatBadgeCount(newCount)} new` : name;
 
 export function TeamsScreen({ navigation, route }) {
   const inboxQuery = useGetTeamInboxQuery();
   const unreadCount = useUnreadMessageCount();
-  const [tab, setTab] = useState(
-    route.params?.tab === 'chats' ? 'chats' : 'teams',
-  );
+  const tab = route.params?.tab === 'chats' ? 'chats' : 'teams';
+  const setTab = value => navigation.setParams({ tab: value });
   const tabs = [
     {
       value: 'teams',
@@ -134,6 +130,5 @@ export function TeamsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  shortcut: { flexGrow: 1 },
   tabs: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });
