@@ -42,7 +42,7 @@ test('acceptance 6: both halves are approved, and each team is charged half', as
   await openSlotDay(posterPage, slot);
   await getSlotTile(posterPage, '19:00, €').click();
   await tapButton(posterPage, 'Continue');
-  await expectText(posterPage, '€162.00 with the fee');
+  await expectText(posterPage, '€81.00');
   await tapButton(posterPage, 'Post challenge');
   await decideOnProcessorPage(posterPage, 'Approve');
   await expectText(posterPage, 'Pays automatically');

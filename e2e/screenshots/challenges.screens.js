@@ -2,6 +2,7 @@ import { decidePayment } from '../support/api';
 import { createCaptain, postChallenge } from '../support/challenges';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
+import { createTeam } from '../support/teams';
 import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 test('challenge lists and detail', async ({ openApp }) => {
@@ -40,7 +41,7 @@ test('posting a challenge', async ({ openApp, region, field }) => {
     .getByRole('button', { name: /^Book .* at/ })
     .last()
     .click();
-  await captureWithText(page, 'with the fee', 'challenge-form');
+  await captureWithText(page, "Your team's half", 'challenge-form');
   await page.getByLabel('Oldest age').fill('18');
   await tapButton(page, 'Post challenge');
   await captureWithText(page, "can't be below", 'challenge-form-error');
@@ -61,9 +62,11 @@ test('accepting with long names', async ({ openApp, region, field }) => {
     name: 'Agrupación Deportiva Unión de Fuencarral',
   });
   const { id } = await postChallenge(poster, field);
-  const smallTeamPage = await openApp(
-    await createCaptain(region, { memberCount: 4 }),
-  );
+  const smallTeamCaptain = await createCaptain(region, { memberCount: 4 });
+  await createTeam(smallTeamCaptain, { name: 'Old Boots', color: 'red' });
+  const smallTeamPage = await openApp(smallTeamCaptain);
+  await tapTab(smallTeamPage, 'Challenges');
+  await captureWithText(smallTeamPage, 'Fuencarral', 'challenge-long-name');
   await tapButton(smallTeamPage, /^Accept the challenge/);
   await captureWithText(
     smallTeamPage,
@@ -80,10 +83,25 @@ test('accepting with long names', async ({ openApp, region, field }) => {
   });
   const page = await openApp(opponent, `/challenges/${id}`);
   await captureWithText(page, /^Paid$/, 'challenge-awaiting-payment');
+  await captureScreen(page, 'challenge-halves', {
+    anchor: getVisibleText(page, 'Waiting for payment'),
+  });
+  await tapButton(page, 'Pull out');
+  await captureWithText(page, 'Stay in', 'challenge-pull-out');
+  await tapButton(page, 'Stay in');
   await decidePayment(half, 'reject');
   await captureWithText(
     page,
     'so this challenge is open again',
     'challenge-reopened',
   );
+});
+
+test('a player without a team', async ({ openApp, player }) => {
+  const page = await openApp(player);
+  await tapTab(page, 'Challenges');
+  await page.getByRole('radio', { name: 'Beginner' }).click();
+  await captureWithText(page, 'Nothing matches', 'challenge-no-results');
+  await tapButton(page, 'New challenge');
+  await captureWithText(page, 'Captains post', 'challenge-not-captain');
 });

@@ -37,6 +37,17 @@ const CLOSURE_MESSAGES = {
     "The payment didn't go through, so this challenge was cancelled. Anything paid is refunded.",
 };
 
+const MANDATE_NOTICE = {
+  tone: 'accent',
+  icon: 'flash',
+  message:
+    'Authorise your half to pay automatically. Otherwise you have 30 minutes to pay once a team accepts.',
+};
+
+/** Whether the user posted the open challenge and has not authorised their half. */
+export const needsMandate = ({ status, ownSide, mandateStatus }) =>
+  status === 'open' && ownSide === 'poster' && mandateStatus !== 'approved';
+
 /** Props of a Pill. */
 export function getStatusPill({ status, isConfirmed, isFinished }) {
   if (status === 'accepted' && isConfirmed) {
@@ -66,7 +77,7 @@ export function getStatusNotice(challenge) {
     };
   }
   if (hasOwnHalfFailed === null) {
-    return null;
+    return needsMandate(challenge) ? MANDATE_NOTICE : null;
   }
   return {
     tone: 'warning',

@@ -45,6 +45,22 @@ test('a reopening is explained only to the captains that it affected', () => {
 });
 
 test.each([
+  [null, expect.stringContaining('Authorise your half')],
+  ['approved', undefined],
+])(
+  'a poster with mandateStatus %s gets the notice %s',
+  (mandateStatus, expected) => {
+    const notice = getStatusNotice({
+      ...challenge,
+      ownSide: 'poster',
+      mandateStatus,
+    });
+
+    expect(notice?.message).toEqual(expected);
+  },
+);
+
+test.each([
   [{ status: 'accepted', ownSide: null }, /no longer in it/],
   [{ status: 'accepted', ownSide: 'poster', canPay: true }, /half is due/],
   [{ status: 'accepted', ownSide: 'poster' }, /other team's half/],

@@ -2,35 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { getErrorMessage, useAcceptChallengeMutation } from '../../../api';
 import {
-  AmountRow,
   BottomSheet,
   Button,
   Card,
+  InputFrame,
   Notice,
-  OptionCard,
   Stack,
   Text,
 } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { formatCount } from '../../../utils/text';
 import { formatPeriod } from '../../../utils/time';
 import { useOpenPayment } from '../../checkout/usePayment';
-
-function TeamOptions({ options, selectedOption, onSelect }) {
-  return (
-    <Stack gap="sm" role="radiogroup" aria-label="Your team">
-      {options.map(option => (
-        <OptionCard
-          key={option.team.id}
-          title={option.team.name}
-          subtitle={formatCount(option.team.memberCount, 'player')}
-          isSelected={option === selectedOption}
-          onPress={() => onSelect(option.team.id)}
-        />
-      ))}
-    </Stack>
-  );
-}
+import { formatFieldName } from '../../fields/fieldLabels';
+import { HalfBreakdown } from './HalfBreakdown';
+import { TeamPicker } from './TeamPicker';
 
 function getRefusalMessage(challenge, option) {
   if (challenge.status !== 'open') {
@@ -114,31 +99,35 @@ export function AcceptSheet({ challenge, isVisible, onClose }) {
       }
     >
       <Card>
-        <Text variant="row">{formatPeriod(challenge)}</Text>
-        <AmountRow
-          label="Field and fee"
-          amount={challenge.total}
-          currency={currency}
-        />
-        <AmountRow
-          isTotal
-          label="Your team's half"
-          amount={opponentHalf.amount}
+        <Stack>
+          <Text variant="row">{formatPeriod(challenge)}</Text>
+          <Text variant="detail" color="muted">
+            {formatFieldName(challenge.field)}
+          </Text>
+        </Stack>
+        <HalfBreakdown
+          price={challenge.price}
+          fee={challenge.fee}
+          halfAmount={opponentHalf.amount}
           currency={currency}
         />
       </Card>
-      {options.length > 0 && (
-        <TeamOptions
-          options={options}
-          selectedOption={option}
-          onSelect={setTeamId}
-        />
+      {option && (
+        <InputFrame label="Your team">
+          <TeamPicker
+            teams={options.map(({ team }) => team)}
+            value={option.team.id}
+            onChange={setTeamId}
+          />
+        </InputFrame>
       )}
-      <Text variant="detail" color="muted">
-        Both teams have 30 minutes to pay, or you get a full refund. If you
-        cancel a confirmed match within 24 hours of kick-off, the deposit is
-        kept from your half.
-      </Text>
+      {!refusalMessage && (
+        <Text variant="detail" color="muted">
+          Both teams have 30 minutes to pay. If the other team doesn't, you get
+          a full refund. If you cancel a confirmed match within 24 hours of
+          kick-off, the deposit is kept from your half.
+        </Text>
+      )}
     </BottomSheet>
   );
 }

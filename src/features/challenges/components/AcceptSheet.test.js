@@ -23,11 +23,12 @@ function renderSheet(acceptanceOptions) {
   const challenge = {
     status: 'open',
     team: { name: 'North Wolves' },
-    field: { format: 7 },
+    field: { name: 'Field 1', format: 7, complex: { name: 'Arena' } },
     start: '2027-01-16T19:00:00+01:00',
     end: '2027-01-16T20:00:00+01:00',
     currency: 'EUR',
-    total: 5405,
+    price: 5005,
+    fee: 400,
     opponentHalf: { amount: 2702 },
     acceptanceOptions,
   };

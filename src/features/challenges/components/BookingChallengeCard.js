@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useGetChallengeOfBookingQuery } from '../../../api';
-import { Card, ListRow } from '../../../components';
+import { LinkCard } from '../../../components';
 import { describeParticipation } from '../challengeLabels';
 
 /** Links a booking to its challenge. Renders nothing for any other booking. */
@@ -15,18 +14,13 @@ export function BookingChallengeCard({ booking }) {
     return null;
   }
   return (
-    <Card isFlush>
-      <ListRow
-        icon="sword-cross"
-        title="See the challenge"
-        subtitle={describeParticipation(challenge)}
-        onPress={() =>
-          navigation.navigate('Challenge', { challengeId: challenge.id })
-        }
-        style={styles.row}
-      />
-    </Card>
+    <LinkCard
+      icon="sword-cross"
+      title="See the challenge"
+      subtitle={describeParticipation(challenge)}
+      onPress={() =>
+        navigation.navigate('Challenge', { challengeId: challenge.id })
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({ row: { padding: 14 } });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActionBar, Button } from '../../../components';
 import { formatMoney } from '../../../utils/money';
-import { getKeyHalf } from '../challengeLabels';
+import { formatCountdown } from '../../../utils/time';
+import { getKeyHalf, needsMandate } from '../challengeLabels';
 import { PayHalfButton } from './PayHalfButton';
 
 /** The user's next step, if there is one: pay, authorise or accept. */
-export function ChallengeActionBar({ challenge, onAccept }) {
+export function ChallengeActionBar({ challenge, secondsLeft, onAccept }) {
   const navigation = useNavigation();
   const { label, amount } = getKeyHalf(challenge);
 
@@ -13,27 +14,33 @@ export function ChallengeActionBar({ challenge, onAccept }) {
     if (challenge.canPay) {
       return <PayHalfButton challenge={challenge} />;
     }
-    if (challenge.status !== 'open' || challenge.mandateStatus === 'approved') {
-      return null;
+    if (needsMandate(challenge)) {
+      return (
+        <Button
+          requiresNetwork
+          label="Authorise"
+          onPress={() =>
+            navigation.navigate('ChallengeMandate', {
+              challengeId: challenge.id,
+            })
+          }
+        />
+      );
     }
-    return challenge.ownSide === 'poster' ? (
-      <Button
-        requiresNetwork
-        label="Authorise"
-        onPress={() =>
-          navigation.navigate('ChallengeMandate', { challengeId: challenge.id })
-        }
-      />
-    ) : (
+    return challenge.status === 'open' && challenge.ownSide !== 'poster' ? (
       <Button requiresNetwork label="Accept" onPress={onAccept} />
-    );
+    ) : null;
   }
 
   const button = renderButton();
   return (
     button && (
       <ActionBar
-        caption={label}
+        caption={
+          challenge.canPay && secondsLeft !== null
+            ? `Due in ${formatCountdown(secondsLeft)}`
+            : label
+        }
         value={formatMoney(amount, challenge.currency)}
       >
         {button}

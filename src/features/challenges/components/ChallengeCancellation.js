@@ -9,6 +9,7 @@ const TEXTS_BY_SIDE = {
     title: 'Cancel this challenge?',
     consequence: 'The slot goes back on sale.',
     confirmLabel: 'Yes, cancel it',
+    cancelLabel: 'Keep challenge',
   },
   opponent: {
     label: 'Pull out',
@@ -16,6 +17,7 @@ const TEXTS_BY_SIDE = {
     consequence:
       "It opens to other teams again. If you pull out or miss a payment twice, you can't accept it again.",
     confirmLabel: 'Yes, pull out',
+    cancelLabel: 'Stay in',
   },
 };
 
@@ -26,7 +28,7 @@ export function ChallengeCancellation({ challenge }) {
   const { ownSide, closureReason, isConfirmed, currency } = challenge;
   const canCancel = Boolean(ownSide) && !closureReason && !isConfirmed;
   const side = ownSide ?? 'opponent';
-  const { label, title, consequence, confirmLabel } = TEXTS_BY_SIDE[side];
+  const { label, consequence, ...sheetTexts } = TEXTS_BY_SIDE[side];
   const half = challenge[`${side}Half`];
   const refundNote =
     half.status === 'paid'
@@ -44,9 +46,8 @@ export function ChallengeCancellation({ challenge }) {
       )}
       <ConfirmSheet
         isDestructive
-        title={title}
+        {...sheetTexts}
         message={`${refundNote} ${consequence}`}
-        confirmLabel={confirmLabel}
         isVisible={isSheetVisible}
         onConfirm={() =>
           cancelChallenge({ challengeId: challenge.id }).unwrap()

@@ -15,7 +15,6 @@ import { formatMoney } from '../../../utils/money';
 import { formatDistance, joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { useDistanceKm } from '../../account/useDistanceKm';
-import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import { RecentForm } from '../../results/components/RecentForm';
 import { Crest } from '../../teams/components/Crest';
 import { getKeyHalf, getStatusPill } from '../challengeLabels';
@@ -55,7 +54,7 @@ export function ChallengeCard({ challenge, isNearby }) {
   const half = getKeyHalf(challenge);
   const distanceKm = useDistanceKm(field.complex.location);
   return (
-    <Card>
+    <Card isFlush>
       <Touchable
         onPress={() =>
           navigation.navigate('Challenge', { challengeId: challenge.id })
@@ -98,10 +97,10 @@ export function ChallengeCard({ challenge, isNearby }) {
           ]}
         />
       </Touchable>
-      <Row>
+      <Row style={styles.footer}>
         <Stack fill accessible>
           <Text variant="detail" color="muted">
-            {joinDetails(half.label, FORMAT_LABELS[field.format])}
+            {half.label}
           </Text>
           <Text variant="section">{formatMoney(half.amount, currency)}</Text>
         </Stack>
@@ -111,4 +110,7 @@ export function ChallengeCard({ challenge, isNearby }) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, padding: 14, paddingBottom: spacing.sm },
+  footer: { padding: 14, paddingTop: spacing.xs },
+});

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Chip, ChipScroller } from '../../../components';
+import { Chip, ChipScroller, Row } from '../../../components';
 import { FilterSheet } from '../../fields/components/FilterSheet';
 import { FILTER_TITLES, formatFilters } from '../../fields/searchFilters';
 import { LEVEL_OPTIONS } from '../challengeLabels';
 
+const LEVEL_FILTER_OPTIONS = [{ label: 'All levels' }, ...LEVEL_OPTIONS];
 const SHEET_FILTER_NAMES = ['date', 'format'];
 
 /** `filters` are `{level?, format?, date?}`, and `onChange` receives the changed ones. */
@@ -13,6 +14,17 @@ export function ChallengeFilters({ filters, onChange }) {
   return (
     <>
       <ChipScroller>
+        <Row role="radiogroup" aria-label="Level">
+          {LEVEL_FILTER_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={filters.level === value}
+              onPress={() => onChange({ level: value })}
+            />
+          ))}
+        </Row>
         {SHEET_FILTER_NAMES.map(name => (
           <Chip
             key={name}
@@ -20,15 +32,6 @@ export function ChallengeFilters({ filters, onChange }) {
             trailingIcon="chevron-down"
             isSelected={filters[name] !== undefined}
             onPress={() => setSheet({ name, isVisible: true })}
-          />
-        ))}
-        {[{ label: 'All levels' }, ...LEVEL_OPTIONS].map(({ value, label }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={filters.level === value}
-            onPress={() => onChange({ level: value })}
           />
         ))}
       </ChipScroller>

@@ -16,6 +16,7 @@ import {
 import { useApiForm } from '../../../hooks/useApiForm';
 import { LEVEL_OPTIONS } from '../challengeLabels';
 import { SlotField } from './SlotField';
+import { TeamPicker } from './TeamPicker';
 
 const AGE_INPUTS = [
   { name: 'ageMin', label: 'Youngest age' },
@@ -48,7 +49,6 @@ export function ChallengeForm({ teams, period }) {
   });
   const { setValue, clearErrors } = form;
   const { errors } = form.formState;
-  const teamOptions = teams.map(({ id, name }) => ({ value: id, label: name }));
 
   useEffect(() => {
     if (period) {
@@ -62,11 +62,8 @@ export function ChallengeForm({ teams, period }) {
       <ScreenBody>
         <Stack gap="xl">
           <FormField form={form} name="teamId" label="Your team">
-            {input => (
-              <ChipGroup label="Your team" options={teamOptions} {...input} />
-            )}
+            {input => <TeamPicker teams={teams} {...input} />}
           </FormField>
-          <SlotField period={period} error={errors.period?.message} />
           <FormField form={form} name="level" label="Level">
             {input => (
               <ChipGroup label="Level" options={LEVEL_OPTIONS} {...input} />
@@ -85,6 +82,7 @@ export function ChallengeForm({ teams, period }) {
               </Stack>
             ))}
           </Row>
+          <SlotField period={period} error={errors.period?.message} />
           <FormTextField
             multiline
             form={form}

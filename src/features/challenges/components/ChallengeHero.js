@@ -13,18 +13,21 @@ import {
 } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
 import { formatPeriod } from '../../../utils/time';
-import { FORMAT_LABELS, formatFieldName } from '../../fields/fieldLabels';
+import { formatFieldName } from '../../fields/fieldLabels';
+import { RecentForm } from '../../results/components/RecentForm';
 import { Crest } from '../../teams/components/Crest';
+import { getStatusPill } from '../challengeLabels';
 import { ChallengeTags } from './ChallengeTags';
 
 const CREST_SIZE = 64;
+const SEPARATOR_SIZE = 32;
 
 /** Without a `team`, it stands for the opponent that has yet to accept. */
-function Contender({ team, isOpen }) {
+function Contender({ team, outcomes = [], isOpen }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const name = (
-    <Text variant="row" color="onDark" align="center">
+    <Text variant="row" color="onDark" align="center" numberOfLines={4}>
       {team?.name ?? (isOpen ? 'Open to any team' : 'No opponent')}
     </Text>
   );
@@ -35,6 +38,7 @@ function Contender({ team, isOpen }) {
     >
       <Crest team={team} size={CREST_SIZE} />
       {name}
+      <RecentForm outcomes={outcomes} size={18} />
     </Touchable>
   ) : (
     <View style={styles.contender}>
@@ -51,27 +55,34 @@ export function ChallengeHero({ challenge }) {
   const { field, note } = challenge;
   return (
     <Card isFlush>
-      <Photo
-        hasScrim
-        size="detail"
-        image={field.photos[0]}
-        fallbackKey={field.id}
-      >
-        <Row align="flex-start" style={styles.contenders}>
-          <Contender team={challenge.team} />
-          <Text variant="heading" color="primary" style={styles.separator}>
-            VS
-          </Text>
-          <Contender
-            team={challenge.opponentTeam}
-            isOpen={challenge.status === 'open'}
-          />
-        </Row>
+      <Photo size="detail" image={field.photos[0]} fallbackKey={field.id}>
+        <Stack gap="md" style={styles.overlay}>
+          <Row justify="center">
+            <Pill {...getStatusPill(challenge)} />
+          </Row>
+          <Row gap="xs" align="flex-start">
+            <Contender
+              team={challenge.team}
+              outcomes={challenge.opponentTeam ? [] : challenge.teamForm}
+            />
+            <View style={styles.separator}>
+              <Text
+                variant="label"
+                color="onPrimary"
+                maxFontSizeMultiplier={1.3}
+              >
+                VS
+              </Text>
+            </View>
+            <Contender
+              team={challenge.opponentTeam}
+              isOpen={challenge.status === 'open'}
+            />
+          </Row>
+        </Stack>
       </Photo>
       <Stack gap="md" style={styles.details}>
-        <ChallengeTags challenge={challenge}>
-          <Pill label={FORMAT_LABELS[field.format]} />
-        </ChallengeTags>
+        <ChallengeTags challenge={challenge} />
         <InfoStrip
           items={[
             { icon: 'calendar-blank-outline', label: formatPeriod(challenge) },
@@ -85,9 +96,21 @@ export function ChallengeHero({ challenge }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  contenders: { padding: spacing.lg, paddingTop: spacing.xxxl },
+  overlay: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.lg,
+    backgroundColor: colors.overlay,
+  },
   contender: { flex: 1, alignItems: 'center', gap: spacing.sm },
-  separator: { marginTop: spacing.xl },
+  separator: {
+    width: SEPARATOR_SIZE,
+    height: SEPARATOR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: (CREST_SIZE - SEPARATOR_SIZE) / 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
+  },
   emptyCrest: {
     width: CREST_SIZE,
     height: CREST_SIZE,
@@ -97,7 +120,6 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.onDark,
-    backgroundColor: colors.overlay,
   },
   details: { padding: 14 },
 }));

@@ -1,16 +1,27 @@
-import { Card, Pill, Row, Stack, Text } from '../../../components';
+import { Card, IconTile, Pill, Row, Stack, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { formatCountdown } from '../../../utils/time';
+import { Crest } from '../../teams/components/Crest';
 import { HALF_STATUS_PILLS } from '../challengeLabels';
 
-function HalfRow({ name, half, currency }) {
+const CREST_SIZE = 36;
+
+/** Without a `team`, it is the half of the opponent that has yet to accept. */
+function HalfRow({ team, half, currency }) {
   return (
-    <Row accessible>
-      <Stack fill gap="xs" align="flex-start">
-        <Text variant="row">{name}</Text>
-        <Pill {...HALF_STATUS_PILLS[half.status]} />
+    <Row accessible gap="md">
+      {team ? (
+        <Crest team={team} size={CREST_SIZE} />
+      ) : (
+        <IconTile isRound icon="help" tone="neutral" size={CREST_SIZE} />
+      )}
+      <Stack fill gap="xs">
+        <Text variant="row">{team?.name ?? 'The team that accepts'}</Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Pill {...HALF_STATUS_PILLS[half.status]} />
+          <Text variant="section">{formatMoney(half.amount, currency)}</Text>
+        </Row>
       </Stack>
-      <Text variant="section">{formatMoney(half.amount, currency)}</Text>
     </Row>
   );
 }
@@ -33,13 +44,9 @@ export function HalvesCard({ challenge, secondsLeft }) {
           />
         )}
       </Row>
+      <HalfRow team={team} half={challenge.posterHalf} currency={currency} />
       <HalfRow
-        name={team.name}
-        half={challenge.posterHalf}
-        currency={currency}
-      />
-      <HalfRow
-        name={opponentTeam?.name ?? 'The team that accepts'}
+        team={opponentTeam}
         half={challenge.opponentHalf}
         currency={currency}
       />

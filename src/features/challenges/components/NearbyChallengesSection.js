@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, ListRow, SectionHeader } from '../../../components';
+import { LinkCard, SectionHeader } from '../../../components';
 import { ChallengeCard } from './ChallengeCard';
 
 export function NearbyChallengesSection({ challenges }) {
@@ -18,18 +17,13 @@ export function NearbyChallengesSection({ challenges }) {
           <ChallengeCard isNearby key={challenge.id} challenge={challenge} />
         ))
       ) : (
-        <Card isFlush>
-          <ListRow
-            icon="plus"
-            title="Need an opponent?"
-            subtitle="Post a challenge and split the price."
-            onPress={() => navigation.navigate('ChallengeForm')}
-            style={styles.row}
-          />
-        </Card>
+        <LinkCard
+          icon="plus"
+          title="Need an opponent?"
+          subtitle="Post a challenge and split the price."
+          onPress={() => navigation.navigate('ChallengeForm')}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { padding: 14 } });

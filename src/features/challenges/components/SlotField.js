@@ -1,46 +1,79 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useGetFieldQuery, useGetSlotGridQuery } from '../../../api';
-import { SelectField } from '../../../components';
-import { formatMoney } from '../../../utils/money';
-import { joinDetails } from '../../../utils/text';
+import {
+  Card,
+  InputFrame,
+  Photo,
+  Pill,
+  Row,
+  SelectField,
+  Stack,
+  Text,
+} from '../../../components';
+import { spacing } from '../../../theme';
 import { formatPeriod } from '../../../utils/time';
 import { FORMAT_LABELS, formatFieldName } from '../../fields/fieldLabels';
-import { areOverlapping } from '../../fields/slots';
+import { getPosterAmounts } from '../posterAmounts';
+import { HalfBreakdown } from './HalfBreakdown';
 
-function formatTotal(grid, period, currency) {
-  const total = grid.days
-    .flatMap(day => day.slots)
-    .filter(slot => areOverlapping(slot, period))
-    .reduce((sum, slot) => sum + slot.price + slot.fee, 0);
-  return `${formatMoney(total, currency)} with the fee, split between the two teams`;
+const LABEL = 'Field and time';
+
+function SlotCard({ period, onPress }) {
+  const { fieldId } = period;
+  const field = useGetFieldQuery({ fieldId }).currentData;
+  const grid = useGetSlotGridQuery({ fieldId }).currentData;
+  return (
+    <Card isFlush onPress={onPress}>
+      <Photo
+        hasScrim
+        image={field?.photos[0]}
+        fallbackKey={fieldId}
+        style={styles.photo}
+      >
+        <Row justify="space-between">
+          {field && <Pill label={FORMAT_LABELS[field.format]} />}
+          <Pill icon="pencil-outline" tone="accent" label="Change" />
+        </Row>
+        <Stack>
+          <Text variant="section" color="onDark">
+            {formatPeriod(period)}
+          </Text>
+          {field && <Text color="onDark">{formatFieldName(field)}</Text>}
+        </Stack>
+      </Photo>
+      {field && grid && (
+        <Stack gap="sm" style={styles.amounts}>
+          <HalfBreakdown
+            {...getPosterAmounts(grid, period)}
+            currency={field.currency}
+          />
+        </Stack>
+      )}
+    </Card>
+  );
 }
 
 /** Shows the chosen `period`, and opens the field search to change it. */
 export function SlotField({ period, error }) {
   const navigation = useNavigation();
-  const queryArguments = [{ fieldId: period?.fieldId }, { skip: !period }];
-  const field = useGetFieldQuery(...queryArguments).currentData;
-  const grid = useGetSlotGridQuery(...queryArguments).currentData;
-  const lines = [
-    period && formatPeriod(period),
-    field && formatFieldName(field),
-  ];
-  return (
+  const openSlotSearch = () => navigation.navigate('ChallengeSlotSearch');
+  return period ? (
+    <InputFrame label={LABEL} error={error}>
+      <SlotCard period={period} onPress={openSlotSearch} />
+    </InputFrame>
+  ) : (
     <SelectField
-      label="Field and time"
+      label={LABEL}
       icon="calendar-blank-outline"
       placeholder="Pick a slot"
-      valueText={period && lines.filter(Boolean).join('\n')}
-      hint={
-        field &&
-        grid &&
-        joinDetails(
-          FORMAT_LABELS[field.format],
-          formatTotal(grid, period, field.currency),
-        )
-      }
       error={error}
-      onPress={() => navigation.navigate('ChallengeSlotSearch')}
+      onPress={openSlotSearch}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { gap: spacing.xxl, padding: 14 },
+  amounts: { padding: 14 },
+});

@@ -1,7 +1,7 @@
 import {
+  Button,
   Card,
   Notice,
-  Pill,
   QueryState,
   Screen,
   ScreenBody,
@@ -10,7 +10,7 @@ import {
 import { PriceBreakdown } from '../../bookings/components/PriceBreakdown';
 import { VenueCard } from '../../fields/components/VenueCard';
 import { BookingMatchCard } from '../../matches/components/BookingMatchCard';
-import { getStatusNotice, getStatusPill } from '../challengeLabels';
+import { getStatusNotice } from '../challengeLabels';
 import { AcceptSheet } from '../components/AcceptSheet';
 import { ChallengeActionBar } from '../components/ChallengeActionBar';
 import { ChallengeBooking } from '../components/ChallengeBooking';
@@ -37,18 +37,29 @@ export function ChallengeScreen({ navigation, route }) {
               booking={{ id: bookingId, status: 'confirmed' }}
             />
           )}
-          {(challenge.isConfirmed || !challenge.closureReason) && (
-            <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
+          {challenge.closureReason && !challenge.isConfirmed ? (
+            <Button
+              icon="plus"
+              label="Post a new challenge"
+              onPress={() => navigation.navigate('ChallengeForm')}
+            />
+          ) : (
+            <>
+              <HalvesCard challenge={challenge} secondsLeft={secondsLeft} />
+              <Card>
+                <PriceBreakdown
+                  booking={{ ...challenge, source: 'challenge' }}
+                />
+              </Card>
+              <VenueCard complex={challenge.field.complex} />
+            </>
           )}
-          <Card>
-            <PriceBreakdown booking={{ ...challenge, source: 'challenge' }} />
-          </Card>
-          <VenueCard complex={challenge.field.complex} />
           {hasOwnBooking && <ChallengeBooking bookingId={bookingId} />}
           <ChallengeCancellation challenge={challenge} />
         </ScreenBody>
         <ChallengeActionBar
           challenge={challenge}
+          secondsLeft={secondsLeft}
           onAccept={() => navigation.setParams({ isAccepting: true })}
         />
         <AcceptSheet
@@ -62,9 +73,7 @@ export function ChallengeScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Challenge">
-        {query.currentData && <Pill {...getStatusPill(query.currentData)} />}
-      </ScreenHeader>
+      <ScreenHeader title="Challenge" />
       <QueryState query={query}>{renderChallenge}</QueryState>
     </Screen>
   );
