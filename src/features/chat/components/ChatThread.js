@@ -1,28 +1,13 @@
 import { useRef, useState } from 'react';
-import { EmptyState, QueryState, ScreenBody, Stack } from '../../../components';
+import { QueryState, ScreenBody, Stack } from '../../../components';
 import { createStylesHook } from '../../../theme';
 import { MessageSafetySheets } from '../../safety/components/MessageSafetySheets';
 import { useChat } from '../useChat';
 import { ChatSkeleton } from './ChatSkeleton';
 import { Composer } from './Composer';
+import { ConversationIntro } from './ConversationIntro';
 import { MessageList } from './MessageList';
 import { MessageMenu } from './MessageMenu';
-
-function NoMessages({ conversation }) {
-  return (
-    <ScreenBody>
-      <EmptyState
-        icon="message-text-outline"
-        title="No messages yet"
-        message={
-          conversation.team
-            ? 'Say hello and plan the next match. Only your team can read this chat.'
-            : 'Agree on kit colours and where to meet. Everyone in the line-up can read this chat.'
-        }
-      />
-    </ScreenBody>
-  );
-}
 
 export function ChatThread({ conversation }) {
   const styles = useStyles();
@@ -42,12 +27,23 @@ export function ChatThread({ conversation }) {
         <QueryState query={chat.query} skeleton={<ChatSkeleton />}>
           {() =>
             chat.rows.length === 0 ? (
-              <NoMessages conversation={conversation} />
+              <ScreenBody>
+                <ConversationIntro
+                  conversation={conversation}
+                  title="No messages yet"
+                />
+              </ScreenBody>
             ) : (
               <MessageList
                 listRef={listRef}
                 query={chat.query}
                 rows={chat.rows}
+                intro={
+                  <ConversationIntro
+                    conversation={conversation}
+                    title="The chat starts here"
+                  />
+                }
                 canRetry={chat.isConnected}
                 onRetry={chat.retryMessage}
                 onSelect={setSelectedMessage}

@@ -10,6 +10,7 @@ export function Composer({ conversationId, isConnected, onSend }) {
   const [draft, setDraft] = useDraft(conversationId);
   const text = draft.trim();
   const excessLength = Array.from(text).length - MAX_TEXT_LENGTH;
+  const canSend = isConnected && text !== '' && excessLength <= 0;
 
   function sendDraft() {
     onSend(text);
@@ -43,8 +44,8 @@ export function Composer({ conversationId, isConnected, onSend }) {
         <IconButton
           icon="send"
           label="Send"
-          variant="primary"
-          isDisabled={!isConnected || !text || excessLength > 0}
+          variant={canSend ? 'primary' : undefined}
+          isDisabled={!canSend}
           onPress={sendDraft}
         />
       </Row>

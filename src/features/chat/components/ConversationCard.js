@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Card, IconTile, Row, Stack, Text } from '../../../components';
+import { Card, Row, Stack, Text } from '../../../components';
 import { createStylesHook, radii, spacing } from '../../../theme';
+import { formatBadgeCount } from '../../../utils/text';
 import { useAccount } from '../../account/useAccount';
-import { Crest } from '../../teams/components/Crest';
 import { describeConversation, formatActivityTime } from '../chatLabels';
 import { selectDraft, selectOutbox } from '../chatSlice';
-
-const ICON_SIZE = 48;
+import { ConversationIcon } from './ConversationIcon';
 
 /** Unsent text comes before the last message, so that the user notices it. */
 function usePreview({ id, lastMessage, unreadCount }) {
@@ -36,7 +35,7 @@ function usePreview({ id, lastMessage, unreadCount }) {
 export function ConversationCard({ conversation }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id, title, team, lastMessage, unreadCount } = conversation;
+  const { id, title, lastMessage, unreadCount } = conversation;
   const preview = usePreview(conversation);
   const description = describeConversation(conversation);
   return (
@@ -52,19 +51,12 @@ export function ConversationCard({ conversation }) {
       onPress={() => navigation.navigate('Chat', { conversationId: id })}
     >
       <Row gap="md">
-        {team ? (
-          <Crest team={team} size={ICON_SIZE} />
-        ) : (
-          <IconTile icon="soccer" size={ICON_SIZE} isRound />
-        )}
-        <Stack fill gap="xs">
+        <ConversationIcon conversation={conversation} size={48} />
+        <Stack fill>
           <Row align="flex-start">
             <Stack fill>
               <Text variant="row" numberOfLines={2}>
                 {title}
-              </Text>
-              <Text variant="detail" color="muted" numberOfLines={1}>
-                {description}
               </Text>
             </Stack>
             {lastMessage && (
@@ -76,7 +68,10 @@ export function ConversationCard({ conversation }) {
               </Text>
             )}
           </Row>
-          <Row>
+          <Text variant="detail" color="muted">
+            {description}
+          </Text>
+          <Row style={styles.preview}>
             <Stack fill>
               <Text color={preview.color} numberOfLines={1}>
                 {preview.text.replace(/\s+/g, ' ')}
@@ -85,7 +80,7 @@ export function ConversationCard({ conversation }) {
             {unreadCount > 0 && (
               <View style={styles.badge}>
                 <Text variant="tag" color="onPrimary">
-                  {unreadCount > 99 ? '99+' : unreadCount}
+                  {formatBadgeCount(unreadCount)}
                 </Text>
               </View>
             )}
@@ -97,6 +92,7 @@ export function ConversationCard({ conversation }) {
 }
 
 const useStyles = createStylesHook(colors => ({
+  preview: { marginTop: spacing.xs },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',

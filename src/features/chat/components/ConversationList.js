@@ -1,11 +1,12 @@
 import { useListConversationsInfiniteQuery } from '../../../api';
-import { EmptyState, PaginatedList } from '../../../components';
+import { EmptyState, PaginatedList, RowSkeleton } from '../../../components';
 import { ConversationCard } from './ConversationCard';
 
 export function ConversationList({ onShowTeams }) {
   return (
     <PaginatedList
       query={useListConversationsInfiniteQuery()}
+      skeleton={<RowSkeleton />}
       renderItem={conversation => (
         <ConversationCard conversation={conversation} />
       )}

@@ -30,13 +30,13 @@ function EarlierMessagesStatus({ query }) {
       />
     );
   }
-  return query.hasNextPage ? (
+  return (
     <RetryButton label="Load earlier messages" onPress={query.fetchNextPage} />
-  ) : null;
+  );
 }
 
 /** An inverted list: the latest message is at offset 0. Other props go to each MessageRow. */
-export function MessageList({ listRef, query, rows, ...rowProps }) {
+export function MessageList({ listRef, query, rows, intro, ...rowProps }) {
   const isMotionReduced = useIsMotionReduced();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasRefetchFailed = query.isError && !query.isFetchNextPageError;
@@ -52,6 +52,7 @@ export function MessageList({ listRef, query, rows, ...rowProps }) {
       <FlatList
         ref={listRef}
         inverted
+        focusable
         data={rows}
         renderItem={({ item }) => <MessageRow row={item} {...rowProps} />}
         initialNumToRender={20}
@@ -62,7 +63,9 @@ export function MessageList({ listRef, query, rows, ...rowProps }) {
         maintainVisibleContentPosition={POSITION_OPTIONS}
         keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
         keyboardShouldPersistTaps="handled"
-        ListFooterComponent={<EarlierMessagesStatus query={query} />}
+        ListFooterComponent={
+          query.hasNextPage ? <EarlierMessagesStatus query={query} /> : intro
+        }
         contentContainerStyle={styles.content}
       />
       {hasRefetchFailed && rowProps.canRetry && (
