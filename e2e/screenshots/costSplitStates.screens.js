@@ -2,7 +2,7 @@ import { createUser, decidePayment } from '../support/api';
 import { test } from '../support/fixtures';
 import { createInvitableMatch } from '../support/matchDay';
 import { tapButton } from '../support/screens';
-import { captureWithText } from './capture';
+import { captureScreen, captureWithText } from './capture';
 
 test('a split that is repeated, then cancelled', async ({
   openApp,
@@ -24,7 +24,7 @@ test('a split that is repeated, then cancelled', async ({
   await player.put(`${splitPath}/shares/${cashPayer.id}/cash`, {
     expectedAmount: 5400,
   });
-  await addInvitee('Sara');
+  await addInvitee('Maximiliana Fernández de la Torre y Ruiz');
   const page = await openApp(player, splitPath);
 
   await tapButton(page, /The line-up has changed/);
@@ -32,6 +32,12 @@ test('a split that is repeated, then cancelled', async ({
 
   await tapButton(page, 'Request new shares');
   await captureWithText(page, 'You owe €13.50', 'cost-split-overpaid');
+
+  const anchor = page.getByRole('button', { name: /Owes/ });
+  await captureScreen(page, 'cost-split-shares', { anchor });
+  await anchor.click();
+  await captureWithText(page, 'Mark cash received', 'cost-split-long-name');
+  await tapButton(page, 'Not now');
 
   await player.post(`/bookings/${match.bookingId}/cancel`, {});
   await captureWithText(page, 'You owe €54.00', 'cost-split-cancelled');

@@ -1,8 +1,9 @@
 import { formatMoney } from '../../utils/money';
 import { formatCount, joinDetails } from '../../utils/text';
 
-const sumOutstandingAmounts = shares =>
-  shares.reduce((sum, share) => sum + share.outstandingAmount, 0);
+/** What the booker of a cancelled booking still owes the teammates. */
+export const getAmountToReturn = ({ shares }) =>
+  shares.reduce((sum, share) => sum - share.outstandingAmount, 0);
 
 export const countPaidShares = shares =>
   shares.filter(share => share.outstandingAmount <= 0).length;
@@ -36,7 +37,7 @@ export function getSharePill(
   return { label: 'Paid', tone: 'success', icon: 'check' };
 }
 
-/** "€23.14 · €20.00 in the app · €3.14 in cash" */
+/** "€23.14 share · €20.00 paid in the app · €3.14 paid in cash" */
 export function describeShare(
   { amount, paidAmount, refundedAmount, cashAmount },
   currency,
@@ -44,17 +45,17 @@ export function describeShare(
   const formatPart = (part, suffix) =>
     part === amount ? suffix : `${formatMoney(part, currency)} ${suffix}`;
   return joinDetails(
-    amount ? formatMoney(amount, currency) : 'No share',
-    paidAmount > 0 && formatPart(paidAmount, 'in the app'),
+    amount ? `${formatMoney(amount, currency)} share` : 'No share',
+    paidAmount > 0 && formatPart(paidAmount, 'paid in the app'),
     refundedAmount > 0 && formatPart(refundedAmount, 'refunded'),
-    cashAmount > 0 && formatPart(cashAmount, 'in cash'),
+    cashAmount > 0 && formatPart(cashAmount, 'paid in cash'),
     cashAmount < 0 && `${formatMoney(-cashAmount, currency)} paid back`,
   );
 }
 
 function summarizeTeammateShares(split) {
   if (split.isCancelled) {
-    const owedAmount = -sumOutstandingAmounts(split.shares);
+    const owedAmount = getAmountToReturn(split);
     return owedAmount > 0
       ? `Cancelled. You have ${formatMoney(owedAmount, split.currency)} to give back`
       : 'Cancelled. Nothing left to settle';

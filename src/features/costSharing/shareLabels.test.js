@@ -8,18 +8,22 @@ const createShare = (amount, paidAmount, cashAmount) => ({
 });
 
 test.each([
-  [createShare(2314, 0, 0), 'Owes €23.14', '€23.14'],
-  [createShare(2314, 2314, 0), 'Paid', '€23.14 · in the app'],
+  [createShare(2314, 0, 0), 'Owes €23.14', '€23.14 share'],
+  [createShare(2314, 2314, 0), 'Paid', '€23.14 share · paid in the app'],
   [
     createShare(2314, 2000, 314),
     'Paid',
-    '€23.14 · €20.00 in the app · €3.14 in cash',
+    '€23.14 share · €20.00 paid in the app · €3.14 paid in cash',
   ],
-  [createShare(0, 2314, 0), 'You owe €23.14', 'No share · €23.14 in the app'],
+  [
+    createShare(0, 2314, 0),
+    'You owe €23.14',
+    'No share · €23.14 paid in the app',
+  ],
   [
     createShare(0, 2314, -2314),
     'Settled',
-    'No share · €23.14 in the app · €23.14 paid back',
+    'No share · €23.14 paid in the app · €23.14 paid back',
   ],
   [
     { ...createShare(0, 0, 0), refundedAmount: 2314 },

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, ListRow } from '../../../components';
+import { LinkCard, ListRow } from '../../../components';
 import { useBookingMatch } from '../../matches/useBookingMatch';
 import { summarizeSplit } from '../shareLabels';
 import { useCostSplit } from '../useCostSplit';
@@ -9,15 +8,14 @@ import { useCostSplit } from '../useCostSplit';
 export const hasSplitToShow = split =>
   Boolean(split?.ownShare || (split?.isBooker && !split.isCancelled));
 
-export function CostSplitRow({ matchId, split, style }) {
+export function CostSplitRow({ matchId, split, RowComponent = ListRow }) {
   const navigation = useNavigation();
   return (
-    <ListRow
+    <RowComponent
       icon="call-split"
       title={split.isBooker ? 'Split the cost' : 'Your share'}
       subtitle={summarizeSplit(split)}
       onPress={() => navigation.navigate('CostSplit', { matchId })}
-      style={style}
     />
   );
 }
@@ -26,9 +24,7 @@ function MatchSplitCard({ matchId }) {
   const { split } = useCostSplit(matchId);
   return (
     hasSplitToShow(split) && (
-      <Card isFlush>
-        <CostSplitRow matchId={matchId} split={split} style={styles.row} />
-      </Card>
+      <CostSplitRow matchId={matchId} split={split} RowComponent={LinkCard} />
     )
   );
 }
@@ -37,5 +33,3 @@ export function BookingSplitCard({ booking }) {
   const match = useBookingMatch(booking);
   return match ? <MatchSplitCard matchId={match.id} /> : null;
 }
-
-const styles = StyleSheet.create({ row: { padding: 14 } });

@@ -1,8 +1,42 @@
 import { useState } from 'react';
-import { Avatar, Card, ListRow, Pill } from '../../../components';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Pill,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components';
 import { createStylesHook, spacing } from '../../../theme';
 import { describeShare, getSharePill, hasCashAction } from '../shareLabels';
 import { CashSheet } from './CashSheet';
+
+function ShareRow({ share, split, onPress, style }) {
+  const styles = useStyles();
+  const content = (
+    <Row gap="md" style={[styles.row, style]}>
+      <Avatar user={share.user} />
+      <Stack fill gap="xs">
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="row" style={styles.name}>
+            {share.user.nickname}
+          </Text>
+          <Pill {...getSharePill(share, split)} />
+        </Row>
+        <Text variant="detail" color="muted">
+          {describeShare(share, split.currency)}
+        </Text>
+      </Stack>
+    </Row>
+  );
+  return hasCashAction(share) ? (
+    <Touchable onPress={onPress}>{content}</Touchable>
+  ) : (
+    <View accessible>{content}</View>
+  );
+}
 
 /** Who has paid. A row that has cash to record or undo opens a sheet. */
 export function ShareList({ matchId, split }) {
@@ -12,18 +46,12 @@ export function ShareList({ matchId, split }) {
   return (
     <Card isFlush>
       {split.shares.map((share, index) => (
-        <ListRow
+        <ShareRow
           key={share.user.id}
-          leading={<Avatar user={share.user} />}
-          title={share.user.nickname}
-          subtitle={describeShare(share, split.currency)}
-          trailing={<Pill {...getSharePill(share, split)} />}
-          onPress={
-            hasCashAction(share)
-              ? () => setSelection({ share, isVisible: true })
-              : undefined
-          }
-          style={[styles.row, index > 0 && styles.divided]}
+          share={share}
+          split={split}
+          onPress={() => setSelection({ share, isVisible: true })}
+          style={index > 0 && styles.divided}
         />
       ))}
       {selection && (
@@ -39,6 +67,7 @@ export function ShareList({ matchId, split }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: { padding: spacing.md },
+  name: { flexShrink: 1 },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

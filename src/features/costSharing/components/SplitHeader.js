@@ -16,18 +16,19 @@ export function SplitHeader({ split, caption, amount, progress, children }) {
         </Text>
         <Text color="onDark">{split.description}</Text>
       </Stack>
-      <Stack gap="md" style={styles.body}>
-        {progress && (
-          <Stack gap="sm">
-            <Text variant="row" aria-live="polite">
-              {progress.label}
-            </Text>
-
-            <Meter value={progress.value} max={progress.max} />
-          </Stack>
-        )}
-        {children}
-      </Stack>
+      {children && (
+        <Stack gap="md" style={styles.body}>
+          {progress && (
+            <Stack gap="sm">
+              <Text variant="row" aria-live="polite">
+                {progress.label}
+              </Text>
+              <Meter value={progress.value} max={progress.max} />
+            </Stack>
+          )}
+          {children}
+        </Stack>
+      )}
     </Card>
   );
 }

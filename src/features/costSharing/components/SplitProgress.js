@@ -13,10 +13,12 @@ import { showToast } from '../../../store/toastSlice';
 import { formatDateTime } from '../../../utils/time';
 import {
   countPaidShares,
+  getAmountToReturn,
   hasCashAction,
   listCurrentShares,
   summarizeSplit,
 } from '../shareLabels';
+import { BookerShare } from './BookerShare';
 import { ShareList } from './ShareList';
 import { SplitHeader } from './SplitHeader';
 
@@ -49,50 +51,6 @@ function ReminderButton({ matchId, split }) {
   );
 }
 
-function BookerAmounts({ split }) {
-  const { ownShare, balance, currency } = split;
-  const { outstandingAmount, paidAmount, cashAmount } = ownShare;
-  return (
-    <>
-      <AmountRow
-        label="Your share"
-        amount={ownShare.amount}
-        currency={currency}
-      />
-      {paidAmount > 0 && (
-        <AmountRow
-          label="You have paid"
-          amount={paidAmount}
-          currency={currency}
-        />
-      )}
-      {cashAmount !== 0 && (
-        <AmountRow
-          label={cashAmount < 0 ? 'Cash you received' : 'Cash you gave back'}
-          amount={Math.abs(cashAmount)}
-          currency={currency}
-        />
-      )}
-      {outstandingAmount !== 0 && (
-        <AmountRow
-          label={
-            outstandingAmount < 0
-              ? 'Still to come back to you'
-              : 'Still for you to pay'
-          }
-          amount={Math.abs(outstandingAmount)}
-          currency={currency}
-        />
-      )}
-      <AmountRow
-        label="Left on the booking"
-        amount={balance}
-        currency={currency}
-      />
-    </>
-  );
-}
-
 /** The booker's view of a requested split. */
 export function SplitProgress({ matchId, split, onSplitAgain }) {
   const shares = listCurrentShares(split);
@@ -100,7 +58,13 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
   const hasProgress = !split.isCancelled && shares.length > 0;
   return (
     <>
-      {!split.isCancelled && (
+      {split.isCancelled ? (
+        <SplitHeader
+          split={split}
+          caption="Left to give back"
+          amount={getAmountToReturn(split)}
+        />
+      ) : (
         <SplitHeader
           split={split}
           caption={split.isHalf ? "Your team's half" : 'Total'}
@@ -113,7 +77,11 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
             }
           }
         >
-          <BookerAmounts split={split} />
+          <AmountRow
+            label="Left on the booking"
+            amount={split.balance}
+            currency={split.currency}
+          />
           {hasDebtor && <ReminderButton matchId={matchId} split={split} />}
         </SplitHeader>
       )}
@@ -138,6 +106,7 @@ export function SplitProgress({ matchId, split, onSplitAgain }) {
           <ShareList matchId={matchId} split={split} />
         </>
       )}
+      {!split.isCancelled && <BookerShare split={split} />}
     </>
   );
 }

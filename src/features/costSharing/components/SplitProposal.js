@@ -73,7 +73,8 @@ export function SplitProposal({ matchId, split, onRefresh, onClose }) {
         />
         {onClose && (
           <Button
-            variant="secondary"
+            isCompact
+            variant="text"
             label="Keep current shares"
             onPress={onClose}
           />
