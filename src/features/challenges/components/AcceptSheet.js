@@ -98,6 +98,15 @@ export function AcceptSheet({ challenge, isVisible, onClose }) {
         </>
       }
     >
+      {option && (
+        <InputFrame label="Your team">
+          <TeamPicker
+            teams={options.map(({ team }) => team)}
+            value={option.team.id}
+            onChange={setTeamId}
+          />
+        </InputFrame>
+      )}
       <Card>
         <Stack>
           <Text variant="row">{formatPeriod(challenge)}</Text>
@@ -112,15 +121,6 @@ export function AcceptSheet({ challenge, isVisible, onClose }) {
           currency={currency}
         />
       </Card>
-      {option && (
-        <InputFrame label="Your team">
-          <TeamPicker
-            teams={options.map(({ team }) => team)}
-            value={option.team.id}
-            onChange={setTeamId}
-          />
-        </InputFrame>
-      )}
       {!refusalMessage && (
         <Text variant="detail" color="muted">
           Both teams have 30 minutes to pay. If the other team doesn't, you get

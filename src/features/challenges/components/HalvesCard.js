@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Card, IconTile, Pill, Row, Stack, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { formatCountdown } from '../../../utils/time';
@@ -17,9 +18,11 @@ function HalfRow({ team, half, currency }) {
       )}
       <Stack fill gap="xs">
         <Text variant="row">{team?.name ?? 'The team that accepts'}</Text>
-        <Row wrap gap="xs" justify="space-between">
+        <Row wrap gap="xs">
           <Pill {...HALF_STATUS_PILLS[half.status]} />
-          <Text variant="section">{formatMoney(half.amount, currency)}</Text>
+          <Text variant="section" style={styles.amount}>
+            {formatMoney(half.amount, currency)}
+          </Text>
         </Row>
       </Stack>
     </Row>
@@ -53,3 +56,5 @@ export function HalvesCard({ challenge, secondsLeft }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' } });

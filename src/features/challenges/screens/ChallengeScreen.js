@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import {
   Button,
   Card,
@@ -23,13 +24,20 @@ import { useLiveChallenge } from '../useLiveChallenge';
 export function ChallengeScreen({ navigation, route }) {
   const { challengeId, isAccepting } = route.params;
   const { query, secondsLeft } = useLiveChallenge(challengeId);
+  const scrollRef = useRef(null);
+  const status = query.currentData?.status;
+
+  // The notice that explains a new status is at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [status]);
 
   function renderChallenge(challenge) {
     const { bookingId } = challenge;
     const hasOwnBooking = challenge.isConfirmed && challenge.ownSide !== null;
     return (
       <>
-        <ScreenBody onRefresh={query.refetch}>
+        <ScreenBody ref={scrollRef} onRefresh={query.refetch}>
           <Notice {...getStatusNotice(challenge)} />
           <ChallengeHero challenge={challenge} />
           {hasOwnBooking && !challenge.closureReason && (
