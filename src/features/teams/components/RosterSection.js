@@ -24,7 +24,7 @@ export function RosterSection({ team }) {
         users={team.members}
         renderAccessory={member =>
           member.id === team.captainId ? (
-            <Pill label="Captain" tone="accent" icon="crown" />
+            <Pill label="Captain" tone="accent" />
           ) : (
             team.relation === 'captain' && (
               <MemberMenu team={team} member={member} />
