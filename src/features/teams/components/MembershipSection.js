@@ -63,15 +63,15 @@ export function MembershipSection({ team }) {
       return null;
     case 'invited':
       return (
-        <Card isHighlighted>
+        <Card>
           <Text variant="row">You're invited to join this team</Text>
           <PendingActions {...pendingKey} subject={team.name} />
         </Card>
       );
     case 'requested':
       return (
-        <Card isHighlighted>
-          <Text variant="row">Request sent. The captain will answer it.</Text>
+        <Card>
+          <Text variant="row">Request sent to the captain</Text>
           <DiscardPendingButton {...pendingKey} label="Withdraw request" />
         </Card>
       );

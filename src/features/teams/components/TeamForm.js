@@ -31,7 +31,7 @@ export function TeamForm({ team = NEW_TEAM, submitLabel, onSubmit }) {
           form={form}
           name="name"
           label="Team name"
-          placeholder="North Wolves"
+          placeholder="e.g. North Wolves"
           autoCapitalize="words"
           maxLength={40}
         />
