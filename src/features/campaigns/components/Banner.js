@@ -1,24 +1,32 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Photo, Pill, Stack, Text } from '../../../components';
-import { radii, spacing } from '../../../theme';
+import { createStylesHook, radii, spacing } from '../../../theme';
 
-// Keeps the text clear of the carousel's page dots.
-const PAGE_DOTS_WIDTH = 84;
+const SPONSORED_PILL = { label: 'Sponsored', tone: 'overlay' };
 
-/** A campaign as players see it. The owner's list and preview show the same component. */
-export function Banner({ image, headline, targetName, style }) {
+/** A campaign as players see it. `trailingWidth` is kept clear after `targetName`. */
+export function Banner({
+  image,
+  headline,
+  targetName,
+  pillProps = SPONSORED_PILL,
+  trailingWidth,
+  style,
+}) {
+  const styles = useStyles();
   return (
     <Photo hasScrim image={image} style={[styles.banner, style]}>
-      <Pill label="Sponsored" tone="overlay" style={styles.pill} />
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
+      <Pill {...pillProps} style={styles.pill} />
       <Stack>
-        <Text variant="heading" color="onDark" numberOfLines={2}>
+        <Text variant="heading" color="onDark" numberOfLines={3}>
           {headline}
         </Text>
         <Text
           variant="detail"
           color="onDark"
-          numberOfLines={1}
-          style={styles.targetName}
+          numberOfLines={2}
+          style={{ marginRight: trailingWidth }}
         >
           {targetName}
         </Text>
@@ -27,15 +35,16 @@ export function Banner({ image, headline, targetName, style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   banner: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    gap: spacing.lg,
     minHeight: 124,
     padding: 14,
     borderRadius: radii.xl,
   },
+  // A long headline starts above the scrim's dark part, and the photo may be bright.
+  shade: { backgroundColor: colors.scrim, opacity: 0.25 },
   pill: { alignSelf: 'flex-start' },
-  targetName: { marginRight: PAGE_DOTS_WIDTH },
-});
+}));

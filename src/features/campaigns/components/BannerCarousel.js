@@ -8,6 +8,12 @@ import { ReportButton } from '../../safety/components/ReportButton';
 import { useImpression } from '../useImpression';
 import { Banner } from './Banner';
 
+const DOT_SIZE = 6;
+const ACTIVE_DOT_WIDTH = 22;
+
+const computeDotsWidth = count =>
+  ACTIVE_DOT_WIDTH + count * (DOT_SIZE + spacing.xs);
+
 function PageDots({ count, activeIndex }) {
   const styles = useStyles();
   return (
@@ -64,6 +70,7 @@ export function BannerCarousel({ banners }) {
               image={banner.image}
               headline={banner.headline}
               targetName={banner.target.name}
+              trailingWidth={computeDotsWidth(banners.length)}
             />
           </Touchable>
         ))}
@@ -86,7 +93,7 @@ export function BannerCarousel({ banners }) {
 const useStyles = createStylesHook(colors => ({
   pager: { marginHorizontal: -spacing.lg },
   page: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  reportButton: { position: 'absolute', top: spacing.xs, right: spacing.xl },
+  reportButton: { position: 'absolute', top: spacing.sm, right: spacing.xxl },
   dots: {
     position: 'absolute',
     right: spacing.xxxl,
@@ -94,10 +101,10 @@ const useStyles = createStylesHook(colors => ({
     pointerEvents: 'none',
   },
   dot: {
-    width: 6,
-    height: 6,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
     borderRadius: radii.full,
     backgroundColor: colors.onDarkMuted,
   },
-  activeDot: { width: 22, backgroundColor: colors.primary },
+  activeDot: { width: ACTIVE_DOT_WIDTH, backgroundColor: colors.primary },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Notice, Pill, Row, Stack, Text } from '../../../components';
+import { Card, Notice, Row, Stack, Text } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/time';
 import { Banner } from './Banner';
@@ -42,21 +42,19 @@ export function CampaignCard({ campaign }) {
         image={campaign.image}
         headline={campaign.headline}
         targetName={campaign.target.name}
+        pillProps={DELIVERY_PILLS[delivery]}
         style={styles.banner}
       />
       <Stack gap="md" style={styles.details}>
-        <Row align="flex-start">
-          <Stack fill>
-            <Text variant="row">
-              {formatDate(campaign.startDate, 'd MMM')} –{' '}
-              {formatDate(campaign.endDate, 'd MMM yyyy')}
-            </Text>
-            <Text variant="detail" color="muted">
-              {campaign.regions.map(region => region.name).join(', ')}
-            </Text>
-          </Stack>
-          <Pill {...DELIVERY_PILLS[delivery]} />
-        </Row>
+        <Stack>
+          <Text variant="row">
+            {formatDate(campaign.startDate, 'd MMM')} –{' '}
+            {formatDate(campaign.endDate, 'd MMM yyyy')}
+          </Text>
+          <Text variant="detail" color="muted">
+            {campaign.regions.map(region => region.name).join(', ')}
+          </Text>
+        </Stack>
         <Notice tone="warning" message={DELIVERY_WARNINGS[delivery]} />
         <Row>
           <Statistic label="Views" value={impressions.toLocaleString('en')} />

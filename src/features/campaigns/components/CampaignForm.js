@@ -23,8 +23,10 @@ import { useApiForm } from '../../../hooks/useApiForm';
 import { addDaysToDate } from '../../../utils/time';
 import { useAccount } from '../../account/useAccount';
 import { Banner } from './Banner';
+import { TargetInput } from './TargetInput';
 
 const DEFAULT_DAY_COUNT = 14;
+const MAX_HEADLINE_LENGTH = 40;
 
 /** Edits `campaign`, or creates one without it. */
 export function CampaignForm({ campaign, targets, regions, today }) {
@@ -40,7 +42,11 @@ export function CampaignForm({ campaign, targets, regions, today }) {
     defaultValues: {
       imageId: campaign?.image.id ?? null,
       headline: campaign?.headline ?? '',
-      target: (campaign?.target ?? targets[0]).id,
+      target: (
+        campaign?.target ??
+        targets.find(({ isListed }) => isListed) ??
+        targets[0]
+      ).id,
       regionIds: (campaign?.regions ?? [account.region]).map(({ id }) => id),
       startDate: campaign?.startDate ?? today,
       endDate: campaign?.endDate ?? addDaysToDate(today, DEFAULT_DAY_COUNT - 1),
@@ -70,7 +76,7 @@ export function CampaignForm({ campaign, targets, regions, today }) {
     <>
       <ScreenBody>
         <Stack gap="xl">
-          <InputFrame label="Preview" hint="How players see it on Home.">
+          <InputFrame label="How players see it on Home">
             <Banner
               image={image}
               headline={headline.trim() || 'Your headline'}
@@ -93,19 +99,11 @@ export function CampaignForm({ campaign, targets, regions, today }) {
             name="headline"
             label="Headline"
             placeholder="Weekday mornings from 20% off"
-            hint="Up to 40 characters."
+            hint={`${headline.length} of ${MAX_HEADLINE_LENGTH} characters`}
+            maxLength={MAX_HEADLINE_LENGTH}
           />
-          <FormField form={form} name="target" label="A tap opens">
-            {input => (
-              <ChipGroup
-                label="A tap opens"
-                options={targets.map(({ id, name }) => ({
-                  value: id,
-                  label: name,
-                }))}
-                {...input}
-              />
-            )}
+          <FormField form={form} name="target">
+            {input => <TargetInput targets={targets} {...input} />}
           </FormField>
           <FormField form={form} name="regionIds" label="Show to players in">
             {input => (
@@ -136,8 +134,7 @@ export function CampaignForm({ campaign, targets, regions, today }) {
       </ScreenBody>
       <FormFooter
         errorMessage={
-          form.formError ??
-          (hasInputErrors && 'Check the marked details above.')
+          form.formError ?? (hasInputErrors && 'Check the marked details.')
         }
       >
         <Row>

@@ -1,22 +1,21 @@
-import { useListCampaignsInfiniteQuery } from '../../../api';
+import { listPageItems, useListCampaignsInfiniteQuery } from '../../../api';
 import {
   EmptyState,
   IconButton,
   PaginatedList,
   Screen,
   ScreenHeader,
+  Text,
 } from '../../../components';
 import { CampaignCard } from '../components/CampaignCard';
 
 export function CampaignsScreen({ navigation }) {
   const query = useListCampaignsInfiniteQuery();
+  const hasCampaigns = listPageItems(query.currentData).length > 0;
   const openForm = () => navigation.navigate('CampaignForm');
   return (
     <Screen>
-      <ScreenHeader
-        title="Banner campaigns"
-        subtitle="Each player counts once a day"
-      >
+      <ScreenHeader title="Campaigns">
         <IconButton
           icon="plus"
           label="New campaign"
@@ -26,6 +25,13 @@ export function CampaignsScreen({ navigation }) {
       </ScreenHeader>
       <PaginatedList
         query={query}
+        header={
+          hasCampaigns ? (
+            <Text variant="detail" color="muted">
+              Views and taps count each player once a day.
+            </Text>
+          ) : null
+        }
         renderItem={campaign => <CampaignCard campaign={campaign} />}
         empty={
           <EmptyState
