@@ -19,12 +19,12 @@ test('a deposit reaches the dashboard, the settlement and its export', async ({
   await tapButton(page, /^Settlement/);
   await expect(
     page.getByRole('button', {
-      name: /^Peña "Sur", FC.*48\.60.*12\.00.*36\.60/,
+      name: /^Peña "Sur", FC.*36\.60.*48\.60.paid.*12\.00.fee/,
     }),
   ).toBeVisible();
 
   const download = page.waitForEvent('download');
-  await tapButton(page, /^Export .* as CSV/);
+  await tapButton(page, 'Export as CSV');
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain('"Peña ""Sur"", FC"');
   expect(csv).toContain('48.60,12.00,0.00,36.60');

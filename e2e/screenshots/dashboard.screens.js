@@ -2,9 +2,6 @@ import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton } from '../support/screens';
 import { captureScreen, signInDemoUser } from './capture';
 
-const scrollToText = (page, text) =>
-  getVisibleText(page, text).evaluate(element => element.scrollIntoView());
-
 test('dashboard and settlement', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('carmen'));
   await expect(getVisibleText(page, /hours booked/)).toBeVisible();
@@ -14,12 +11,19 @@ test('dashboard and settlement', async ({ openApp }) => {
   await expect(getVisibleText(page, /hours booked/)).toBeVisible();
   await captureScreen(page, 'dashboard-previous-month');
 
-  await scrollToText(page, /^Occupancy in/);
-  await captureScreen(page, 'dashboard-occupancy');
+  await captureScreen(page, 'dashboard-today', {
+    anchor: getVisibleText(page, /^Occupancy in/),
+  });
+  await captureScreen(page, 'dashboard-occupancy', {
+    anchor: getVisibleText(page, /^All fields/),
+  });
 
   await tapButton(page, /^Settlement/);
   await expect(getVisibleText(page, 'Net revenue')).toBeVisible();
   await captureScreen(page, 'settlement');
+  await captureScreen(page, 'settlement-lines', {
+    anchor: getVisibleText(page, / paid on /).nth(1),
+  });
 });
 
 test('dashboard and settlement without bookings', async ({

@@ -6,14 +6,15 @@ import {
   useGetTodayBookingsQuery,
 } from '../../../api';
 import {
+  Card,
   CardSkeleton,
-  ListRow,
+  LinkCard,
   QueryState,
+  Row,
   ScreenBody,
   SectionHeader,
   Skeleton,
   SkeletonBlock,
-  Stack,
 } from '../../../components';
 import { radii } from '../../../theme';
 import { SetupProgressCard } from '../../ownerVenues/components/SetupProgressCard';
@@ -23,12 +24,23 @@ import { RevenueCard } from './RevenueCard';
 import { StatisticTiles } from './StatisticTiles';
 import { TodaySection } from './TodaySection';
 
+const SKELETON_BAR_HEIGHTS = [70, 100, 85, 120, 140];
+
 function DashboardSkeleton() {
   return (
     <Skeleton>
-      <SkeletonBlock height={290} radius={radii.lg} />
+      <Card>
+        <SkeletonBlock width="40%" />
+        <SkeletonBlock width="60%" height={36} />
+        <Row align="flex-end" justify="space-around">
+          {SKELETON_BAR_HEIGHTS.map(height => (
+            <SkeletonBlock key={height} width={28} height={height} />
+          ))}
+        </Row>
+        <SkeletonBlock height={44} />
+      </Card>
       <SkeletonBlock height={62} radius={radii.lg} />
-      <SkeletonBlock height={140} radius={radii.lg} />
+      <SkeletonBlock height={66} radius={radii.lg} />
     </Skeleton>
   );
 }
@@ -83,20 +95,12 @@ export function DashboardOverview({ complex }) {
             >
               {({ occupancy }) => <OccupancyCard occupancy={occupancy} />}
             </QueryState>
-            <Stack>
-              <ListRow
-                icon="bank-outline"
-                title="Settlement"
-                subtitle={`Every payment and refund in ${formatMonth(month)}`}
-                onPress={() => navigation.navigate('Settlement', { month })}
-              />
-              <ListRow
-                icon="bullhorn-outline"
-                title="Banner campaigns"
-                subtitle="Ad views and taps add up all your campaigns"
-                onPress={() => navigation.navigate('Campaigns')}
-              />
-            </Stack>
+            <LinkCard
+              icon="bullhorn-outline"
+              title="Banner campaigns"
+              subtitle="Promote a field or a tournament"
+              onPress={() => navigation.navigate('Campaigns')}
+            />
           </>
         )}
       </QueryState>

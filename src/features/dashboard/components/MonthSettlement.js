@@ -8,7 +8,6 @@ import {
   Button,
   CardSkeleton,
   EmptyState,
-  FormFooter,
   PaginatedList,
   QueryState,
 } from '../../../components';
@@ -31,43 +30,37 @@ export function MonthSettlement({ complex, month }) {
   const refetch = () =>
     Promise.all([totalsQuery.refetch(), linesQuery.refetch()]);
   return (
-    <>
-      <PaginatedList
-        query={{ ...linesQuery, refetch }}
-        header={
-          hasLines ? (
-            <QueryState
-              query={totalsQuery}
-              skeleton={<CardSkeleton count={1} />}
-            >
-              {totals => (
-                <SettlementTotalsCard totals={totals} currency={currency} />
-              )}
-            </QueryState>
-          ) : null
-        }
-        renderItem={line => (
-          <SettlementLineCard line={line} currency={currency} />
-        )}
-        empty={
-          <EmptyState
-            icon="bank-outline"
-            title={`No payments in ${formatMonth(month)}`}
-            message="Payments made in the app, and those you record at the venue, will be listed here."
-          />
-        }
-      />
-      {hasLines && (
-        <FormFooter>
-          <Button
-            requiresNetwork
-            icon="tray-arrow-up"
-            label={`Export ${formatMonth(month)} as CSV`}
-            isLoading={isExporting}
-            onPress={shareCsv}
-          />
-        </FormFooter>
+    <PaginatedList
+      query={{ ...linesQuery, refetch }}
+      header={
+        hasLines ? (
+          <QueryState query={totalsQuery} skeleton={<CardSkeleton count={1} />}>
+            {totals => (
+              <SettlementTotalsCard totals={totals} currency={currency}>
+                <Button
+                  isCompact
+                  requiresNetwork
+                  variant="secondary"
+                  icon="tray-arrow-up"
+                  label="Export as CSV"
+                  isLoading={isExporting}
+                  onPress={shareCsv}
+                />
+              </SettlementTotalsCard>
+            )}
+          </QueryState>
+        ) : null
+      }
+      renderItem={line => (
+        <SettlementLineCard line={line} currency={currency} />
       )}
-    </>
+      empty={
+        <EmptyState
+          icon="bank-outline"
+          title={`No payments in ${formatMonth(month)}`}
+          message="Payments in the app and at the venue appear here."
+        />
+      }
+    />
   );
 }

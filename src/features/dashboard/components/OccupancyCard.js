@@ -6,7 +6,7 @@ import { formatHour } from '../../../utils/time';
 import { WEEKDAY_OPTIONS, getWeekdayName } from '../../ownerVenues/weeklyHours';
 
 const LEGEND_PERCENTAGES = [0, 25, 50, 75, 100];
-const HOURS_PER_LABEL = 4;
+const MAX_HOUR_LABEL_COUNT = 4;
 const CELL_GAP = 3;
 const WEEKDAY_WIDTH = 38;
 
@@ -33,10 +33,13 @@ function describeRow({ weekday, percentages }, hours) {
 
 function HeatMap({ hours, rows }) {
   const styles = useStyles();
+  const hoursPerLabel = Math.ceil(hours.length / MAX_HOUR_LABEL_COUNT);
+  // A label needs the width of all its hours, so a shorter last group has none.
   const labelledHours = hours.filter(
-    (_, index) => index % HOURS_PER_LABEL === 0,
+    (_, index) =>
+      index % hoursPerLabel === 0 && index + hoursPerLabel <= hours.length,
   );
-  const labelWidth = `${(100 * HOURS_PER_LABEL) / hours.length}%`;
+  const labelWidth = `${(100 * hoursPerLabel) / hours.length}%`;
   return (
     <View style={styles.grid}>
       {rows.map(row => (
@@ -81,49 +84,61 @@ function HeatMap({ hours, rows }) {
 function Legend() {
   const styles = useStyles();
   return (
-    <Row aria-hidden wrap gap="xs">
-      <HeatCell percentage={null} style={styles.legendCell} />
-      <Stack fill>
+    <Row aria-hidden wrap justify="space-between">
+      <Row gap="xs">
+        <HeatCell percentage={null} style={styles.legendCell} />
         <Text variant="detail" color="muted">
           Not on sale
         </Text>
-      </Stack>
-      <Text variant="detail" color="muted">
-        Empty
-      </Text>
-      {LEGEND_PERCENTAGES.map(percentage => (
-        <HeatCell
-          key={percentage}
-          percentage={percentage}
-          style={styles.legendCell}
-        />
-      ))}
-      <Text variant="detail" color="muted">
-        Full
-      </Text>
+      </Row>
+      <Row gap="xs">
+        <Text variant="detail" color="muted">
+          Empty
+        </Text>
+        {LEGEND_PERCENTAGES.map(percentage => (
+          <HeatCell
+            key={percentage}
+            percentage={percentage}
+            style={styles.legendCell}
+          />
+        ))}
+        <Text variant="detail" color="muted">
+          Full
+        </Text>
+      </Row>
     </Row>
   );
 }
 
 export function OccupancyCard({ occupancy }) {
   const { bookedSlotCount, slotCount, percentage } = occupancy;
+  if (slotCount === 0) {
+    return (
+      <Card>
+        <Stack>
+          <Text variant="row">No hours on sale in this month</Text>
+          <Text variant="detail" color="muted">
+            Your busy and quiet hours will show here.
+          </Text>
+        </Stack>
+      </Card>
+    );
+  }
   return (
     <Card>
-      {slotCount === 0 ? (
-        <Text color="muted">No hours were on sale in this month.</Text>
-      ) : (
-        <>
-          <Text variant="row">
+      <Row accessible gap="md">
+        <Text variant="title">{percentage}%</Text>
+        <Stack fill>
+          <Text color="muted">
             {bookedSlotCount.toLocaleString('en')} of{' '}
-            {formatCount(slotCount, 'hour')} booked ({percentage}%)
+            {formatCount(slotCount, 'hour')} booked
           </Text>
-          <HeatMap hours={occupancy.hours} rows={occupancy.rows} />
-          <Legend />
-        </>
-      )}
+        </Stack>
+      </Row>
+      <HeatMap hours={occupancy.hours} rows={occupancy.rows} />
+      <Legend />
       <Text variant="detail" color="muted">
-        Confirmed bookings, phone ones too, out of all your fields' opening
-        hours up to today. Blocked hours don't count.
+        All fields, up to today. Blocked hours don't count.
       </Text>
     </Card>
   );
@@ -147,6 +162,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.border,
   },
   heat: { flex: 1, backgroundColor: colors.primary },
-  legendCell: { flexGrow: 0, flexBasis: 12, maxHeight: 12 },
+  legendCell: { flexGrow: 0, flexBasis: 12, width: 12, maxHeight: 12 },
   hourLabels: { marginLeft: WEEKDAY_WIDTH },
 }));

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Card, Pill, Row, Stack, Text } from '../../../components';
+import { useNavigation } from '@react-navigation/native';
+import { Card, ListRow, Pill, Row, Stack, Text } from '../../../components';
+import { createStylesHook, spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { formatDate } from '../../../utils/time';
 import { shiftMonth } from '../months';
@@ -18,6 +19,8 @@ function ChangePill({ month, changePct }) {
 }
 
 export function RevenueCard({ months, currency, selectedMonth, onSelect }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const latest = months[months.length - 1];
   const selected =
     months.find(({ month }) => month === selectedMonth) ?? latest;
@@ -41,12 +44,23 @@ export function RevenueCard({ months, currency, selectedMonth, onSelect }) {
         selectedMonth={selected.month}
         onSelect={onSelect}
       />
-      <Text variant="detail" color="muted">
-        Payments in the app and at the venue, less fees and refunds, each in the
-        month it happened. Swipe the chart for earlier months.
-      </Text>
+      <ListRow
+        title="Settlement"
+        subtitle="Payments, less fees and refunds"
+        onPress={() =>
+          navigation.navigate('Settlement', { month: selected.month })
+        }
+        style={styles.settlement}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ titleRow: { minHeight: 24 } });
+const useStyles = createStylesHook(colors => ({
+  titleRow: { minHeight: 24 },
+  settlement: {
+    marginBottom: -spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

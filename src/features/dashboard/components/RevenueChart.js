@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 import { Row, Text, Touchable } from '../../../components';
 import { MIN_TOUCH_SIZE, spacing, useColors } from '../../../theme';
 import { formatMoney, getCurrencyDigits } from '../../../utils/money';
@@ -36,20 +36,38 @@ function Plot({ fractions, selectedIndex, columnWidth }) {
       {fractions.map((fraction, index) => {
         const height = Math.max(fraction * PLOT_HEIGHT, MIN_BAR_HEIGHT);
         const isSelected = index === selectedIndex;
+        const barProps = {
+          x: (index + 0.5) * columnWidth - BAR_WIDTH / 2,
+          y: PLOT_BOTTOM - height,
+          width: BAR_WIDTH,
+          height,
+          rx: Math.min(7, height / 2),
+        };
+        // The opaque rectangle hides the grid lines behind a translucent bar.
         return (
-          <Rect
-            key={index}
-            x={(index + 0.5) * columnWidth - BAR_WIDTH / 2}
-            y={PLOT_BOTTOM - height}
-            width={BAR_WIDTH}
-            height={height}
-            rx={Math.min(7, height / 2)}
-            fill={isSelected ? colors.primary : colors.muted}
-            fillOpacity={isSelected ? 1 : 0.3}
-          />
+          <G key={index}>
+            <Rect {...barProps} fill={colors.card} />
+            <Rect
+              {...barProps}
+              fill={isSelected ? colors.primary : colors.muted}
+              fillOpacity={isSelected ? 1 : 0.3}
+            />
+          </G>
         );
       })}
     </Svg>
+  );
+}
+
+function Axis({ maximum }) {
+  return (
+    <View aria-hidden style={styles.axis}>
+      {TICK_FRACTIONS.map(fraction => (
+        <Text key={fraction} variant="detail" color="muted">
+          {formatCompactNumber(fraction * maximum)}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -69,15 +87,16 @@ export function RevenueChart({ months, currency, selectedMonth, onSelect }) {
     ({ net }) => net / 10 ** getCurrencyDigits(currency),
   );
   const axisMaximum = computeAxisMaximum(Math.max(...values));
+  const isEmpty = values.every(value => value === 0);
   return (
     <Row align="flex-start">
-      <View aria-hidden style={styles.axis}>
-        {TICK_FRACTIONS.map(fraction => (
-          <Text key={fraction} variant="detail" color="muted">
-            {formatCompactNumber(fraction * axisMaximum)}
-          </Text>
-        ))}
-      </View>
+      {isEmpty ? (
+        <Text color="muted" align="center" style={styles.emptyText}>
+          No payments to show yet
+        </Text>
+      ) : (
+        <Axis maximum={axisMaximum} />
+      )}
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -123,6 +142,7 @@ export function RevenueChart({ months, currency, selectedMonth, onSelect }) {
 
 const styles = StyleSheet.create({
   axis: { height: PLOT_BOTTOM + PLOT_TOP, justifyContent: 'space-between' },
+  emptyText: { position: 'absolute', top: spacing.xxl, left: 0, right: 0 },
   plot: { position: 'absolute', top: 0, left: 0 },
   column: { alignItems: 'center', paddingTop: PLOT_BOTTOM + spacing.sm },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Text } from '../../../components';
+import { Card, IconTile, Row, Stack, Text } from '../../../components';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatDateTime } from '../../../utils/time';
@@ -13,12 +12,27 @@ const PAYMENT_DESCRIPTIONS = {
   teammate_share: 'Share paid',
   paid_at_venue: 'Paid at the venue',
 };
-const AMOUNT_LABELS = {
-  gross: 'Gross',
-  fee: 'Fee',
-  refund: 'Refund',
-  net: 'Net',
-};
+
+function getIconProps({ kind, refund }) {
+  if (refund > 0) {
+    return { icon: 'cash-refund', tone: 'error' };
+  }
+  return kind === 'paid_at_venue'
+    ? { icon: 'cash', tone: 'violet' }
+    : { icon: 'credit-card-outline', tone: 'info' };
+}
+
+/** Lists the non-zero amounts that add up to the line's net. */
+function describeAmounts({ gross, fee, refund }, currency) {
+  const describeAmount = (amount, label) =>
+    amount > 0 && `${formatMoney(amount, currency)}\u00a0${label}`;
+  return joinDetails(
+    describeAmount(gross, 'paid'),
+    describeAmount(fee, 'fee'),
+    describeAmount(refund, 'refunded'),
+    describeAmount(-fee, 'fee returned'),
+  );
+}
 
 export function SettlementLineCard({ line, currency }) {
   const navigation = useNavigation();
@@ -28,35 +42,29 @@ export function SettlementLineCard({ line, currency }) {
         navigation.navigate('OwnerBooking', { bookingId: line.bookingId })
       }
     >
-      <Stack>
-        <Text variant="row">{line.customerName}</Text>
-        <Text variant="detail" color="muted">
-          {joinDetails(line.fieldName, formatDateTime(line.bookingStart))}
-        </Text>
-        <Text variant="detail" color="muted">
-          {joinDetails(
-            `${PAYMENT_DESCRIPTIONS[line.kind]} on ${formatDate(line.paidAt)}`,
-            line.gross === 0 && 'refunded this month',
+      <Row gap="md" align="flex-start">
+        <IconTile isRound size={36} {...getIconProps(line)} />
+        <Stack fill>
+          <Row align="flex-start">
+            <Stack fill>
+              <Text variant="row">{line.customerName}</Text>
+            </Stack>
+            <Text variant="row" color={line.net < 0 ? 'error' : 'text'}>
+              {formatMoney(line.net, currency)}
+            </Text>
+          </Row>
+          <Text variant="detail" color="muted">
+            {joinDetails(line.fieldName, formatDateTime(line.bookingStart))}
+          </Text>
+          <Text variant="detail" color="muted">
+            {PAYMENT_DESCRIPTIONS[line.kind]} on{' '}
+            {formatDate(line.paidAt, 'd MMM')}
+          </Text>
+          {line.net !== line.gross && (
+            <Text variant="detail">{describeAmounts(line, currency)}</Text>
           )}
-        </Text>
-      </Stack>
-      <Row wrap gap="xs">
-        {Object.entries(AMOUNT_LABELS).map(([name, label]) => (
-          <Stack key={name} style={styles.amount}>
-            <Text variant="caption" color="muted">
-              {label}
-            </Text>
-            <Text
-              variant={name === 'net' ? 'row' : 'body'}
-              color={name === 'refund' && line.refund > 0 ? 'error' : 'text'}
-            >
-              {formatMoney(line[name], currency)}
-            </Text>
-          </Stack>
-        ))}
+        </Stack>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ amount: { flexGrow: 1, minWidth: '23%' } });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -27,22 +28,24 @@ function TodayBookingCard({ booking, currency }) {
     >
       <Row gap="md">
         <Text variant="section">{formatTime(booking.start)}</Text>
-        <Stack fill>
-          <Text variant="row" numberOfLines={1}>
-            {booking.customerName}
-          </Text>
-          <Text variant="detail" color="muted" numberOfLines={1}>
-            {joinDetails(booking.fieldName, booking.isWeekly && 'weekly')}
-          </Text>
-        </Stack>
-        {booking.balance > 0 ? (
-          <Pill
-            tone="warning"
-            label={`${formatMoney(booking.balance, currency)} due`}
-          />
-        ) : (
-          <Pill tone="success" label="Paid" />
-        )}
+        <Row fill wrap gap="xs" justify="space-between">
+          <Stack style={styles.customer}>
+            <Text variant="row" numberOfLines={1}>
+              {booking.customerName}
+            </Text>
+            <Text variant="detail" color="muted" numberOfLines={1}>
+              {joinDetails(booking.fieldName, booking.isWeekly && 'weekly')}
+            </Text>
+          </Stack>
+          {booking.balance > 0 ? (
+            <Pill
+              tone="warning"
+              label={`${formatMoney(booking.balance, currency)} due`}
+            />
+          ) : (
+            <Pill tone="success" label="Paid" />
+          )}
+        </Row>
       </Row>
     </Card>
   );
@@ -58,9 +61,12 @@ function TodayBookings({ bookings, totalBalance, currency }) {
   if (bookings.length === 0) {
     return (
       <Card>
-        <Text color="muted">
-          No bookings today. Enter phone and walk-in customers in Schedule.
-        </Text>
+        <Stack>
+          <Text variant="row">No bookings today</Text>
+          <Text variant="detail" color="muted">
+            Add phone and walk-in customers in Schedule.
+          </Text>
+        </Stack>
       </Card>
     );
   }
@@ -107,3 +113,5 @@ export function TodaySection({ query, currency }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ customer: { flexShrink: 1 } });

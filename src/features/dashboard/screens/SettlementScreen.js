@@ -26,7 +26,7 @@ function SettlementBrowser({ complex, initialMonth }) {
           variant="plain"
           onPress={() => setMonth(shiftMonth(month, -1))}
         />
-        <Text variant="heading" aria-live="polite">
+        <Text variant="section" aria-live="polite">
           {formatMonthAndYear(month)}
         </Text>
         <IconButton
