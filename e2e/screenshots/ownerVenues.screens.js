@@ -1,3 +1,4 @@
+import { createComplex } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
   choosePhoto,
@@ -20,7 +21,7 @@ test('complex form', async ({ openApp, owner }) => {
   await captureWithText(page, 'Check the name', 'owner-complex-invalid');
 
   await fillComplexForm(page, 'Polideportivo Municipal Vallehermoso Sur');
-  await captureWithText(page, 'Tap the map', 'owner-complex-location');
+  await captureWithText(page, 'tap the map', 'owner-complex-location');
 
   await tapButton(page, /^Friday/);
   await tapButton(page, 'Increase Closes');
@@ -83,9 +84,25 @@ test('photos', async ({ openApp, owner, field }) => {
   await captureWithText(page, 'Photo 2', 'owner-photos');
 });
 
+test('long names', async ({ openApp, owner }) => {
+  await createComplex(owner, {
+    complex: { name: 'Polideportivo Municipal Vallehermoso Sur' },
+    fields: [{ name: 'Campo Central Presidente Santiago Martín' }],
+  });
+  const page = await openApp(owner, '/owner/fields');
+  await tapButton(page, /^Edit: /);
+  await tapButton(page, 'Deactivate field');
+  await captureWithText(page, 'nobody is refunded', 'owner-field-deactivate');
+
+  await tapButton(page, 'Deactivate');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, 'Back');
+  await captureWithText(page, /^Inactive$/, 'owner-fields-long-names');
+});
+
 test('fields and prices', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('carmen'), '/owner/fields');
-  await captureWithText(page, 'base per hour', 'owner-fields');
+  await captureWithText(page, 'The Meadow', 'owner-fields');
 
   await tapButton(page, /^Fields, .*Change/);
   await captureWithText(page, 'Your complexes', 'owner-complex-chooser');

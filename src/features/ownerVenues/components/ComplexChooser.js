@@ -25,7 +25,7 @@ export function ComplexChooser({ complexes, selectedId, isVisible, onClose }) {
         />
       }
     >
-      <Stack gap="sm" role="radiogroup">
+      <Stack gap="sm" role="radiogroup" aria-label="Complex">
         {complexes.map(({ id, name, fields, status }) => (
           <OptionCard
             key={id}

@@ -51,7 +51,8 @@ function describeErrors(form) {
   const names = Object.keys(INPUT_NAMES)
     .filter(key => form.formState.errors[key])
     .map(key => INPUT_NAMES[key]);
-  return names.length > 0 ? `Check the ${names.join(', ')}.` : form.formError;
+  const namesText = names.join(', ').replace(/, ([^,]+)$/, ' and $1');
+  return namesText ? `Check the ${namesText}.` : form.formError;
 }
 
 export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
@@ -79,6 +80,8 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           form={form}
           name="name"
           label="Complex name"
+          placeholder="As players know it"
+          maxLength={60}
           autoCapitalize="words"
         />
         <FormTextField
@@ -88,6 +91,7 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           hint="Players see this number."
           inputMode="tel"
           autoComplete="tel"
+          maxLength={30}
         />
         <FormField form={form} name="amenities" label="Amenities">
           {input => (
@@ -114,7 +118,9 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           form={form}
           name="address"
           label="Address"
+          placeholder="Street and number"
           autoComplete="street-address"
+          maxLength={160}
         />
         <FormField
           form={form}
@@ -122,7 +128,7 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           label="Location"
           hint={
             MapView
-              ? 'Tap the map to put the pin on your entrance.'
+              ? 'Or tap the map to put the pin on your entrance.'
               : 'Set it while you are at the complex.'
           }
         >
@@ -151,6 +157,7 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           label="Deposit (%)"
           hint="From 10 to 100. Players pay this share to confirm a booking."
           inputMode="numeric"
+          maxLength={3}
         />
       </ScreenBody>
       <FormFooter errorMessage={describeErrors(form)}>

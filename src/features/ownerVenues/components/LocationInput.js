@@ -61,7 +61,7 @@ export function LocationInput({ region, value, onChange }) {
       <Button
         variant="secondary"
         icon="crosshairs-gps"
-        label="I'm there now"
+        label="Use my location"
         isLoading={isLocating}
         onPress={locateDevice}
       />

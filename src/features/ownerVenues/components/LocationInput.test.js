@@ -12,7 +12,7 @@ async function locateDeviceAt(position, onChange) {
       geolocation: { getPosition: async () => position },
     },
   );
-  const button = await screen.findByRole('button', { name: "I'm there now" });
+  const button = await screen.findByRole('button', { name: 'Use my location' });
   await act(async () => fireEvent.press(button));
 }
 

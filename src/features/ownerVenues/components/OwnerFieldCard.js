@@ -62,7 +62,7 @@ export function OwnerFieldCard({ field, currency }) {
               {formatShortMoney(field.basePrice, currency)}
             </Text>
             <Text variant="detail" color="onDark">
-              base per hour
+              per hour
             </Text>
           </Stack>
         </Row>

@@ -6,6 +6,8 @@ import {
   FormField,
   FormTextField,
   Notice,
+  Row,
+  Stack,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -59,13 +61,28 @@ export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
       footer={
         <>
           <Notice message={form.formError} />
-          <Button
-            requiresNetwork
-            label="Save rule"
-            isLoading={form.isSubmitting}
-            isDisabled={isDeleting}
-            onPress={form.submitForm}
-          />
+          <Row>
+            {rule && (
+              <Button
+                requiresNetwork
+                variant="danger"
+                label="Delete"
+                aria-label="Delete rule"
+                isLoading={isDeleting}
+                isDisabled={form.isSubmitting}
+                onPress={deleteRule}
+              />
+            )}
+            <Stack fill>
+              <Button
+                requiresNetwork
+                label="Save rule"
+                isLoading={form.isSubmitting}
+                isDisabled={isDeleting}
+                onPress={form.submitForm}
+              />
+            </Stack>
+          </Row>
         </>
       }
     >
@@ -73,7 +90,8 @@ export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
         form={form}
         name="multiplier"
         label="Multiply the base price by"
-        hint="From 0.5 to 3. Type 1.5 for 50% more, or 0.8 for 20% off."
+        hint="1.5 is 50% more, and 0.8 is 20% off."
+        placeholder="From 0.5 to 3"
         inputMode="decimal"
       />
       <FormField form={form} name="weekdays" label="Days">
@@ -86,16 +104,6 @@ export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
         endHour={endHour}
         onChange={changeHours}
       />
-      {rule && (
-        <Button
-          requiresNetwork
-          variant="danger"
-          label="Delete rule"
-          isLoading={isDeleting}
-          isDisabled={form.isSubmitting}
-          onPress={deleteRule}
-        />
-      )}
     </BottomSheet>
   );
 }

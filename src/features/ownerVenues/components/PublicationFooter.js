@@ -48,7 +48,7 @@ export function PublicationFooter({ complex }) {
         <>
           {!isReady && (
             <Text variant="detail" color="muted" align="center">
-              Publishing needs a verified bank and a field.
+              Connect your bank and add a field first.
             </Text>
           )}
           <Button

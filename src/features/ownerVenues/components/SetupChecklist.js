@@ -10,11 +10,11 @@ import { SetupStepCard } from './SetupStepCard';
 const PAYOUT_TEXTS_BY_STATUS = {
   pending: {
     description:
-      "Not verified yet. If you sent your details, we'll tell you when the processor confirms them.",
+      "Not verified yet. If you sent your details, we'll tell you once they are confirmed.",
     actionLabel: 'Continue connecting',
   },
   rejected: {
-    description: "The processor couldn't verify your details.",
+    description: "Our payment provider couldn't verify your details.",
     actionLabel: 'Try again',
   },
   verified: { description: 'Verified. Deposits are paid out to this account.' },

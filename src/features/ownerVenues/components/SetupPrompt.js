@@ -17,7 +17,7 @@ export function SetupPrompt() {
   const navigation = useNavigation();
   return (
     <>
-      <ScreenBody>
+      <ScreenBody style={styles.body}>
         <Photo hasScrim style={styles.photo}>
           <Text variant="title" color="onDark" role="heading">
             Fill your fields
@@ -29,7 +29,7 @@ export function SetupPrompt() {
             <ListRow
               icon="cash-check"
               title="Deposits up front"
-              subtitle="Players pay when they book in the app"
+              subtitle="Players pay when they book"
             />
             <ListRow
               icon="calendar-clock"
@@ -50,6 +50,7 @@ export function SetupPrompt() {
           onPress={() => navigation.navigate('ComplexForm')}
         />
         <Button
+          isCompact
           variant="text"
           label="Skip, I only run tournaments"
           onPress={() => navigation.navigate('Leagues')}
@@ -60,8 +61,10 @@ export function SetupPrompt() {
 }
 
 const styles = StyleSheet.create({
+  body: { paddingBottom: 0 },
   photo: {
-    minHeight: 200,
+    flexGrow: 1,
+    minHeight: 140,
     justifyContent: 'flex-end',
     padding: spacing.lg,
     borderRadius: radii.xl,

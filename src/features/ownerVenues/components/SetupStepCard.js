@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -9,6 +10,13 @@ import {
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 
+function getIconProps(step, isCompleted, canOpen) {
+  if (isCompleted) {
+    return { icon: 'check-bold', tone: 'success' };
+  }
+  return { icon: step.icon, tone: canOpen ? 'accent' : 'neutral' };
+}
+
 /** The next step shows its buttons. Any other step is one pressable row, if it has `onOpen`. */
 export function SetupStepCard({ step, isCompleted, isNext, onOpen, onSkip }) {
   const [skipStep, isSkipping] = useAsyncAction(onSkip);
@@ -17,13 +25,12 @@ export function SetupStepCard({ step, isCompleted, isNext, onOpen, onSkip }) {
       <IconTile
         isRound
         size={40}
-        icon={isCompleted ? 'check-bold' : step.icon}
-        tone={isCompleted ? 'success' : 'accent'}
+        {...getIconProps(step, isCompleted, Boolean(onOpen))}
       />
       <Stack fill>
         <Text variant="row">{step.title}</Text>
         <Text variant="detail" color="muted">
-          {step.description}
+          {onOpen || isCompleted ? step.description : 'Add a field first.'}
         </Text>
       </Stack>
       {!isNext && onOpen && <Icon name="chevron-right" color="muted" />}
@@ -49,6 +56,7 @@ export function SetupStepCard({ step, isCompleted, isNext, onOpen, onSkip }) {
           requiresNetwork
           label={step.actionLabel}
           onPress={onOpen}
+          style={styles.button}
         />
         {step.skipLabel && (
           <Button
@@ -58,9 +66,12 @@ export function SetupStepCard({ step, isCompleted, isNext, onOpen, onSkip }) {
             label={step.skipLabel}
             isLoading={isSkipping}
             onPress={skipStep}
+            style={styles.button}
           />
         )}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

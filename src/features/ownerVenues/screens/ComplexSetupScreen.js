@@ -12,7 +12,7 @@ export function ComplexSetupScreen({ route }) {
         <>
           <ScreenBody onRefresh={refetch}>
             <Row wrap justify="space-between">
-              <Text variant="heading">{describeProgress(complex)}</Text>
+              <Text variant="section">{describeProgress(complex)}</Text>
               <Pill {...COMPLEX_STATUSES[complex.status]} />
             </Row>
             <SetupProgress complex={complex} />

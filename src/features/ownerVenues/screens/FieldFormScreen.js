@@ -1,14 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useCreateFieldMutation, useUpdateFieldMutation } from '../../../api';
 import {
-  Button,
   ChipGroup,
   DiscardGuard,
   FormField,
-  FormFooter,
   FormTextField,
   Notice,
   ScreenBody,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { spacing } from '../../../theme';
@@ -51,6 +50,7 @@ function FieldForm({ complex, field, onSaved }) {
           name="name"
           label="Field name"
           autoCapitalize="words"
+          maxLength={40}
         />
         <FormField form={form} name="surface" label="Surface">
           {input => (
@@ -66,19 +66,16 @@ function FieldForm({ complex, field, onSaved }) {
           form={form}
           name="basePrice"
           label={`Price per hour (${complex.currency})`}
-          hint="What you earn. Players pay Kickslot's management fee on top. Existing bookings keep their price."
+          hint={
+            field
+              ? 'Players pay the management fee on top. Existing bookings keep their price.'
+              : "What you earn. Players pay Kickslot's management fee on top."
+          }
           inputMode="decimal"
         />
         {field && <FieldActivationButton field={field} />}
       </ScreenBody>
-      <FormFooter errorMessage={form.formError}>
-        <Button
-          requiresNetwork
-          label="Save field"
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter form={form} label="Save field" />
       <DiscardGuard form={form} />
     </>
   );

@@ -52,8 +52,13 @@ function FieldPhotos({ field: { id: fieldId, photos }, onRefresh }) {
       <Text variant="detail" color="muted">
         {photos.length > 0
           ? 'The first photo is the cover that players see in search.'
-          : 'Until you add a photo, players see a drawing of a pitch. A wide shot from a corner works best.'}
+          : 'A wide shot from a corner works best. Until you add one, players see this drawing.'}
       </Text>
+      {photos.length === 0 && (
+        <Card isFlush>
+          <Photo fallbackKey={fieldId} style={styles.photo} />
+        </Card>
+      )}
       {photos.map((photo, index) => (
         <Card key={photo.id} isFlush>
           <Photo image={photo} fallbackKey={photo.id} style={styles.photo} />

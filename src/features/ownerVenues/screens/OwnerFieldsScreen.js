@@ -39,10 +39,9 @@ function FieldList({ complex, onAddField, onRefresh }) {
       <Card>
         <ListRow
           icon="stadium-outline"
-          title="Complex details"
+          title="Complex details and hours"
           subtitle={joinDetails(
-            'Address',
-            'Opening hours',
+            complex.address,
             `${complex.depositPct}% deposit`,
           )}
           onPress={() => openRoute('ComplexForm')}

@@ -31,7 +31,7 @@ function PayoutConnection({ complex }) {
         icon="bank-off-outline"
         tone="error"
         title="Your bank wasn't verified"
-        message="The processor couldn't confirm your details. Check them and send them again."
+        message="Our payment provider couldn't confirm your details. Check them and send them again."
         actionLabel="Try again"
         onAction={() => {
           setIsRetrying(true);
@@ -56,7 +56,7 @@ function PayoutConnection({ complex }) {
         )}
       </QueryState>
       {isRejected && (
-        <FormFooter errorMessage="The processor couldn't verify the last details you sent.">
+        <FormFooter errorMessage="The last details you sent couldn't be verified.">
           <Button
             requiresNetwork
             variant="secondary"

@@ -42,7 +42,7 @@ function PricingRules({ field, currency, onRefresh }) {
       <SectionHeader icon="tag-outline" title="Rules" />
       <Text color="muted">
         {field.priceRules.length > 0
-          ? 'Where rules overlap, the higher one in the list applies. Existing bookings keep their price.'
+          ? 'Where rules overlap, the first in the list applies. Existing bookings keep their price.'
           : 'Every hour costs the base price. Add a rule to charge more at busy times, or less at quiet ones.'}
       </Text>
       <PriceRuleList
