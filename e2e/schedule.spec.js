@@ -1,33 +1,36 @@
-import { addDaysToDate, formatDate, getDatePart } from '../src/utils/time';
 import { API_URL } from './support/addresses';
 import { createPaidBooking, findSaturdaySlot } from './support/api';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import {
   createReservation,
-  findScheduleRow,
+  fillWeeklyBookingForm,
+  findLaterSlot,
   getCell,
-  goToDate,
+  getDayButton,
+  test,
 } from './support/schedule';
 import { getVisibleText, tapButton } from './support/screens';
 
-async function openSchedule(openApp, owner, slot) {
-  const page = await openApp(owner, '/owner/schedule');
-  await goToDate(page, slot.start);
-  return page;
+const blockApiRequests = page =>
+  page.route(`${API_URL}/**`, route => route.abort());
+
+async function expectFullRefund(player, booking) {
+  expect(await player.get(`/bookings/${booking.id}`)).toMatchObject({
+    status: 'cancelled',
+    paidAmount: 0,
+  });
 }
 
 test('acceptance 8: players see a slot that the owner blocks as blocked', async ({
   openApp,
-  owner,
   player,
   field,
+  slot,
+  schedulePage: page,
 }) => {
-  const slot = await findSaturdaySlot(player, field);
   const playerPage = await openApp(player, `/fields/${field.id}`);
-  const dayName = new RegExp(`^${formatDate(slot.start, 'EEEE d MMMM')}`);
-  await playerPage.getByRole('radio', { name: dayName }).click();
+  await getDayButton(playerPage, slot.start).click();
   const blockedSlot = playerPage.getByLabel(/19:00.*blocked/i);
-  const page = await openSchedule(openApp, owner, slot);
 
   await getCell(page, 'Field 1 19:00, Free').click();
   await tapButton(page, 'Block');
@@ -44,14 +47,13 @@ test('acceptance 8: players see a slot that the owner blocks as blocked', async 
 });
 
 test('a block over a booking leads to cancelling it with a full refund', async ({
-  openApp,
-  owner,
   player,
   field,
+  slot,
+  schedulePage: page,
 }) => {
-  const slot = await findSaturdaySlot(player, field);
-  const page = await openSchedule(openApp, owner, slot);
-  const { id } = await createPaidBooking(player, field, slot);
+  // Booked while the schedule is open, so that the cell changes through the socket.
+  const booking = await createPaidBooking(player, field, slot);
   await expect(getCell(page, 'Field 1 19:00, Dani, €113.40 due')).toBeVisible();
 
   await tapButton(page, 'Select every field at 19:00');
@@ -65,10 +67,7 @@ test('a block over a booking leads to cancelling it with a full refund', async (
   await tapButton(page, 'Block 1 slot');
 
   await expect(getCell(page, 'Field 1 19:00, Blocked')).toBeVisible();
-  expect(await player.get(`/bookings/${id}`)).toMatchObject({
-    status: 'cancelled',
-    paidAmount: 0,
-  });
+  await expectFullRefund(player, booking);
 });
 
 test('the front desk enters a weekly booking that the player accepts', async ({
@@ -76,20 +75,16 @@ test('the front desk enters a weekly booking that the player accepts', async ({
   owner,
   player,
   field,
+  slot,
+  schedulePage: page,
 }) => {
-  const slot = await findSaturdaySlot(player, field);
-  const takenDate = addDaysToDate(getDatePart(slot.start), 14);
-  const takenSlot = await findScheduleRow(owner, field, takenDate, '19:00');
+  const takenSlot = await findLaterSlot(owner, field, slot, 2);
   await createReservation(owner, field, takenSlot);
-  const page = await openSchedule(openApp, owner, slot);
 
   await getCell(page, 'Field 1 19:00, Free').click();
   await tapButton(page, 'Add booking');
-  await page.getByLabel('Customer name').fill('Old Boots');
-  await page.getByLabel('Phone', { exact: true }).fill('600 333 444');
-  await page.getByLabel(/Kickslot username/).fill(player.username);
+  await fillWeeklyBookingForm(page, 'Old Boots', player.username);
   await page.getByLabel(/Agreed price/).fill('90,50');
-  await page.getByRole('tab', { name: 'Every week' }).click();
   await page.getByRole('radio', { name: '1 month' }).click();
   await tapButton(page, 'Check dates');
   await expect(getVisibleText(page, "1 date isn't free")).toBeVisible();
@@ -103,52 +98,70 @@ test('the front desk enters a weekly booking that the player accepts', async ({
   await tapButton(playerPage, 'Accept');
   await expect(getVisibleText(playerPage, 'now among your')).toBeVisible();
   expect((await player.get('/bookings')).items).toHaveLength(3);
-
-  await getCell(page, 'Field 1 19:00, Old Boots').click();
-  await tapButton(page, /Edit customer/);
-  await page.getByLabel('Customer name').fill('Old Boots FC');
-  await tapButton(page, 'Save');
-  await expect(getVisibleText(page, 'Old Boots FC')).toBeVisible();
-  await tapButton(page, /End the series/);
-  await tapButton(page, 'End series');
-  await expect(getVisibleText(page, 'The venue cancelled')).toBeVisible();
-  expect((await player.get('/bookings')).items).toHaveLength(0);
 });
 
-test('the owner records a payment, undoes it and moves the booking', async ({
-  openApp,
-  owner,
-  player,
-  field,
-}) => {
-  const slot = await findSaturdaySlot(player, field);
-  const { id } = await createPaidBooking(player, field, slot);
-  const page = await openApp(owner, `/owner/bookings/${id}`);
+test.describe('with a weekly booking open', () => {
+  test.beforeEach(async ({ owner, field, slot, schedulePage }) => {
+    await createReservation(owner, field, slot, { weekCount: 2 });
+    await getCell(schedulePage, 'Field 1 19:00, Sergio Marín').click();
+  });
 
+  test('the owner renames its customer', async ({ schedulePage: page }) => {
+    await tapButton(page, /Edit customer/);
+    await page.getByLabel('Customer name').fill('Old Boots FC');
+    await tapButton(page, 'Save');
+
+    await expect(getVisibleText(page, 'Old Boots FC')).toBeVisible();
+  });
+
+  test('ending the series frees the later week', async ({
+    owner,
+    field,
+    slot,
+    schedulePage: page,
+  }) => {
+    await tapButton(page, /End the series/);
+    await tapButton(page, 'End series');
+
+    await expect(getVisibleText(page, 'The venue cancelled')).toBeVisible();
+    const { cells } = await findLaterSlot(owner, field, slot, 1);
+    expect(cells[0].status).toBe('free');
+  });
+});
+
+test('undoing a payment at the venue restores the balance', async ({
+  player,
+  booking,
+  bookingPage: page,
+}) => {
+  await tapButton(page, 'Mark paid');
   await tapButton(page, 'Record payment');
-  await tapButton(page, 'Mark as paid');
   await expect(getVisibleText(page, '€113.40 at the venue')).toBeVisible();
+
   await tapButton(page, 'Undo');
   await tapButton(page, 'Undo payment');
+
+  await expect(page.getByLabel('Mark paid')).toBeVisible();
+  expect((await player.get(`/bookings/${booking.id}`)).balance).toBe(11340);
+});
+
+test('the owner moves a booking', async ({ bookingPage: page }) => {
   await tapButton(page, /Move booking/);
   await getCell(page, 'Field 1 21:00, Free').click();
   await tapButton(page, 'Move here');
 
   await expect(page.getByText('21:00–22:00', { exact: true })).toBeVisible();
-  expect((await player.get(`/bookings/${id}`)).balance).toBe(11340);
 });
 
 test('a closure previews its cost, then cancels, refunds and blocks', async ({
-  openApp,
   owner,
   player,
   field,
+  booking,
+  schedulePage: page,
 }) => {
-  const slot = await findSaturdaySlot(player, field);
-  const { id } = await createPaidBooking(player, field, slot);
   const phoneSlot = await findSaturdaySlot(player, field, '20:00');
   await createReservation(owner, field, phoneSlot);
-  const page = await openSchedule(openApp, owner, slot);
 
   await tapButton(page, 'Close fields');
   await tapButton(page, /^Start time/);
@@ -162,23 +175,18 @@ test('a closure previews its cost, then cancels, refunds and blocks', async ({
 
   await expect(getCell(page, 'Field 1 19:00, Blocked, Rain')).toBeVisible();
   await expect(getCell(page, 'Field 1 17:00, Free')).toBeVisible();
-  expect(await player.get(`/bookings/${id}`)).toMatchObject({
-    status: 'cancelled',
-    paidAmount: 0,
-  });
+  await expectFullRefund(player, booking);
 });
 
 test("today's schedule stays readable after an offline restart", async ({
-  openApp,
-  owner,
   field,
+  schedulePage: page,
 }) => {
-  const page = await openApp(owner, '/owner/schedule');
   await page.waitForFunction(
     key => localStorage.getItem('persist:kickslot')?.includes(key),
     `schedule:${field.complex.id}`,
   );
-  await page.route(`${API_URL}/**`, route => route.abort());
+  await blockApiRequests(page);
 
   await page.reload();
 
@@ -187,17 +195,13 @@ test("today's schedule stays readable after an offline restart", async ({
 });
 
 test('a day that fails to load keeps the way back to today', async ({
-  openApp,
-  owner,
-  field,
+  schedulePage: page,
 }) => {
-  const page = await openApp(owner, '/owner/schedule');
-  await expect(getCell(page, `${field.name} 19:00`)).toBeVisible();
-  await page.route(`${API_URL}/**`, route => route.abort());
+  await blockApiRequests(page);
 
   await page.getByRole('radio').nth(1).click();
 
   await expect(getVisibleText(page, 'No connection')).toBeVisible();
   await page.getByRole('radio').first().click();
-  await expect(getCell(page, `${field.name} 19:00`)).toBeVisible();
+  await expect(getCell(page, 'Field 1 19:00')).toBeVisible();
 });

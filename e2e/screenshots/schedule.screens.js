@@ -1,17 +1,17 @@
-import { addDaysToDate, getDatePart } from '../../src/utils/time';
 import {
   createComplex,
   createPaidBooking,
   findSaturdaySlot,
 } from '../support/api';
-import { test } from '../support/fixtures';
 import {
   createReservation,
-  findScheduleRow,
+  fillWeeklyBookingForm,
+  findLaterSlot,
   getCell,
   goToDate,
+  test,
 } from '../support/schedule';
-import { tapButton } from '../support/screens';
+import { getVisibleText, tapButton } from '../support/screens';
 import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 const FIELD_NAMES = ['Field 1', 'Field 2', 'Field 3', 'Field 4', 'Rooftop'];
@@ -22,10 +22,16 @@ test('schedule', async ({ openApp }) => {
   const page = await openApp(owner, '/owner/schedule');
   await captureWithText(page, 'Rooftop', 'schedule-today');
 
+  await tapButton(page, 'Prices');
+  await captureWithText(page, "Which field's prices?", 'schedule-prices');
+  await tapButton(page, 'Close');
+
   await page.getByRole('radio').nth(1).click();
   await getCell(page, '.* 23:00, Free').first().click();
   await getCell(page, '.* 23:00, Free').last().click();
-  await captureScreen(page, 'schedule-selection');
+  await captureScreen(page, 'schedule-selection', {
+    anchor: getCell(page, '.* 23:00').first(),
+  });
 
   await tapButton(page, 'Block');
   await captureWithText(page, 'Only you see this', 'schedule-block');
@@ -39,14 +45,13 @@ test('front desk', async ({ openApp, owner, player }) => {
   const fields = FIELD_NAMES.map(name => ({ name }));
   const [field] = await createComplex(owner, { fields });
   const slot = await findSaturdaySlot(player, field);
-  const takenDate = addDaysToDate(getDatePart(slot.start), 21);
-  const takenSlot = await findScheduleRow(owner, field, takenDate, '19:00');
+  const takenSlot = await findLaterSlot(owner, field, slot, 3);
   await createReservation(owner, field, takenSlot, { customerName: LONG_NAME });
   const page = await openApp(owner, '/owner/schedule');
-  await goToDate(page, takenDate);
-  await getCell(page, 'Field 1 19:00').scrollIntoViewIfNeeded();
-  await getCell(page, 'Field 4 19:00').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'schedule-many-fields');
+  await goToDate(page, takenSlot.start);
+  await captureScreen(page, 'schedule-many-fields', {
+    anchor: getCell(page, 'Field 1 19:00'),
+  });
 
   await goToDate(page, slot.start);
   await getCell(page, 'Field 1 19:00').click();
@@ -54,12 +59,11 @@ test('front desk', async ({ openApp, owner, player }) => {
   await tapButton(page, 'Save booking');
   await captureWithText(page, 'This is required', 'front-desk-form');
 
-  await page.getByLabel('Customer name').fill(LONG_NAME);
-  await page.getByLabel('Phone', { exact: true }).fill('+34 600 333 444');
-  await page.getByLabel(/Kickslot username/).fill(player.username);
-  await page.getByRole('tab', { name: 'Every week' }).click();
+  await fillWeeklyBookingForm(page, LONG_NAME, player.username);
   await page.getByLabel('Increase weeks').click();
-  await captureScreen(page, 'front-desk-weekly');
+  await captureScreen(page, 'front-desk-weekly', {
+    anchor: page.getByLabel('Increase weeks'),
+  });
   await tapButton(page, 'Check dates');
   await captureWithText(page, 'left out', 'front-desk-conflicts');
 
@@ -67,6 +71,10 @@ test('front desk', async ({ openApp, owner, player }) => {
   await getCell(page, 'Field 1 19:00, Asociación').click();
   await captureWithText(page, 'End the series', 'owner-booking-weekly');
 
+  await tapButton(page, /End the series/);
+  await captureWithText(page, 'Earlier weeks stay', 'owner-booking-end-series');
+
+  await tapButton(page, 'Keep it');
   await tapButton(page, /Edit customer/);
   await captureWithText(page, 'Customer name', 'owner-booking-customer');
 
@@ -75,14 +83,11 @@ test('front desk', async ({ openApp, owner, player }) => {
   await captureWithText(playerPage, 'Decline', 'reservation-invitation');
 });
 
-test('owner booking', async ({ openApp, owner, player, field }) => {
-  const slot = await findSaturdaySlot(player, field);
-  const { id } = await createPaidBooking(player, field, slot);
-  const page = await openApp(owner, `/owner/bookings/${id}`);
-  await tapButton(page, 'Record payment');
+test('owner booking', async ({ bookingPage: page }) => {
+  await tapButton(page, 'Mark paid');
   await page.getByLabel(/Amount in/).fill('50');
   await captureScreen(page, 'owner-booking-payment');
-  await tapButton(page, 'Mark as paid');
+  await tapButton(page, 'Record payment');
   await captureWithText(page, '€50.00 at the venue', 'owner-booking');
 
   await tapButton(page, /Cancel booking/);
@@ -91,15 +96,19 @@ test('owner booking', async ({ openApp, owner, player, field }) => {
   await tapButton(page, /Move booking/);
   await getCell(page, 'Field 1 21:00').click();
   await captureScreen(page, 'owner-booking-move');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /Cancel booking/);
+  await tapButton(page, 'Cancel and refund');
+  const anchor = getVisibleText(page, 'You owe the customer');
+  await anchor.waitFor();
+  await captureScreen(page, 'owner-booking-cancelled', { anchor });
 });
 
-test('closure', async ({ openApp, owner, player, field }) => {
-  const slot = await findSaturdaySlot(player, field);
+test('closure', async ({ owner, player, field, slot, schedulePage: page }) => {
   await createPaidBooking(player, field, slot);
   const phoneSlot = await findSaturdaySlot(player, field, '20:00');
   await createReservation(owner, field, phoneSlot);
-  const page = await openApp(owner, '/owner/schedule');
-  await goToDate(page, slot.start);
   await tapButton(page, 'Close fields');
   await tapButton(page, /^Start time/);
   await captureWithText(page, '23:00', 'closure-hour');

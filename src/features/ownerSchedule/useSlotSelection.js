@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isSelectable } from './slots';
+import { useHardwareBack } from './useHardwareBack';
 
 /** Stores keys only, so the selected slots follow live changes to `slots`. */
 export function useSlotSelection(slots) {
@@ -7,6 +8,9 @@ export function useSlotSelection(slots) {
   const selectedSlots = slots.filter(
     slot => keys.includes(slot.key) && isSelectable(slot),
   );
+  const isSelecting = selectedSlots.length > 0;
+  const clearSelection = () => setKeys([]);
+  useHardwareBack(isSelecting ? clearSelection : null);
 
   /** Selects `group`, or deselects it if all of it is selected. */
   function toggleSlots(group) {
@@ -16,5 +20,5 @@ export function useSlotSelection(slots) {
     setKeys(isGroupSelected ? otherKeys : [...otherKeys, ...groupKeys]);
   }
 
-  return { selectedSlots, toggleSlots, clearSelection: () => setKeys([]) };
+  return { selectedSlots, isSelecting, toggleSlots, clearSelection };
 }

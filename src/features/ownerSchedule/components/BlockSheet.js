@@ -25,7 +25,10 @@ const listBookedSlots = slots =>
 function BlockingBookings({ slots, onOpenBooking }) {
   return (
     <Stack gap="sm">
-      <Notice message="A booked slot can't be blocked. Open the booking to move it, or to cancel it with a full refund." />
+      <Notice
+        tone="warning"
+        message="A booked slot can't be blocked. Open the booking to move it, or to cancel it with a full refund."
+      />
       {slots.map(({ key, booking, fieldName, start }) => (
         <ListRow
           key={key}
@@ -57,6 +60,8 @@ export function BlockSheet({
     blockableSlots.length,
     bookedSlots.length > 0 ? 'other slot' : 'slot',
   );
+  const isEditing =
+    slots.length > 0 && slots.every(slot => slot.status === 'blocked');
   const form = useApiForm({
     defaultValues: { reason: '' },
     onSubmit: async ({ reason }) => {
@@ -64,7 +69,9 @@ export function BlockSheet({
         complexId,
         blockRequest: { slots: blockableSlots.map(toSlotRequest), reason },
       }).unwrap();
-      dispatch(showToast(`${countText} blocked.`));
+      dispatch(
+        showToast(isEditing ? 'Reason saved.' : `${countText} blocked.`),
+      );
       form.reset({ reason: '' });
       onClose();
       onBlocked();
@@ -75,7 +82,7 @@ export function BlockSheet({
 
   return (
     <BottomSheet
-      title="Block slots"
+      title={isEditing ? 'Edit reason' : 'Block slots'}
       isVisible={isVisible}
       onClose={onClose}
       onHidden={() => form.clearErrors()}
@@ -85,7 +92,7 @@ export function BlockSheet({
             <Notice message={form.formError} />
             <Button
               requiresNetwork
-              label={`Block ${countText}`}
+              label={isEditing ? 'Save reason' : `Block ${countText}`}
               isLoading={form.isSubmitting}
               onPress={form.submitForm}
             />

@@ -34,4 +34,5 @@ test("a blocked slot's reason is offered for editing", async () => {
   renderSheet([{ status: 'blocked', blockReason: 'Net repair' }]);
 
   expect(await screen.findByDisplayValue('Net repair')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Save reason')).toBeOnTheScreen();
 });

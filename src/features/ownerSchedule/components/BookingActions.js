@@ -4,10 +4,10 @@ import {
   useCancelOwnerBookingMutation,
   useEndBookingSeriesMutation,
 } from '../../../api';
-import { Card, ConfirmSheet, ListRow, Stack } from '../../../components';
+import { ConfirmSheet, ListRow, Stack } from '../../../components';
 import { formatCount } from '../../../utils/text';
 import { formatDate } from '../../../utils/time';
-import { RepaymentRows } from './RepaymentRows';
+import { RepaymentCard } from './RepaymentCard';
 
 function describeNotice({ source, customer }) {
   return source === 'front_desk' && customer.invitationStatus !== 'accepted'
@@ -23,9 +23,7 @@ function CancellationSheet({ booking, effect, repayment, ...props }) {
       message={`${effect} ${describeNotice(booking)}`}
       {...props}
     >
-      <Card>
-        <RepaymentRows {...repayment} currency={booking.currency} />
-      </Card>
+      <RepaymentCard {...repayment} currency={booking.currency} />
     </ConfirmSheet>
   );
 }
@@ -39,6 +37,10 @@ export function BookingActions({ booking }) {
   const closeSheet = () => setOpenSheet(null);
   const dateText = formatDate(booking.start);
   const seriesCountText = formatCount(series?.bookingCount ?? 0, 'booking');
+  const hasPayments = booking.onlinePaidAmount + booking.venuePaidAmount > 0;
+  const cancellationLabel = hasPayments
+    ? 'Cancel and refund'
+    : 'Cancel booking';
   return (
     <Stack>
       {isChangeable && (
@@ -64,7 +66,11 @@ export function BookingActions({ booking }) {
           icon="calendar-remove-outline"
           tone="error"
           title={isWeekly ? 'Skip this date' : 'Cancel booking'}
-          subtitle={isWeekly ? 'The other weeks stay' : 'With a full refund'}
+          subtitle={
+            isWeekly
+              ? 'The other weeks stay'
+              : hasPayments && 'With a full refund'
+          }
           onPress={() => setOpenSheet('cancel')}
         />
       )}
@@ -81,12 +87,16 @@ export function BookingActions({ booking }) {
         booking={booking}
         isVisible={openSheet === 'cancel'}
         title={isWeekly ? `Skip ${dateText}?` : 'Cancel this booking?'}
-        effect="The slot becomes free, and everything paid goes back."
+        effect={
+          hasPayments
+            ? 'The slot becomes free, and everything paid goes back.'
+            : 'The slot becomes free.'
+        }
         repayment={{
           refundAmount: booking.onlinePaidAmount,
           owedByVenueAmount: booking.venuePaidAmount,
         }}
-        confirmLabel={isWeekly ? 'Skip date' : 'Cancel and refund'}
+        confirmLabel={isWeekly ? 'Skip date' : cancellationLabel}
         onConfirm={() => cancelBooking({ bookingId }).unwrap()}
         onClose={closeSheet}
       />
@@ -95,7 +105,7 @@ export function BookingActions({ booking }) {
         isVisible={openSheet === 'endSeries'}
         title="End this weekly booking?"
         effect={`This cancels ${seriesCountText} from ${dateText} on. Earlier weeks stay.`}
-        repayment={series ?? { refundAmount: 0 }}
+        repayment={series}
         confirmLabel="End series"
         onConfirm={() => endSeries({ bookingId }).unwrap()}
         onClose={closeSheet}

@@ -1,12 +1,4 @@
-import {
-  Card,
-  IconTile,
-  InfoStrip,
-  Pill,
-  Row,
-  Stack,
-  Text,
-} from '../../../components';
+import { Card, InfoStrip, Pill, Row, Stack, Text } from '../../../components';
 import { formatDate, formatTime } from '../../../utils/time';
 import { CallButton } from './CallButton';
 
@@ -34,16 +26,14 @@ function describeAccount({ username, invitationStatus }) {
 
 export function BookingSummaryCard({ booking }) {
   const { customer, start, end, series } = booking;
-  const source = SOURCES[booking.source];
   const contactLines = [customer.phone, describeAccount(customer)].filter(
     Boolean,
   );
   return (
     <Card>
       <Row gap="md">
-        <IconTile isRound icon={source.icon} tone={source.tone} size={48} />
         <Stack fill>
-          <Text variant="section">{customer.name}</Text>
+          <Text variant="heading">{customer.name}</Text>
           {contactLines.map(line => (
             <Text key={line} color="muted">
               {line}
@@ -64,7 +54,7 @@ export function BookingSummaryCard({ booking }) {
       />
       <Row wrap>
         <Pill {...STATUSES[booking.status]} />
-        <Pill label={source.label} tone={source.tone} />
+        <Pill {...SOURCES[booking.source]} />
         {booking.isWeekly && (
           <Pill
             icon="repeat"

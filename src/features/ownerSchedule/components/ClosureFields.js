@@ -1,8 +1,9 @@
-import { Card, ChipGroup, DateField, FormField } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup, DateField, FormField, Row } from '../../../components';
 import { HourField } from './HourField';
 import { ReasonField } from './ReasonField';
 
-function BoundaryCard({
+function BoundaryFields({
   form,
   prefix,
   label,
@@ -11,26 +12,30 @@ function BoundaryCard({
   onDateChange,
 }) {
   return (
-    <Card>
-      <FormField form={form} name={`${prefix}Date`}>
-        {({ value, onChange }) => (
-          <DateField
-            label={`${label} date`}
-            value={value}
-            minimumDate={minimumDate}
-            onChange={date => {
-              onChange(date);
-              onDateChange?.(date);
-            }}
-          />
-        )}
-      </FormField>
-      <FormField form={form} name={`${prefix}Hour`}>
-        {input => (
-          <HourField label={`${label} time`} maxHour={maxHour} {...input} />
-        )}
-      </FormField>
-    </Card>
+    <Row wrap align="flex-start">
+      <View style={styles.date}>
+        <FormField form={form} name={`${prefix}Date`}>
+          {({ value, onChange }) => (
+            <DateField
+              label={`${label} date`}
+              value={value}
+              minimumDate={minimumDate}
+              onChange={date => {
+                onChange(date);
+                onDateChange?.(date);
+              }}
+            />
+          )}
+        </FormField>
+      </View>
+      <View style={styles.hour}>
+        <FormField form={form} name={`${prefix}Hour`}>
+          {input => (
+            <HourField label={`${label} time`} maxHour={maxHour} {...input} />
+          )}
+        </FormField>
+      </View>
+    </Row>
   );
 }
 
@@ -53,7 +58,7 @@ export function ClosureFields({ form, fieldOptions, today }) {
           />
         )}
       </FormField>
-      <BoundaryCard
+      <BoundaryFields
         form={form}
         prefix="start"
         label="Start"
@@ -61,7 +66,7 @@ export function ClosureFields({ form, fieldOptions, today }) {
         maxHour={23}
         onDateChange={keepEndAfterStart}
       />
-      <BoundaryCard
+      <BoundaryFields
         form={form}
         prefix="end"
         label="End"
@@ -72,3 +77,8 @@ export function ClosureFields({ form, fieldOptions, today }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 3, minWidth: 208 },
+  hour: { flexGrow: 1, minWidth: 132 },
+});

@@ -1,9 +1,13 @@
-import { Card, StatTiles } from '../../../components';
+import { StatTiles } from '../../../components';
 import { formatShortMoney } from '../../../utils/money';
-import { RepaymentRows } from './RepaymentRows';
+import { RepaymentCard } from './RepaymentCard';
 
+/** Renders nothing if the closure cancels nothing. */
 export function ClosureImpactCard({ impact }) {
   const { bookingCount, holdCount, bookedAmount, currency } = impact;
+  if (bookingCount + holdCount === 0) {
+    return null;
+  }
   const stats = [
     { label: bookingCount === 1 ? 'Booking' : 'Bookings', value: bookingCount },
     holdCount > 0 && { label: 'On hold', value: holdCount },
@@ -12,9 +16,7 @@ export function ClosureImpactCard({ impact }) {
   return (
     <>
       <StatTiles stats={stats.filter(Boolean)} />
-      <Card>
-        <RepaymentRows {...impact} />
-      </Card>
+      <RepaymentCard {...impact} />
     </>
   );
 }

@@ -18,7 +18,11 @@ export function ClosureResult({ impact, onDone }) {
         <Notice
           tone="success"
           icon="check-circle-outline"
-          message="The fields are closed. Anyone who booked in the app has been told, and their refund is on its way."
+          message={
+            impact.bookingCount > 0
+              ? 'The fields are closed. Players who booked in the app have been told, and refunds are on their way.'
+              : 'The fields are closed. Nothing was booked then.'
+          }
         />
         <ClosureImpactCard impact={impact} />
         {customers.length > 0 && (

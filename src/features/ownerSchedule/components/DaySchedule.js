@@ -11,10 +11,8 @@ import { SelectionBar } from './SelectionBar';
 export function DaySchedule({ complexId, schedule, onRefresh }) {
   const navigation = useNavigation();
   const [isBlocking, setIsBlocking] = useState(false);
-  const { selectedSlots, toggleSlots, clearSelection } = useSlotSelection(
-    listSlotsByField(schedule).flat(),
-  );
-  const isSelecting = selectedSlots.length > 0;
+  const { selectedSlots, isSelecting, toggleSlots, clearSelection } =
+    useSlotSelection(listSlotsByField(schedule).flat());
 
   function openBooking(bookingId) {
     setIsBlocking(false);

@@ -44,5 +44,5 @@ export function HourField({ label, value, maxHour, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: 80, padding: spacing.xs },
+  cell: { flexGrow: 1, flexBasis: 80, maxWidth: '34%', padding: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ActionBar, Button } from '../../../components';
+import { joinDetails } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { findMoveTarget, listSlotsByField } from '../slots';
 import { ScheduleGrid } from './ScheduleGrid';
@@ -23,6 +24,7 @@ export function MoveTargetPicker({
       <ScheduleGrid
         schedule={schedule}
         onRefresh={onRefresh}
+        isInitialRow={row => row.start === booking.start}
         getCellProps={slot => ({
           isSelected: targetSlots.some(({ key }) => key === slot.key),
           isDisabled: findMoveTarget(slots, booking, slot).length === 0,
@@ -33,8 +35,8 @@ export function MoveTargetPicker({
       <ActionBar
         caption={
           target
-            ? `${target.fieldName} · ${formatDate(target.start)}`
-            : 'Tap a free slot. The price stays the same.'
+            ? joinDetails(formatDate(target.start, 'd MMM'), target.fieldName)
+            : 'Tap a free slot'
         }
         value={target && formatTime(target.start)}
       >

@@ -59,26 +59,34 @@ function PaymentRow({ payment }) {
   );
 }
 
+function getTotalProps({ status, price, fee, balance, venuePaidAmount }) {
+  if (status === 'cancelled') {
+    return venuePaidAmount > 0
+      ? {
+          label: 'You owe the customer',
+          amount: venuePaidAmount,
+          color: 'warning',
+        }
+      : null;
+  }
+  return balance > 0
+    ? { label: 'Still due', amount: balance }
+    : { label: 'Paid in full', amount: price + fee, color: 'success' };
+}
+
 export function PaymentsCard({ booking }) {
-  const { currency, fee, venuePaidAmount } = booking;
-  const isCancelled = booking.status === 'cancelled';
-  const renderAmount = (label, amount, props) => (
-    <AmountRow label={label} amount={amount} currency={currency} {...props} />
-  );
+  const { currency, price, fee } = booking;
+  const totalProps = getTotalProps(booking);
   return (
     <Card>
-      {renderAmount('Field price', booking.price)}
-      {fee > 0 && renderAmount('Management fee', fee)}
+      <AmountRow label="Field price" amount={price} currency={currency} />
+      {fee > 0 && (
+        <AmountRow label="Management fee" amount={fee} currency={currency} />
+      )}
       {booking.payments.map(payment => (
         <PaymentRow key={payment.id} payment={payment} />
       ))}
-      {isCancelled
-        ? venuePaidAmount > 0 &&
-          renderAmount('You owe the customer', venuePaidAmount, {
-            isTotal: true,
-            color: 'warning',
-          })
-        : renderAmount('Still due', booking.balance, { isTotal: true })}
+      {totalProps && <AmountRow isTotal currency={currency} {...totalProps} />}
     </Card>
   );
 }

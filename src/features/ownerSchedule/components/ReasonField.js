@@ -12,7 +12,7 @@ export function ReasonField({ form }) {
         form={form}
         name="reason"
         label="Reason (optional)"
-        hint="Only you see this. Players never do."
+        hint="Only you see this."
         maxLength={120}
       />
       <ChipGroup

@@ -14,7 +14,7 @@ import { listSlotsByField } from '../slots';
 import { SlotCell } from './SlotCell';
 
 const GAP = 6;
-const CELL_HEIGHT = 60;
+const CELL_HEIGHT = 64;
 const TIME_COLUMN_WIDTH = 44;
 const MIN_COLUMN_WIDTH = 76;
 // When the fields overflow, this much of the next one shows that they scroll.
@@ -57,6 +57,7 @@ function Heading({ label, onPress, style, children }) {
 /**
  * Hours down, fields across, with both headings pinned. `getCellProps(slot)` returns a SlotCell's
  * state and handlers, and `onGroupPress(slots)` receives the slots of a pressed heading.
+ * It opens near the first row for which `isInitialRow` is true.
  */
 export function ScheduleGrid({
   schedule,
@@ -64,6 +65,7 @@ export function ScheduleGrid({
   onGroupPress,
   onRefresh,
   corner,
+  isInitialRow = row => !row.hasEnded,
 }) {
   const { fields, rows, currency } = schedule;
   const columns = listSlotsByField(schedule);
@@ -74,10 +76,10 @@ export function ScheduleGrid({
   const createGroupHandler = slots =>
     onGroupPress && (() => onGroupPress(slots));
 
-  function scrollToCurrentHour() {
+  function scrollToInitialRow() {
     if (!hasScrolled.current) {
       hasScrolled.current = true;
-      const rowIndex = rows.findIndex(row => !row.hasEnded);
+      const rowIndex = rows.findIndex(isInitialRow);
       const y = Math.max(0, rowIndex - 1) * (cellHeight + GAP);
       scrollViewRef.current.scrollTo({ y, animated: false });
     }
@@ -112,7 +114,7 @@ export function ScheduleGrid({
       <ScrollView
         ref={scrollViewRef}
         refreshControl={useRefreshControl(onRefresh)}
-        onContentSizeChange={scrollToCurrentHour}
+        onContentSizeChange={scrollToInitialRow}
         contentContainerStyle={styles.body}
       >
         <View style={[styles.column, { width: timeWidth }]}>

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   DayStrip,
   EmptyState,
   QueryState,
   Row,
   SavedAtNote,
+  SectionHeader,
   Skeleton,
   SkeletonBlock,
   Stack,
-  Text,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/time';
@@ -23,11 +22,25 @@ function describeDay({ date, freeSlotCount }, today) {
   return date < today ? formatDate(date, 'MMM') : `${freeSlotCount} free`;
 }
 
+function SkeletonRow({ columnCount, height }) {
+  return (
+    <Row>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Stack key={index} fill>
+          <SkeletonBlock height={height} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
 function ScheduleSkeleton() {
   return (
     <Skeleton style={styles.padded}>
-      {[76, 20, 60, 60, 60, 60].map((height, index) => (
-        <SkeletonBlock key={index} height={height} />
+      <SkeletonRow columnCount={5} height={76} />
+      <SkeletonRow columnCount={3} height={16} />
+      {Array.from({ length: 4 }, (_, index) => (
+        <SkeletonRow key={index} columnCount={3} height={60} />
       ))}
     </Skeleton>
   );
@@ -38,15 +51,13 @@ function DayChooser({ schedule: { days, today }, date, onChange }) {
   return (
     <>
       {firstDate !== today && (
-        <Row justify="space-between" style={styles.padded}>
-          <Text variant="section">{formatDate(date, 'MMMM yyyy')}</Text>
-          <Button
-            isCompact
-            variant="text"
-            label="Back to today"
-            onPress={() => onChange(today)}
+        <Stack style={[styles.padded, styles.month]}>
+          <SectionHeader
+            title={formatDate(date, 'MMMM yyyy')}
+            actionLabel="Today"
+            onAction={() => onChange(today)}
           />
-        </Row>
+        </Stack>
       )}
       <DayStrip
         key={firstDate}
@@ -101,7 +112,6 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
     >
       {schedule => (
         <>
-          <SavedAtNote query={query} />
           <DayChooser
             schedule={schedule}
             date={date ?? schedule.date}
@@ -112,6 +122,7 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
               {renderDay}
             </QueryState>
           </Stack>
+          <SavedAtNote query={query} />
         </>
       )}
     </QueryState>
@@ -120,5 +131,6 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.lg },
+  month: { paddingBottom: spacing.sm },
   stale: { opacity: 0.4, pointerEvents: 'none' },
 });

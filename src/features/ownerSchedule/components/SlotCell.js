@@ -11,6 +11,7 @@ function describeBooking(booking, currency) {
     title: customerName,
     note: balance ? `${formatShortMoney(balance, currency)} due` : 'Paid',
     tone: OWNER_SOURCES.includes(source) ? 'violet' : 'info',
+    isDue: balance > 0,
     isWeekly,
   };
 }
@@ -29,7 +30,7 @@ function describeSlot(slot, currency, isPriceHidden) {
     return { note: 'Closed' };
   }
   if (slot.hasEnded) {
-    return { note: 'Not booked' };
+    return { note: 'Not booked', isBlank: true };
   }
   return isPriceHidden
     ? { note: 'Free' }
@@ -48,7 +49,7 @@ export function SlotCell({
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const { title, note, tone, isFree, isWeekly } = describeSlot(
+  const { title, note, tone, isFree, isBlank, isDue, isWeekly } = describeSlot(
     slot,
     currency,
     isPriceHidden,
@@ -80,16 +81,26 @@ export function SlotCell({
     >
       {isSelected && <Icon name="check" size={16} color="accent" />}
       {isWeekly && (
-        <Icon name="repeat" size={12} color={tone} style={styles.weeklyIcon} />
+        <Icon name="repeat" size={11} color={tone} style={styles.weeklyIcon} />
       )}
       {title && (
-        <Text variant="label" numberOfLines={1}>
+        <Text
+          variant="label"
+          align="center"
+          numberOfLines={isSelected ? 1 : 2}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
       {note && !(isSelected && title) ? (
-        <Text variant="detail" color="muted" numberOfLines={1}>
-          {note}
+        <Text
+          variant="detail"
+          color={isDue ? 'warning' : 'muted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit={isDue}
+        >
+          {isBlank ? '–' : note}
         </Text>
       ) : null}
     </Touchable>
@@ -116,5 +127,6 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.primary,
     backgroundColor: colors.accentTint,
   },
-  weeklyIcon: { position: 'absolute', top: 2, right: spacing.xs },
+  title: { lineHeight: 15 },
+  weeklyIcon: { position: 'absolute', top: 1, right: spacing.xs },
 }));

@@ -31,7 +31,7 @@ export function VenuePaymentBar({ booking: { id, balance, currency } }) {
     <>
       {balance > 0 && (
         <ActionBar caption="Due" value={formatMoney(balance, currency)}>
-          <Button requiresNetwork label="Record payment" onPress={openSheet} />
+          <Button requiresNetwork label="Mark paid" onPress={openSheet} />
         </ActionBar>
       )}
       <BottomSheet
@@ -43,7 +43,7 @@ export function VenuePaymentBar({ booking: { id, balance, currency } }) {
             <Notice message={form.formError} />
             <Button
               requiresNetwork
-              label="Mark as paid"
+              label="Record payment"
               isLoading={form.isSubmitting}
               onPress={form.submitForm}
             />

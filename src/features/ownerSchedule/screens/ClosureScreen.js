@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import {
   useCreateClosureMutation,
   usePreviewClosureMutation,
@@ -7,14 +8,26 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
+  SubmitFooter,
   Text,
 } from '../../../components';
+import { spacing } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
+import { formatDate, formatHour } from '../../../utils/time';
 import { ClosureFields } from '../components/ClosureFields';
 import { ClosureImpactCard } from '../components/ClosureImpactCard';
 import { ClosureResult } from '../components/ClosureResult';
 import { ReviewSheet } from '../components/ReviewSheet';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { useReviewedForm } from '../useReviewedForm';
+
+function describePeriod({ startDate, startHour, endDate, endHour }) {
+  const startText = joinDetails(formatDate(startDate), formatHour(startHour));
+  const endText = joinDetails(
+    endDate !== startDate && formatDate(endDate),
+    formatHour(endHour),
+  );
+  return `${startText} to ${endText}`;
+}
 
 export function ClosureScreen({ navigation, route }) {
   const { complexId, fields, date, today } = route.params;
@@ -46,13 +59,13 @@ export function ClosureScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title="Close fields"
-        subtitle="Cancel, refund, notify and block"
+        subtitle="For rain, repairs or an event"
       />
       {impact ? (
         <ClosureResult impact={impact} onDone={navigation.goBack} />
       ) : (
         <>
-          <ScreenBody>
+          <ScreenBody style={styles.body}>
             <ClosureFields form={form} fieldOptions={fields} today={today} />
           </ScreenBody>
           <SubmitFooter form={form} label="See what it affects" />
@@ -67,13 +80,16 @@ export function ClosureScreen({ navigation, route }) {
           variant: hasBookings ? 'danger' : 'primary',
         }}
       >
+        <Text variant="row">{describePeriod(form.getValues())}</Text>
         {form.preview && <ClosureImpactCard impact={form.preview} />}
         <Text color="muted">
           {hasBookings
-            ? "These bookings are cancelled, including any being played now, and their players are told. You can unblock the slots later, but the bookings won't come back."
+            ? "These bookings are cancelled for good, even one being played now. We'll tell their players."
             : 'Nothing is booked then. You can unblock the slots later.'}
         </Text>
       </ReviewSheet>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { gap: spacing.lg } });

@@ -4,10 +4,10 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { CustomerFields } from '../components/CustomerFields';
-import { SubmitFooter } from '../components/SubmitFooter';
 
 export function EditCustomerScreen({ navigation, route }) {
   const { bookingId, customer } = route.params;

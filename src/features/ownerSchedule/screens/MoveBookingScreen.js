@@ -4,7 +4,7 @@ import { useMoveOwnerBookingMutation } from '../../../api';
 import { Screen, ScreenHeader } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { showToast } from '../../../store/toastSlice';
-import { formatPeriod, getDatePart } from '../../../utils/time';
+import { formatDateTime, getDatePart } from '../../../utils/time';
 import { DateButton } from '../components/DateButton';
 import { MoveTargetPicker } from '../components/MoveTargetPicker';
 import { ScheduleLoader } from '../components/ScheduleLoader';
@@ -27,7 +27,7 @@ export function MoveBookingScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader
         title={`Move ${booking.customer.name}`}
-        subtitle={`From ${formatPeriod(booking)}`}
+        subtitle={`From ${formatDateTime(booking.start)}`}
       >
         <DateButton value={date} onChange={setDate} />
       </ScreenHeader>

@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
   useCreateReservationMutation,
@@ -14,16 +15,17 @@ import {
   ScreenBody,
   ScreenHeader,
   Stack,
+  SubmitFooter,
   Text,
 } from '../../../components';
 import { showToast } from '../../../store/toastSlice';
+import { spacing } from '../../../theme';
 import { formatMoneyInput, formatShortMoney } from '../../../utils/money';
-import { formatCount } from '../../../utils/text';
-import { formatPeriod } from '../../../utils/time';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { formatDate, formatTime } from '../../../utils/time';
 import { CustomerFields } from '../components/CustomerFields';
 import { RepeatField } from '../components/RepeatField';
 import { SeriesReviewSheet } from '../components/SeriesReviewSheet';
-import { SubmitFooter } from '../components/SubmitFooter';
 import { toSlotRequest } from '../slots';
 import { useReviewedForm } from '../useReviewedForm';
 
@@ -37,13 +39,13 @@ const DEFAULT_VALUES = {
 
 function PeriodsCard({ periods, currency }) {
   return (
-    <Card isHighlighted>
-      <Stack>
+    <Card isHighlighted isFlush>
+      <Stack style={styles.periods}>
         {periods.map(period => (
           <ListRow
             key={`${period.fieldId} ${period.start}`}
-            title={formatPeriod(period)}
-            subtitle={period.fieldName}
+            title={`${formatTime(period.start)}–${formatTime(period.end)}`}
+            subtitle={joinDetails(formatDate(period.start), period.fieldName)}
             trailing={
               <Text variant="section">
                 {formatShortMoney(period.price, currency)}
@@ -85,14 +87,14 @@ export function NewReservationScreen({ navigation, route }) {
   return (
     <Screen>
       <ScreenHeader title="Add booking" subtitle="Phone, walk-in or weekly" />
-      <ScreenBody>
+      <ScreenBody style={styles.body}>
         <PeriodsCard periods={periods} currency={currency} />
         <CustomerFields form={form} />
         <FormTextField
           form={form}
           name="agreedPrice"
           label={`Agreed price in ${currency} (optional)`}
-          hint="For each booking, with no fee or deposit. If empty, your usual price applies."
+          hint="For each booking. There is no fee or deposit."
           placeholder={formatMoneyInput(periods[0].price, currency)}
           keyboardType="decimal-pad"
           maxLength={30}
@@ -108,3 +110,8 @@ export function NewReservationScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.lg },
+  periods: { paddingHorizontal: 14, paddingVertical: spacing.xs },
+});

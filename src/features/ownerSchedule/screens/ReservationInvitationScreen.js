@@ -8,9 +8,11 @@ import {
   FormFooter,
   Notice,
   QueryState,
+  Row,
   Screen,
   ScreenBody,
   ScreenHeader,
+  Stack,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { InvitationCard } from '../components/InvitationCard';
@@ -19,7 +21,7 @@ const STATUS_NOTICES = {
   pending: {
     tone: 'accent',
     message:
-      'The venue entered this booking for you. Accept to see it among your bookings and to hear about changes. Nothing is charged now.',
+      'The venue booked this for you. Accept to add it to your bookings. Nothing is charged now.',
   },
   accepted: {
     tone: 'success',
@@ -55,20 +57,22 @@ function Invitation({ invitation, onOpenBookings }) {
   return (
     <>
       <ScreenBody>
-        <InvitationCard invitation={invitation} />
         <Notice {...STATUS_NOTICES[status]} />
+        <InvitationCard invitation={invitation} />
       </ScreenBody>
       <FormFooter>
         {status === 'pending' && (
-          <>
-            <ReplyButton accepts reservationId={id} label="Accept" />
+          <Row>
             <ReplyButton
               accepts={false}
               reservationId={id}
               label="Decline"
               variant="secondary"
             />
-          </>
+            <Stack fill>
+              <ReplyButton accepts reservationId={id} label="Accept" />
+            </Stack>
+          </Row>
         )}
         {status === 'accepted' && (
           <Button label="See my bookings" onPress={onOpenBookings} />
