@@ -27,7 +27,9 @@ function TodayBookingCard({ booking, currency }) {
       }
     >
       <Row gap="md">
-        <Text variant="section">{formatTime(booking.start)}</Text>
+        <Text variant="section" style={styles.time}>
+          {formatTime(booking.start)}
+        </Text>
         <Row fill wrap gap="xs" justify="space-between">
           <Stack style={styles.customer}>
             <Text variant="row" numberOfLines={1}>
@@ -114,4 +116,7 @@ export function TodaySection({ query, currency }) {
   );
 }
 
-const styles = StyleSheet.create({ customer: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  time: { fontVariant: ['tabular-nums'] },
+  customer: { flexShrink: 1 },
+});

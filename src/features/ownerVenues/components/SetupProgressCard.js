@@ -26,7 +26,7 @@ export function SetupProgressCard({ complex }) {
   return (
     <Card isHighlighted>
       <Row gap="md">
-        <IconTile icon="rocket-launch-outline" size={40} />
+        <IconTile isSolid icon="rocket-launch-outline" size={40} />
         <Stack fill>
           <Text variant="section">Players can't book yet</Text>
           <Text variant="detail" color="muted">

@@ -24,6 +24,7 @@ export function SetupStepCard({ step, isCompleted, isNext, onOpen, onSkip }) {
     <Row gap="md">
       <IconTile
         isRound
+        isSolid={isNext}
         size={40}
         {...getIconProps(step, isCompleted, Boolean(onOpen))}
       />
