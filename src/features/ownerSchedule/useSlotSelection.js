@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { isSelectable } from './slots';
-import { useHardwareBack } from './useHardwareBack';
 
 /** Stores keys only, so the selected slots follow live changes to `slots`. */
 export function useSlotSelection(slots) {

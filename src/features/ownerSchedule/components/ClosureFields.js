@@ -80,5 +80,5 @@ export function ClosureFields({ form, fieldOptions, today }) {
 
 const styles = StyleSheet.create({
   date: { flexGrow: 3, minWidth: 208 },
-  hour: { flexGrow: 1, minWidth: 132 },
+  hour: { flexGrow: 1, minWidth: 140 },
 });
