@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   },
   footer: { paddingHorizontal: 14, paddingBottom: spacing.md },
   // The status wraps under the names when it would leave them less than `flexBasis`.
-  names: { flexGrow: 1, flexBasis: 140 },
+  names: { flexGrow: 1, flexBasis: 112 },
 });

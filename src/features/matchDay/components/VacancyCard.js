@@ -9,7 +9,6 @@ import {
   Stack,
   Text,
 } from '../../../components';
-import { joinDetails } from '../../../utils/text';
 import { formatDateTime } from '../../../utils/time';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import { Crest } from '../../teams/components/Crest';
@@ -47,11 +46,9 @@ export function VacancyCard({ vacancy }) {
         items={[
           {
             icon: 'calendar-blank-outline',
-            label: joinDetails(
-              formatDateTime(match.start),
-              FORMAT_LABELS[vacancy.format],
-            ),
+            label: formatDateTime(match.start),
           },
+          { icon: 'soccer', label: FORMAT_LABELS[vacancy.format] },
           { icon: 'map-marker', label: match.venueName ?? 'Venue to be set' },
         ]}
       />
