@@ -27,7 +27,7 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
     relay_task.cancel()
     app.state.runtime.engine.dispose()
-    await app.state.runtime.async_read_engine.dispose()
+    await app.state.runtime.async_read_pool.engine.dispose()
 
 
 def create_api() -> FastAPI:

@@ -43,7 +43,7 @@ class OnboardedCaller(Caller):
 async def authenticate_token(runtime: Runtime, token: str) -> Caller:
     session_id = decode_token(runtime.settings, token)
     parameters = {"session_id": session_id, "now": runtime.adapters.clock.get_time()}
-    async with runtime.async_read_engine.connect() as connection:
+    async with runtime.async_read_pool.connect() as connection:
         row = (await connection.execute(CALLER_STATEMENT, parameters)).first()
     if row is None:
         raise UnauthorizedError

@@ -5,12 +5,12 @@ from math import cos, radians
 from typing import Any
 
 from sqlalchemy import Float, Select, Uuid, bindparam, select, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.availability.favourites import build_favourite_condition
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN
 from kickslot.availability.schemas import FieldSearchQuery
+from kickslot.core.database import AsyncReadPool
 from kickslot.core.geography import KM_PER_DEGREE, build_distance_km
 from kickslot.regions.models import Region
 from kickslot.venues.models import IS_FIELD_LISTED, Complex, Field
@@ -60,9 +60,10 @@ def select_candidates(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...
     )
 
 
-async def fetch_candidates(connection: AsyncConnection, parameters: Parameters) -> list[FieldRow]:
+async def fetch_candidates(pool: AsyncReadPool, parameters: Parameters) -> list[FieldRow]:
     """Copies the rows, since an attribute of a `Row` takes many times longer to read."""
-    result = await connection.execute(select_candidates(frozenset(parameters)), parameters)
+    async with pool.connect() as connection:
+        result = await connection.execute(select_candidates(frozenset(parameters)), parameters)
     keys = list(result.keys())
     return [FieldRow(**dict(zip(keys, row, strict=True))) for row in result.all()]
 
@@ -78,7 +79,7 @@ def build_radius_parameters(lat: float, lng: float, radius_km: float) -> Paramet
 
 
 async def build_filter_parameters(
-    connection: AsyncConnection, query: FieldSearchQuery, user: OnboardedCaller
+    pool: AsyncReadPool, query: FieldSearchQuery, user: OnboardedCaller
 ) -> Parameters:
     """Without coordinates, search the complexes of the user's region and measure from its centre.
 
@@ -87,7 +88,9 @@ async def build_filter_parameters(
     parameters: Parameters = {}
     lat, lng, radius_km = query.lat, query.lng, query.radius
     if lat is None or lng is None or radius_km is None:
-        region = (await connection.execute(REGION_STATEMENT, {"region_id": user.region_id})).one()
+        async with pool.connect() as connection:
+            result = await connection.execute(REGION_STATEMENT, {"region_id": user.region_id})
+        region = result.one()
         if lat is None or lng is None:
             lat, lng = float(region.lat), float(region.lng)
         elif not query.favourites_only:

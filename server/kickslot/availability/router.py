@@ -42,8 +42,7 @@ async def search_fields(
 ) -> Response:
     """With a date or an hour, only fields that have a free slot then are returned."""
     now = runtime.adapters.clock.get_time()
-    async with runtime.async_read_engine.connect() as connection:
-        page = await search_listed_fields(connection, now, query, user)
+    page = await search_listed_fields(runtime.async_read_pool, now, query, user)
     return create_json_response(page)
 
 
@@ -58,7 +57,7 @@ def get_field(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> FieldRe
 @router.get("/fields/{field_id}/slots", tags=["fields", "bookings"], response_model=GridResponse)
 async def get_slot_grid(field_id: UUID, user: CurrentUser, runtime: AppRuntime) -> Response:
     now = runtime.adapters.clock.get_time()
-    async with runtime.async_read_engine.connect() as connection:
+    async with runtime.async_read_pool.connect() as connection:
         grid = await build_grid(connection, now, field_id)
     return create_json_response(grid)
 

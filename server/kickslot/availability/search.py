@@ -6,14 +6,13 @@ from itertools import islice
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy.ext.asyncio import AsyncConnection
-
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.availability.candidates import build_filter_parameters, fetch_candidates
 from kickslot.availability.grid import GRID_SPAN, build_slot_response
 from kickslot.availability.occupied_slots import OccupancyMap
 from kickslot.availability.schemas import FieldSearchQuery, SlotResponse
 from kickslot.bookings.events import SlotStatus
+from kickslot.core.database import AsyncReadPool
 from kickslot.core.pagination import decode_cursor, encode_cursor
 from kickslot.venues.pricing import compute_slot_price
 from kickslot.venues.service import FieldRow, build_field_values
@@ -22,9 +21,8 @@ from kickslot.venues.slots import is_hour_in_range, iterate_grid_days
 FREE_SLOT_COUNT = 3
 # A search with a time filter skips full fields, so it reads more candidates than it returns.
 SPARE_CANDIDATE_COUNT = 5
-# Each further batch is larger, so that many full fields cost few statements.
-BATCH_GROWTH_FACTOR = 8
-MAX_BATCH_SIZE = 2000
+# Bounds a long search's memory, and how long it keeps a connection or the event loop at a time.
+FURTHER_BATCH_SIZE = 200
 
 
 def get_sort_key(candidate: FieldRow) -> tuple[float, UUID]:
@@ -67,11 +65,11 @@ def build_result(candidate: FieldRow, free_slots: list[SlotResponse]) -> dict[st
 
 
 async def search_listed_fields(
-    connection: AsyncConnection, now: datetime, query: FieldSearchQuery, user: OnboardedCaller
+    pool: AsyncReadPool, now: datetime, query: FieldSearchQuery, user: OnboardedCaller
 ) -> dict[str, Any]:
     """Return the JSON of a `Page[FieldSearchResult]`."""
     range_start, range_end = get_search_range(query, now)
-    parameters = await build_filter_parameters(connection, query, user)
+    parameters = await build_filter_parameters(pool, query, user)
     parameters |= {"now": now, "range_start": range_start, "range_end": range_end}
     has_time_filter = (query.date, query.start_hour, query.end_hour) != (None, None, None)
     batch_size = query.limit + 1 + (SPARE_CANDIDATE_COUNT if has_time_filter else 0)
@@ -82,7 +80,7 @@ async def search_listed_fields(
     last_result_key: tuple[object, ...] = ()
     while True:
         parameters["batch_size"] = batch_size
-        candidates = await fetch_candidates(connection, parameters)
+        candidates = await fetch_candidates(pool, parameters)
         for candidate in candidates:
             free_slots = list(
                 islice(iterate_free_slots(candidate, query.date, hours, now), FREE_SLOT_COUNT)
@@ -96,4 +94,4 @@ async def search_listed_fields(
         if len(candidates) < batch_size:
             return {"items": results, "nextCursor": None}
         parameters["after_km"], parameters["after_id"] = get_sort_key(candidates[-1])
-        batch_size = min(batch_size * BATCH_GROWTH_FACTOR, MAX_BATCH_SIZE)
+        batch_size = FURTHER_BATCH_SIZE

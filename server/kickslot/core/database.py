@@ -1,4 +1,7 @@
+import asyncio
 import selectors
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import Enum as PythonEnum
 from enum import StrEnum
@@ -19,7 +22,8 @@ from sqlalchemy import (
     make_url,
 )
 from sqlalchemy.exc import DisconnectionError
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from sqlalchemy.pool import ConnectionPoolEntry
 
@@ -37,9 +41,10 @@ TIMEOUT_OPTIONS = {
     "keepalives_count": 2,
     "tcp_user_timeout": 15_000,
 }
+POOL_TIMEOUT_SECONDS = 10
 ENGINE_OPTIONS: dict[str, Any] = {
     "max_overflow": 0,
-    "pool_timeout": 10,
+    "pool_timeout": POOL_TIMEOUT_SECONDS,
     # A compiled ORM statement takes about 130 KB, and the cache prunes at 1.5 times this size.
     "query_cache_size": 170,
     "hide_parameters": True,
@@ -103,13 +108,32 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
     return engine
 
 
-def create_async_read_engine(database_url: str, pool_size: int) -> AsyncEngine:
-    engine = create_async_engine(
-        parse_database_url(database_url),
-        pool_size=pool_size,
-        isolation_level="AUTOCOMMIT",
-        skip_autocommit_rollback=True,
-        **ENGINE_OPTIONS,
-    )
-    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
-    return engine
+class AsyncReadPool:
+    """Autocommit connections for the event loop, handed out in order of request."""
+
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self.engine = create_async_engine(
+            parse_database_url(database_url),
+            pool_size=pool_size,
+            isolation_level="AUTOCOMMIT",
+            skip_autocommit_rollback=True,
+            **ENGINE_OPTIONS,
+        )
+        event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
+        # Tasks wait here, not in SQLAlchemy's queue. That one lets a new task overtake a waiting
+        # one, and wakes no task when an attempt to open a first connection fails.
+        self.semaphore = asyncio.Semaphore(pool_size)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self.semaphore.acquire()
+        except TimeoutError as error:
+            message = f"no free connection: timeout_seconds={POOL_TIMEOUT_SECONDS}"
+            raise PoolTimeoutError(message) from error
+        try:
+            async with self.engine.connect() as connection:
+                yield connection
+        finally:
+            self.semaphore.release()

@@ -19,7 +19,7 @@ from sqlalchemy.orm import Session
 
 from kickslot.core.circuit_breaker import REDIS_TIMEOUT_SECONDS, RedisCircuitBreaker
 from kickslot.core.clock import Clock
-from kickslot.core.database import create_async_read_engine, create_database_engine
+from kickslot.core.database import AsyncReadPool, create_database_engine
 from kickslot.core.email import EmailSender
 from kickslot.core.gateway import PaymentGateway
 from kickslot.core.push import PushSender
@@ -62,7 +62,7 @@ class Runtime:
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         # For the most frequent reads: on the event loop they cost less than half as much CPU
         # time as in threads, which contend for the GIL.
-        self.async_read_engine = create_async_read_engine(
+        self.async_read_pool = AsyncReadPool(
             settings.database_url, settings.database_async_pool_size
         )
         self.redis = Redis.from_url(

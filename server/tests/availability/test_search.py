@@ -1,8 +1,11 @@
 from datetime import datetime, timedelta
+from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import event
 
 from dev import factories
+from kickslot.availability import search
 from kickslot.core.pagination import encode_cursor
 from tests.support.booking_rows import insert_block
 from tests.support.bookings import hold_slot
@@ -140,14 +143,15 @@ def test_invalid_query_gets_422(player, query):
     assert player.get("/fields", **query).status_code == 422
 
 
-def test_statement_count_is_independent_of_result_count(runtime, player, create_field):
-    for _ in range(15):
+@pytest.mark.parametrize("field_count", [1, 15])
+def test_statement_count_is_independent_of_result_count(runtime, player, create_field, field_count):
+    for _ in range(field_count):
         create_field()
 
     with record_statements(runtime) as statements:
         names = search_names(player, **SATURDAY_AT_19)
 
-    assert (len(names), len(statements)) == (15, 3)
+    assert (len(names), len(statements)) == (field_count, 3)
 
 
 def test_many_closed_fields_cost_few_statements(runtime, player, create_field):
@@ -158,3 +162,31 @@ def test_many_closed_fields_cost_few_statements(runtime, player, create_field):
         names = search_names(player, limit=1, **SATURDAY_AT_19)
 
     assert (names, len(statements)) == ([], 4)
+
+
+@pytest.fixture
+def distant_open_field(create_field, monkeypatch):
+    """With `limit=1`, a search reaches this field in its third batch: 7, 2 and 1 candidates."""
+    monkeypatch.setattr(search, "FURTHER_BATCH_SIZE", 2)
+    for _ in range(9):
+        create_field({"lat": 40, "lng": -3, "opening_hours": []})
+    return create_field({"lat": 40.01, "lng": -3})
+
+
+def test_search_continues_past_batches_of_closed_fields(player, distant_open_field):
+    names = search_names(player, lat=40, lng=-3, radius=5, limit=1, **SATURDAY_AT_19)
+
+    assert names == [distant_open_field.name]
+
+
+def test_search_returns_its_connection_after_each_batch(runtime, player, distant_open_field):
+    engine = runtime.async_read_pool.engine.sync_engine
+    record_checkin = Mock()
+    event.listen(engine, "checkin", record_checkin)
+
+    with record_statements(runtime) as statements:
+        search_names(player, lat=40, lng=-3, radius=5, limit=1, **SATURDAY_AT_19)
+    event.remove(engine, "checkin", record_checkin)
+
+    # Authentication and three batches.
+    assert (len(statements), record_checkin.call_count) == (4, 4)

@@ -40,7 +40,7 @@ def record_statements(runtime):
     def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
-    engines = (runtime.engine, runtime.async_read_engine.sync_engine)
+    engines = (runtime.engine, runtime.async_read_pool.engine.sync_engine)
     for engine in engines:
         event.listen(engine, "before_cursor_execute", record_statement)
     try:
