@@ -1,16 +1,22 @@
 import { FormFooter } from '../ActionBar';
-import { Button } from '../Button';
+import { SubmitButton } from './SubmitButton';
+
+/** An input's own error can be scrolled out of view, so the footer points to it. */
+export const describeFormErrors = form =>
+  form.formError ??
+  (Object.keys(form.formState.errors).length > 0
+    ? 'Check the marked details above.'
+    : undefined);
 
 /** The pinned submit button of a `useApiForm` form. Other props go to Button. */
-export function SubmitFooter({ form, ...props }) {
+export function SubmitFooter({
+  form,
+  errorMessage = describeFormErrors(form),
+  ...props
+}) {
   return (
-    <FormFooter errorMessage={form.formError}>
-      <Button
-        requiresNetwork
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-        {...props}
-      />
+    <FormFooter errorMessage={errorMessage}>
+      <SubmitButton form={form} {...props} />
     </FormFooter>
   );
 }
