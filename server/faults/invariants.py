@@ -127,7 +127,17 @@ def find_ledger_differences(records: Records) -> Iterator[str]:
             yield f"payout_account_id={account_id}, untransferred_amount={difference}"
 
 
+def find_missing_outcomes(records: Records) -> Iterator[str]:
+    """Without these outcomes, a server that refused or refunded every payment would pass."""
+    if not any(booking.status in SECURED_STATUSES for booking in records.bookings):
+        yield f"no confirmed booking: booking_count={len(records.bookings)}"
+    refunds = (refund for capture in records.captures.values() for refund in capture.refunds)
+    if not any(refund.client_id for refund in refunds):
+        yield f"no refund requested by Kickslot: capture_count={len(records.captures)}"
+
+
 INVARIANTS = {
+    "the run confirmed bookings and made refunds": find_missing_outcomes,
     "no slot is confirmed twice": find_double_bookings,
     "every approved payment has its booking or its refund": find_unmatched_money,
     "a challenge keeps both halves or neither": find_partly_paid_challenges,
