@@ -20,15 +20,23 @@ CONNECTED_EVENT = {"type": "connected", "data": None}
 router = APIRouter()
 
 
+class FrameTooLargeError(Exception):
+    """A frame exceeded MAX_FRAME_BYTES."""
+
+
 async def receive_frames(
     websocket: WebSocket, runtime: Runtime, hub: Hub, connection: Connection
 ) -> None:
     while (message := await websocket.receive())["type"] == "websocket.receive":
         content = message.get("bytes") or (message.get("text") or "").encode()
         if len(content) > MAX_FRAME_BYTES:
-            await websocket.close(status.WS_1009_MESSAGE_TOO_BIG, "A frame is limited to 16 KB.")
-            break
-        await handle_frame(runtime, hub, connection, content)
+            raise FrameTooLargeError
+        frame_task = asyncio.create_task(handle_frame(runtime, hub, connection, content))
+        try:
+            await asyncio.shield(frame_task)
+        finally:
+            # Cancellation cannot stop the frame's thread, so the cleanup waits for its writes.
+            await frame_task
     raise WebSocketDisconnect
 
 
@@ -71,13 +79,17 @@ async def open_socket(websocket: WebSocket, runtime: AppRuntime) -> None:
     await websocket.accept()
     _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
     close_code: int | None = None
+    reason = None
     try:
         await serve_connection(websocket, runtime, token)
     except* tuple(UNAVAILABLE_MESSAGES):
         close_code = status.WS_1013_TRY_AGAIN_LATER
     except* UnauthorizedError:
         close_code = UNAUTHORIZED_CLOSE_CODE
+    except* FrameTooLargeError:
+        close_code, reason = status.WS_1009_MESSAGE_TOO_BIG, "A frame is limited to 16 KB."
     except* WebSocketDisconnect:
         close_code = None
     if close_code:
-        await websocket.close(close_code)
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code, reason)
