@@ -5,6 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from dev.models import FakeResource
+from dev.processor.gateway import build_ref
 from kickslot.bookings.checkouts import get_return_url
 from kickslot.bookings.holds import build_priced_booking
 from kickslot.bookings.models import Booking, BookingSource, BookingStatus
@@ -14,6 +15,21 @@ from kickslot.payments.models import Payment, PaymentKind, PaymentStatus
 from kickslot.payments.settlement import compute_settlement_change
 from kickslot.venues.models import Field
 from kickslot.venues.slots import Slot
+
+
+def add_approved_resource(
+    transaction: Transaction, prefix: str, client_id: UUID, amount: int, currency: str
+) -> str:
+    resource = FakeResource(
+        ref=build_ref(prefix, client_id),
+        client_id=client_id,
+        status=ProcessorStatus.APPROVED,
+        amount=amount,
+        currency=currency,
+        return_url=get_return_url(transaction.settings),
+    )
+    transaction.session.add(resource)
+    return resource.ref
 
 
 def add_approved_payment(
@@ -37,19 +53,11 @@ def add_approved_payment(
         approved_at=approved_at,
     )
     if payment.is_online:
-        payment.provider_ref = f"pay_{payment.id.hex}"
+        payment.provider_ref = add_approved_resource(
+            transaction, "pay", payment.id, amount, booking.currency
+        )
         payment.platform_amount, payment.complex_amount = compute_settlement_change(
             booking.fee, booking.online_paid_amount, amount
-        )
-        transaction.session.add(
-            FakeResource(
-                ref=payment.provider_ref,
-                client_id=payment.id,
-                status=ProcessorStatus.APPROVED,
-                amount=amount,
-                currency=booking.currency,
-                return_url=get_return_url(transaction.settings),
-            )
         )
     booking.payments.append(payment)
     return payment

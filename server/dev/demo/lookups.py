@@ -5,6 +5,7 @@ from sqlalchemy import select
 from kickslot.accounts.models import Role, User
 from kickslot.core.runtime import Transaction
 from kickslot.regions.models import Region
+from kickslot.teams.models import Team
 from kickslot.venues.models import Complex, Field
 
 
@@ -14,6 +15,10 @@ def get_region(transaction: Transaction, name: str) -> Region:
 
 def get_user(transaction: Transaction, username: str) -> User:
     return transaction.session.scalars(select(User).where(User.username == username)).one()
+
+
+def get_team(transaction: Transaction, name: str) -> Team:
+    return transaction.session.scalars(select(Team).where(Team.name == name)).one()
 
 
 def list_players(transaction: Transaction, region: Region) -> list[User]:

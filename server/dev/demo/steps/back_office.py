@@ -8,9 +8,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from dev.demo.bookings import add_paid_booking
-from dev.demo.lookups import get_region, list_fields
+from dev.demo.lookups import get_region, get_team, list_fields
 from dev.demo.schedule import find_free_slot
-from dev.demo.teams import get_team
 from dev.factories import add_entity
 from kickslot.backoffice.admins import grant_admin_role
 from kickslot.bookings.models import ReleaseReason

@@ -2,17 +2,15 @@
 
 from random import Random
 
-from sqlalchemy import select, union_all
+from sqlalchemy import select
 
 from dev.demo.bookings import add_paid_booking
 from dev.demo.lookups import list_fields, list_players
-from dev.demo.schedule import list_slots
-from kickslot.bookings.models import Booking
+from dev.demo.schedule import sample_free_slots
 from kickslot.core.runtime import Transaction
 from kickslot.payments.models import PaymentKind
 from kickslot.regions.models import Region
-from kickslot.venues.models import Block
-from kickslot.venues.slots import GRID_DAY_COUNT
+from kickslot.venues.slots import GRID_DAY_COUNT, Slot
 
 ORDER = 90
 
@@ -20,8 +18,8 @@ TEST_LOGIN_USERNAMES = ("dani", "marta")
 PAYMENT_KINDS = (PaymentKind.DEPOSIT, PaymentKind.DEPOSIT, PaymentKind.FULL)
 
 
-def compute_booking_probability(day_offset: int, hour: int) -> float:
-    return (0.6 if 18 <= hour <= 21 else 0.08) * (1 - day_offset / (GRID_DAY_COUNT + 2))
+def compute_booking_probability(day_offset: int, slot: Slot) -> float:
+    return (0.6 if 18 <= slot.hour <= 21 else 0.08) * (1 - day_offset / (GRID_DAY_COUNT + 2))
 
 
 def add_demo_data(transaction: Transaction, random: Random) -> None:
@@ -32,19 +30,8 @@ def add_demo_data(transaction: Transaction, random: Random) -> None:
             player.id for player in players if player.username not in TEST_LOGIN_USERNAMES
         ]
         for field in list_fields(transaction, region):
-            occupied_periods = session.execute(
-                union_all(
-                    select(Booking.start, Booking.end).where(Booking.field_id == field.id),
-                    select(Block.start, Block.end).where(Block.field_id == field.id),
-                )
-            ).all()
-            for day_offset in range(GRID_DAY_COUNT):
-                for slot in list_slots(transaction, field, day_offset):
-                    is_sampled = random.random() < compute_booking_probability(
-                        day_offset, slot.hour
-                    )
-                    if is_sampled and not any(
-                        start < slot.end and slot.start < end for start, end in occupied_periods
-                    ):
-                        booker_id, kind = random.choice(booker_ids), random.choice(PAYMENT_KINDS)
-                        add_paid_booking(transaction, field, [slot], booker_id, kind)
+            for slot in sample_free_slots(
+                transaction, field, range(GRID_DAY_COUNT), compute_booking_probability, random
+            ):
+                booker_id, kind = random.choice(booker_ids), random.choice(PAYMENT_KINDS)
+                add_paid_booking(transaction, field, [slot], booker_id, kind)

@@ -1,13 +1,11 @@
 """Open challenges in Madrid North, and two of the test login's team."""
 
 from random import Random
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from dev.demo.lookups import get_region, list_fields
+from dev.demo.bookings import add_approved_resource
+from dev.demo.lookups import get_region, get_team, list_fields
 from dev.demo.schedule import find_free_slot
-from dev.demo.teams import get_team
-from dev.models import FakeResource
-from kickslot.bookings.checkouts import get_return_url
 from kickslot.challenges.acceptances import start_acceptance
 from kickslot.challenges.models import Challenge, ChallengeLevel
 from kickslot.challenges.posting import post_challenge
@@ -38,21 +36,6 @@ CHALLENGES = [
     ("North Wolves", 1, 6, 20, "intermediate", 25, 35, "Looking for a regular opponent."),
     ("Old Boots", 3, 10, 19, "intermediate", 40, 55, "Slow legs, quick passes."),
 ]
-
-
-def add_approved_resource(
-    transaction: Transaction, prefix: str, client_id: UUID, amount: int, currency: str
-) -> str:
-    resource = FakeResource(
-        ref=f"{prefix}_{client_id.hex}",
-        client_id=client_id,
-        status=ProcessorStatus.APPROVED,
-        amount=amount,
-        currency=currency,
-        return_url=get_return_url(transaction.settings),
-    )
-    transaction.session.add(resource)
-    return resource.ref
 
 
 def authorize_mandate(transaction: Transaction, challenge: Challenge) -> None:

@@ -7,8 +7,7 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
-from dev.demo.lookups import get_user
-from dev.demo.teams import get_team
+from dev.demo.lookups import get_team, get_user
 from kickslot.chat.conversations import Subject, list_participant_ids
 from kickslot.chat.inbox import advance_read_marker
 from kickslot.chat.schemas import ChatMessageRequest

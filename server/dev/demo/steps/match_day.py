@@ -6,9 +6,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dev.demo.bookings import add_approved_payment, add_paid_booking
-from dev.demo.lookups import get_region, get_user, list_fields
+from dev.demo.lookups import get_region, get_team, get_user, list_fields
 from dev.demo.schedule import find_free_slot
-from dev.demo.teams import get_team
 from kickslot.accounts.models import User
 from kickslot.attendance.service import store_reply
 from kickslot.attendance.sides import upsert_match_player

@@ -4,19 +4,17 @@ from datetime import timedelta
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import select, union_all
-
 from dev.demo.bookings import add_approved_payment, add_paid_booking
 from dev.demo.lookups import get_region, list_fields, list_players
-from dev.demo.schedule import list_slots
+from dev.demo.schedule import sample_free_slots
 from dev.demo.steps.busy_evenings import PAYMENT_KINDS, TEST_LOGIN_USERNAMES
 from dev.demo.steps.venues import DEMO_OWNER_COMPLEX
 from kickslot.bookings.holds import build_priced_booking
-from kickslot.bookings.models import Booking, BookingSource, BookingStatus, ReleaseReason
+from kickslot.bookings.models import BookingSource, BookingStatus, ReleaseReason
 from kickslot.core.runtime import Transaction
 from kickslot.front_desk.models import Reservation
 from kickslot.payments.models import PaymentKind, PaymentStatus, Refund, RefundReason
-from kickslot.venues.models import Block, Field
+from kickslot.venues.models import Field
 from kickslot.venues.slots import Slot
 
 ORDER = 89
@@ -78,22 +76,6 @@ def add_refunded_booking(
     )
 
 
-def sample_free_slots(transaction: Transaction, field: Field, random: Random) -> list[Slot]:
-    occupied_periods = transaction.session.execute(
-        union_all(
-            select(Booking.start, Booking.end).where(Booking.field_id == field.id),
-            select(Block.start, Block.end).where(Block.field_id == field.id),
-        )
-    ).all()
-    return [
-        slot
-        for day_offset in range(-HISTORY_DAY_COUNT, 0)
-        for slot in list_slots(transaction, field, day_offset)
-        if random.random() < compute_past_demand(day_offset, slot)
-        and not any(start < slot.end and slot.start < end for start, end in occupied_periods)
-    ]
-
-
 def add_demo_data(transaction: Transaction, random: Random) -> None:
     region = get_region(transaction, "Madrid North")
     players = list_players(transaction, region)
@@ -102,7 +84,9 @@ def add_demo_data(transaction: Transaction, random: Random) -> None:
         if field.complex.name != DEMO_OWNER_COMPLEX:
             continue
         field.created_at -= timedelta(days=HISTORY_DAY_COUNT + 1)
-        for slot in sample_free_slots(transaction, field, random):
+        day_offsets = range(-HISTORY_DAY_COUNT, 0)
+        slots = sample_free_slots(transaction, field, day_offsets, compute_past_demand, random)
+        for slot in slots:
             booker_id = random.choice(booker_ids)
             if random.random() < PHONE_BOOKING_PROBABILITY:
                 reservation = Reservation(

@@ -5,9 +5,8 @@ from random import Random
 from sqlalchemy import select
 
 from dev.demo.bookings import add_paid_booking
-from dev.demo.lookups import get_region, list_fields
+from dev.demo.lookups import get_region, get_team, list_fields
 from dev.demo.schedule import find_free_slot
-from dev.demo.teams import get_team
 from kickslot.core.runtime import Transaction
 from kickslot.matches.booking_matches import get_or_create_match
 from kickslot.matches.line_ups import list_line_up

@@ -10,9 +10,8 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import delete
 
 from dev.demo.images import add_illustration
-from dev.demo.lookups import get_region, get_user, list_fields
+from dev.demo.lookups import get_region, get_team, get_user, list_fields
 from dev.demo.steps.teams import TEAMS
-from dev.demo.teams import get_team
 from kickslot.core.runtime import Transaction
 from kickslot.matches.line_ups import list_line_up
 from kickslot.matches.models import Match, MatchSide
