@@ -7,7 +7,7 @@ from typing_extensions import TypedDict
 
 from kickslot.bookings.events import SlotStatus
 from kickslot.core.pagination import PageQuery
-from kickslot.core.schemas import Latitude, LocalDate, Longitude, ResponseModel
+from kickslot.core.schemas import EndHour, Latitude, LocalDate, Longitude, ResponseModel, StartHour
 from kickslot.slot_alerts.schemas import SlotAlertResponse
 from kickslot.venues.models import Surface
 from kickslot.venues.schemas import FieldFormat, FieldResponse
@@ -23,8 +23,8 @@ class FieldSearchQuery(PageQuery):
     lng: Longitude | None = None
     radius: float | None = Field(default=None, gt=0, le=MAX_RADIUS_KM, description="In km.")
     date: LocalDate | None = None
-    start_hour: int | None = Field(default=None, ge=0, le=23)
-    end_hour: int | None = Field(default=None, ge=0, le=24, description="Exclusive.")
+    start_hour: StartHour | None = None
+    end_hour: EndHour | None = Field(default=None, description="Exclusive.")
     favourites_only: bool = Field(
         default=False, description="In any region, unless `radius` is set."
     )

@@ -61,7 +61,7 @@ def quote_cancellation(
         opponent_refund_amount=opponent_refund_amount,
         teammate_refund_amount=teammate_refund_amount,
         kept_amount=booking.online_paid_amount - total_refund_amount,
-        owed_by_venue_amount=booking.paid_amount - booking.online_paid_amount,
+        owed_by_venue_amount=booking.venue_paid_amount,
         currency=booking.currency,
     )
 

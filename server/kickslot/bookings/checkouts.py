@@ -45,12 +45,8 @@ def get_or_add_payment(
 ) -> Payment:
     """Reuse the pending payment with the same payer, kind and amount, so that a retry is safe."""
     for payment in booking.payments:
-        is_same_charge = (payment.payer_id, payment.kind, payment.amount) == (
-            payer_id,
-            kind,
-            amount,
-        )
-        if is_same_charge and payment.status == PaymentStatus.PENDING:
+        charge = (payment.payer_id, payment.kind, payment.amount)
+        if charge == (payer_id, kind, amount) and payment.status == PaymentStatus.PENDING:
             return payment
     return add_payment(transaction, booking, payer_id, kind, amount)
 

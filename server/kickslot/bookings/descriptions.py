@@ -11,3 +11,7 @@ def describe_booking(booking: Booking) -> str:
 
 def get_booking_link(booking: Booking) -> str:
     return f"/bookings/{booking.id}"
+
+
+def build_email_text(booking: Booking, body: str) -> str:
+    return f"{body}\nBooking {booking.reference}"

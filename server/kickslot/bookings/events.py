@@ -11,6 +11,7 @@ from kickslot.venues.models import Field
 # Outbox topics for the layers above. The payload is `booking_id`. A handler reads the booking's
 # current state, which can have changed again since.
 BOOKING_CONFIRMED_TOPIC = "booking_confirmed"
+BOOKING_MOVED_TOPIC = "booking_moved"
 BOOKING_RELEASED_TOPIC = "booking_released"
 
 

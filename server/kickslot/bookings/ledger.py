@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from kickslot.bookings.descriptions import describe_booking, get_booking_link
+from kickslot.bookings.descriptions import build_email_text, describe_booking, get_booking_link
 from kickslot.bookings.events import publish_booking_change
 from kickslot.bookings.models import Booking
 from kickslot.core.gateway import ProcessorPayment, ProcessorRefund
@@ -86,7 +86,7 @@ def notify_refund(
         title="Refund on its way",
         body=body,
         link=get_booking_link(booking),
-        email_text=f"{body}\nBooking {booking.reference}",
+        email_text=build_email_text(booking, body),
     )
 
 

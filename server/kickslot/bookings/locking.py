@@ -48,6 +48,12 @@ def lock_fields(transaction: Transaction, field_ids: Iterable[UUID]) -> None:
         release_booking(transaction, hold, ReleaseReason.HOLD_EXPIRED)
 
 
+def lock_complex_fields(transaction: Transaction, complex_id: UUID) -> None:
+    """A move stays within a complex, so this covers a booking wherever it is moved meanwhile."""
+    field_ids = transaction.session.scalars(select(Field.id).where(Field.complex_id == complex_id))
+    lock_fields(transaction, field_ids)
+
+
 def load_booking(transaction: Transaction, booking_id: UUID) -> Booking:
     """Load a booking with its field, payments and refunds, in one statement."""
     return transaction.session.scalars(BOOKING_STATEMENT, {"booking_id": booking_id}).unique().one()

@@ -119,6 +119,10 @@ class Booking(Entity):
         return sum(payment.net_amount for payment in self.payments if payment.is_online)
 
     @property
+    def venue_paid_amount(self) -> int:
+        return sum(payment.net_amount for payment in self.payments if not payment.is_online)
+
+    @property
     def balance(self) -> int:
         return max(0, self.total - self.paid_amount)
 

@@ -3,8 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from kickslot.bookings.descriptions import describe_booking, get_booking_link
-from kickslot.bookings.events import SlotStatus, publish_slot_update, publish_status_change
+from kickslot.bookings.descriptions import build_email_text, describe_booking, get_booking_link
+from kickslot.bookings.events import (
+    BOOKING_MOVED_TOPIC,
+    SlotStatus,
+    publish_slot_update,
+    publish_status_change,
+)
 from kickslot.bookings.models import Booking, BookingStatus, ReleaseReason
 from kickslot.bookings.owner_entries import find_conflict, require_no_conflict
 from kickslot.bookings.transitions import release_booking
@@ -16,9 +21,6 @@ from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.payments.models import PaymentKind
 from kickslot.venues.models import Field
-
-# An outbox topic. The payload is `booking_id`.
-BOOKING_MOVED_TOPIC = "booking_moved"
 
 
 def is_changeable(booking: Booking, now: datetime) -> bool:
@@ -49,12 +51,12 @@ def notify_customers(transaction: Transaction, booking: Booking, title: str, bod
         title=title,
         body=body,
         link=get_booking_link(booking),
-        email_text=f"{body}\nBooking {booking.reference}",
+        email_text=build_email_text(booking, body),
     )
 
 
 def describe_repayment(booking: Booking) -> str:
-    venue_amount = booking.paid_amount - booking.online_paid_amount
+    venue_amount = booking.venue_paid_amount
     text = " Everything paid in the app is refunded." if booking.online_paid_amount else ""
     if venue_amount:
         text += f" The venue owes the {format_amount(venue_amount, booking.currency)} paid there."

@@ -158,9 +158,7 @@ def build_booking_response(booking: Booking, user_id: UUID, now: datetime) -> Bo
         deposit_due=booking.deposit_due,
         paid_amount=booking.paid_amount,
         balance=0 if is_cancelled else booking.balance,
-        owed_by_venue_amount=booking.paid_amount - booking.online_paid_amount
-        if is_cancelled
-        else 0,
+        owed_by_venue_amount=booking.venue_paid_amount if is_cancelled else 0,
         hold_seconds_left=hold_expires_at and count_seconds_until(hold_expires_at, now),
         refund_deadline=convert_to_local(refund_deadline, booking.time_zone),
         is_fully_refundable=now < refund_deadline,

@@ -49,6 +49,8 @@ def convert_to_utc(instant: datetime) -> datetime:
 
 LocalDate = Annotated[date, AfterValidator(validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
+StartHour = Annotated[int, Field(ge=0, le=23)]
+EndHour = Annotated[int, Field(ge=0, le=24)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 

@@ -22,27 +22,27 @@ from kickslot.payments.models import Payment, PaymentKind
 REMINDER_INTERVAL = timedelta(hours=24)
 
 
-def list_in_users(transaction: Transaction, cost: SideCost) -> list[User]:
+def list_attending_users(transaction: Transaction, cost: SideCost) -> list[User]:
     """Replies close at kick-off. If no teammate was in by then, those with no reply count as in."""
     line_up = list_line_up(transaction, cost.match.id)
     players = [player for player in line_up if player.side == cost.side]
-    in_users = [player.user for player in players if player.reply == AttendanceReply.IN]
-    has_teammate = any(user.id != cost.booker_id for user in in_users)
+    attending_users = [player.user for player in players if player.reply == AttendanceReply.IN]
+    has_teammate = any(user.id != cost.booker_id for user in attending_users)
     if has_teammate or transaction.now < cost.booking.start:
-        return in_users
+        return attending_users
     return [player.user for player in players if player.reply != AttendanceReply.OUT]
 
 
 def propose_shares(transaction: Transaction, cost: SideCost) -> list[ProposedShare]:
     """Split among the side's players who are in. Empty if only the booker is."""
     booker = transaction.session.get_one(User, cost.booker_id)
-    in_users = list_in_users(transaction, cost)
-    users = [user for user in in_users if user is not booker]
+    attending_users = list_attending_users(transaction, cost)
+    users = [user for user in attending_users if user is not booker]
     if cost.is_cancelled or not (users or cost.split):
         return []
     caps = map_guest_costs(transaction, cost.match)
     # A booker who is out still pays what no guest's cost covers.
-    if booker in in_users or all(user.id in caps for user in users):
+    if booker in attending_users or all(user.id in caps for user in users):
         users.insert(0, booker)
     amounts = compute_shares(cost.amount, [user.id for user in users], caps)
     equal_amount = cost.amount // len(users)

@@ -4,19 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kickslot.bookings.locking import lock_fields
+from kickslot.bookings.locking import lock_complex_fields
 from kickslot.bookings.models import Booking
 from kickslot.bookings.service import select_bookings
 from kickslot.core.errors import require_found
 from kickslot.core.runtime import Transaction
 from kickslot.front_desk.models import Reservation, reservation_bookings
 from kickslot.venues.models import Field
-
-
-def lock_complex_fields(transaction: Transaction, complex_id: UUID) -> None:
-    """A move stays within a complex, so this covers a booking wherever it is moved meanwhile."""
-    field_ids = transaction.session.scalars(select(Field.id).where(Field.complex_id == complex_id))
-    lock_fields(transaction, field_ids.all())
 
 
 def get_complex_fields(

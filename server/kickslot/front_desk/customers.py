@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from kickslot.accounts.models import User
+from kickslot.accounts.service import DELETED_USER_NAME
 from kickslot.bookings.models import Booking, BookingSource
 from kickslot.front_desk.models import Reservation, reservation_bookings
 from kickslot.teams.models import Team
@@ -37,7 +38,7 @@ CUSTOMER_NAME: ColumnElement[str] = func.coalesce(
     select_reservation_column(Reservation.customer_name),
     TEAM_NAME,
     BOOKER_NICKNAME,
-    case((Booking.source == BookingSource.FIXTURE, "Tournament match"), else_="Former player"),
+    case((Booking.source == BookingSource.FIXTURE, "Tournament match"), else_=DELETED_USER_NAME),
 )
 IS_WEEKLY: ColumnElement[bool] = func.coalesce(
     select_reservation_column(Reservation.is_weekly), False

@@ -41,12 +41,11 @@ def build_series_summary(
     bookings = list_remaining_bookings(transaction, reservation, booking)
     if not bookings:
         return None
-    refund_amount = sum(item.online_paid_amount for item in bookings)
     return SeriesSummary(
         booking_count=len(bookings),
         last_start=convert_to_local(bookings[-1].start, booking.time_zone),
-        refund_amount=refund_amount,
-        owed_by_venue_amount=sum(item.paid_amount for item in bookings) - refund_amount,
+        refund_amount=sum(item.online_paid_amount for item in bookings),
+        owed_by_venue_amount=sum(item.venue_paid_amount for item in bookings),
     )
 
 
@@ -72,7 +71,7 @@ def build_owner_booking(transaction: Transaction, booking: Booking) -> OwnerBook
         fee=booking.fee,
         total=booking.total,
         online_paid_amount=booking.online_paid_amount,
-        venue_paid_amount=booking.paid_amount - booking.online_paid_amount,
+        venue_paid_amount=booking.venue_paid_amount,
         balance=0 if status == BookingStatus.CANCELLED else booking.balance,
         is_changeable=is_changeable(booking, transaction.now),
         payments=[

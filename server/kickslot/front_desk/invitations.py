@@ -7,11 +7,12 @@ from sqlalchemy import select
 from kickslot.accounts.models import Role, User
 from kickslot.bookings.descriptions import describe_booking
 from kickslot.bookings.events import BOOKING_CONFIRMED_TOPIC
+from kickslot.bookings.locking import lock_complex_fields
 from kickslot.core.clock import convert_to_local
 from kickslot.core.errors import ConflictError, InvalidFieldError, require_found
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
-from kickslot.front_desk.access import list_unfinished_bookings, lock_complex_fields
+from kickslot.front_desk.access import list_unfinished_bookings
 from kickslot.front_desk.models import InvitationStatus, Reservation
 from kickslot.front_desk.schemas import InvitedBooking, ReservationInvitation
 from kickslot.notifications.models import NotificationKind

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
+from kickslot.bookings.locking import lock_complex_fields
 from kickslot.bookings.models import BookingSource
 from kickslot.bookings.owner_entries import (
     SlotConflict,
@@ -17,7 +18,7 @@ from kickslot.core.clock import convert_to_local, format_local_time
 from kickslot.core.errors import ConflictError
 from kickslot.core.money import parse_amount_input
 from kickslot.core.runtime import Transaction
-from kickslot.front_desk.access import get_complex_fields, lock_complex_fields
+from kickslot.front_desk.access import get_complex_fields
 from kickslot.front_desk.invitations import find_invitee, set_invitee
 from kickslot.front_desk.models import Reservation
 from kickslot.front_desk.recurrence import add_local_weeks, has_same_wall_time

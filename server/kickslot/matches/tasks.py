@@ -1,7 +1,10 @@
 from uuid import UUID
 
-from kickslot.bookings.events import BOOKING_CONFIRMED_TOPIC, BOOKING_RELEASED_TOPIC
-from kickslot.bookings.owner_changes import BOOKING_MOVED_TOPIC
+from kickslot.bookings.events import (
+    BOOKING_CONFIRMED_TOPIC,
+    BOOKING_MOVED_TOPIC,
+    BOOKING_RELEASED_TOPIC,
+)
 from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.runtime import Runtime
 from kickslot.matches.booking_matches import synchronize_match

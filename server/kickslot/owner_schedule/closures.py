@@ -72,13 +72,12 @@ def compute_impact(
         .where(or_(*overlap_conditions), build_active_condition(transaction.now))
     ).all()
     confirmed_bookings = [booking for booking in bookings if booking.status in SECURED_STATUSES]
-    refund_amount = sum(booking.online_paid_amount for booking in bookings)
     return ClosureImpact(
         booking_count=len(confirmed_bookings),
         hold_count=len(bookings) - len(confirmed_bookings),
         booked_amount=sum(booking.total for booking in confirmed_bookings),
-        refund_amount=refund_amount,
-        owed_by_venue_amount=sum(booking.paid_amount for booking in bookings) - refund_amount,
+        refund_amount=sum(booking.online_paid_amount for booking in bookings),
+        owed_by_venue_amount=sum(booking.venue_paid_amount for booking in bookings),
         currency=complex_.currency,
         unreachable_customers=list_unreachable_customers(transaction, confirmed_bookings),
     )

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
+from kickslot.availability.grid import GRID_SPAN
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN, OccupancyMap
 from kickslot.bookings.events import SlotStatus
 from kickslot.bookings.models import Booking
@@ -118,7 +119,7 @@ def build_days(transaction: Transaction, complex_: Complex, first_day: date) -> 
     parameters = {
         "now": transaction.now,
         "range_start": range_start - SLOT_DURATION,
-        "range_end": range_start + (GRID_DAY_COUNT + 2) * ONE_DAY,
+        "range_end": range_start + GRID_SPAN,
     }
     statement = (
         select(OCCUPIED_PERIODS_COLUMN)

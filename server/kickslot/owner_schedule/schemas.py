@@ -5,7 +5,7 @@ from pydantic import Field
 
 from kickslot.bookings.events import SlotStatus
 from kickslot.bookings.models import BookingSource
-from kickslot.core.schemas import LocalDate, RequestModel, ResponseModel
+from kickslot.core.schemas import EndHour, LocalDate, RequestModel, ResponseModel, StartHour
 from kickslot.front_desk.schemas import ReservationSlot
 
 MAX_SELECTED_SLOT_COUNT = 500
@@ -79,9 +79,9 @@ class ClosureRequest(RequestModel):
 
     field_ids: list[UUID] = Field(min_length=1, max_length=MAX_CLOSURE_FIELD_COUNT)
     start_date: LocalDate
-    start_hour: int = Field(ge=0, le=23)
+    start_hour: StartHour
     end_date: LocalDate
-    end_hour: int = Field(ge=0, le=24)
+    end_hour: EndHour
     reason: BlockReason = ""
     # What the preview showed. The closure fails if either has changed since.
     expected_booking_count: int | None = None

@@ -1,8 +1,10 @@
 """Tells the owner what players did. The owner's own actions and abandoned holds send nothing."""
 
+from uuid import UUID
+
 from sqlalchemy.dialects.postgresql import insert
 
-from kickslot.bookings.descriptions import describe_booking
+from kickslot.bookings.descriptions import build_email_text, describe_booking
 from kickslot.bookings.events import BOOKING_CONFIRMED_TOPIC, BOOKING_RELEASED_TOPIC
 from kickslot.bookings.models import Booking, BookingSource, ReleaseReason
 from kickslot.checkout.approvals import PAYMENT_ACCEPTED_TOPIC
@@ -50,7 +52,7 @@ def notify_owner(
         title=title,
         body=body,
         link=f"/owner/bookings/{booking.id}",
-        email_text=f"{body}\nBooking {booking.reference}" if has_email else None,
+        email_text=build_email_text(booking, body) if has_email else None,
         named_user_id=booking.booker_id,
     )
 
@@ -64,7 +66,7 @@ def describe_payment(booking: Booking, amount: int) -> str:
 @handle_topic(BOOKING_CONFIRMED_TOPIC)
 def notify_owner_of_booking(runtime: Runtime, payload: Payload) -> None:
     with runtime.begin_transaction() as transaction:
-        booking = transaction.session.get_one(Booking, payload["booking_id"])
+        booking = transaction.session.get_one(Booking, UUID(payload["booking_id"]))
         if booking.source in PLAYER_SOURCES and not booking.released_at:
             detail = describe_payment(booking, booking.paid_amount)
             notify_owner(transaction, booking, "confirmed", title="New booking", detail=detail)
@@ -73,7 +75,7 @@ def notify_owner_of_booking(runtime: Runtime, payload: Payload) -> None:
 @handle_topic(PAYMENT_ACCEPTED_TOPIC)
 def notify_owner_of_payment(runtime: Runtime, payload: Payload) -> None:
     with runtime.begin_transaction() as transaction:
-        payment = transaction.session.get_one(Payment, payload["payment_id"])
+        payment = transaction.session.get_one(Payment, UUID(payload["payment_id"]))
         booking = transaction.session.get_one(Booking, payment.booking_id)
         if payment.kind in LATER_PAYMENT_KINDS and not booking.released_at:
             detail = describe_payment(booking, payment.net_amount)
@@ -84,7 +86,7 @@ def notify_owner_of_payment(runtime: Runtime, payload: Payload) -> None:
 @handle_topic(BOOKING_RELEASED_TOPIC)
 def notify_owner_of_cancellation(runtime: Runtime, payload: Payload) -> None:
     with runtime.begin_transaction() as transaction:
-        booking = transaction.session.get_one(Booking, payload["booking_id"])
+        booking = transaction.session.get_one(Booking, UUID(payload["booking_id"]))
         is_own_action = booking.release_reason == ReleaseReason.CANCELLED_BY_OWNER
         if not (booking.confirmed_at and booking.released_at) or is_own_action:
             return

@@ -10,6 +10,7 @@ from kickslot.owner_venues.fields import (
     add_field,
     append_photo,
     edit_field,
+    remove_photo,
     reorder_photos,
     replace_price_rules,
 )
@@ -75,7 +76,7 @@ def remove_field_photo(
 ) -> OwnerComplexResponse:
     with runtime.begin_transaction() as transaction:
         field = lock_owned_field(transaction, owner.id, field_id)
-        field.photo_ids = [other_id for other_id in field.photo_ids if other_id != photo_id]
+        remove_photo(field, photo_id)
         return build_complex_response(transaction, field.complex)
 
 

@@ -58,6 +58,10 @@ def append_photo(transaction: Transaction, field: Field, photo_id: UUID) -> None
     field.photo_ids = [*field.photo_ids, photo_id]
 
 
+def remove_photo(field: Field, photo_id: UUID) -> None:
+    field.photo_ids = [other_id for other_id in field.photo_ids if other_id != photo_id]
+
+
 def reorder_photos(field: Field, photo_ids: list[UUID]) -> None:
     if sorted(photo_ids) != sorted(field.photo_ids):
         raise ConflictError("photos_changed", "The photos have just changed. Try again.")

@@ -2,9 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
-from kickslot.bookings.locking import lock_fields
+from kickslot.bookings.locking import lock_complex_fields, lock_fields
 from kickslot.core.runtime import Transaction
 from kickslot.venues.models import Complex, Field
 from kickslot.venues.service import get_owned_complex, get_owned_field
@@ -18,8 +16,7 @@ def lock_owner(transaction: Transaction, owner_id: UUID) -> None:
 def lock_owned_complex(transaction: Transaction, owner_id: UUID, complex_id: UUID) -> Complex:
     lock_owner(transaction, owner_id)
     complex_ = get_owned_complex(transaction, owner_id, complex_id)
-    field_ids = transaction.session.scalars(select(Field.id).where(Field.complex_id == complex_id))
-    lock_fields(transaction, field_ids)
+    lock_complex_fields(transaction, complex_id)
     return complex_
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from kickslot.core.schemas import Coordinates, RequestModel, ResponseModel
+from kickslot.core.schemas import Coordinates, EndHour, RequestModel, ResponseModel, StartHour
 from kickslot.media.schemas import ImageResponse
 from kickslot.owner_venues.time_zones import list_time_zone_names
 from kickslot.venues.models import Amenity, Surface
@@ -17,8 +17,6 @@ MAX_RULE_COUNT = 20
 MULTIPLIER_PATTERN = re.compile(r"[x×]? *(?P<whole>[0-9]?)(?:[.,](?P<fraction>[0-9]{0,2})0*)?")
 
 Weekday = Annotated[int, Field(ge=1, le=7)]
-StartHour = Annotated[int, Field(ge=0, le=23)]
-EndHour = Annotated[int, Field(ge=0, le=24)]
 
 
 class ComplexStatus(StrEnum):

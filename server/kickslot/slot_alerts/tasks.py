@@ -2,9 +2,8 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from kickslot.bookings.events import BOOKING_RELEASED_TOPIC
+from kickslot.bookings.events import BOOKING_MOVED_TOPIC, BOOKING_RELEASED_TOPIC
 from kickslot.bookings.models import Booking
-from kickslot.bookings.owner_changes import BOOKING_MOVED_TOPIC
 from kickslot.core.jobs import run_periodically
 from kickslot.core.outbox import Payload, handle_topic
 from kickslot.core.runtime import Runtime
