@@ -5,8 +5,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.bookings import SATURDAY_EVENING, get_slot_status
-from tests.support.challenges import Captain, pay_both_halves, request_block
+from tests.support.challenges import Captain, pay_both_halves
 from tests.support.client import list_notification_titles, read_json
+from tests.support.schedule import request_block
 
 MOVED_START = SATURDAY_EVENING + timedelta(hours=2)
 CANCELLATION_TITLES = {

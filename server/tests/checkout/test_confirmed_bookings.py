@@ -96,14 +96,21 @@ def test_refund_records_its_change_to_both_shares(runtime, player, booking):
         assert (refund.complex_amount, refund.platform_amount) == (-3660, -1200)
 
 
-def test_late_cancellation_keeps_the_deposit_of_a_full_payment(player, processor, field, clock):
+def test_late_quote_separates_refund_from_deposit(player, processor, field, clock):
     booking = create_paid_booking(player, processor, field, kind="full")
     clock.set_time(REFUND_DEADLINE)
 
     quote = read_json(player.get(f"/bookings/{booking['id']}/cancellation"))
-    request_cancellation(player, booking, {"expectedRefundAmount": quote["refundAmount"]})
 
     assert (quote["refundAmount"], quote["keptAmount"]) == (11340, 4860)
+
+
+def test_late_cancellation_keeps_the_deposit_of_a_full_payment(player, processor, field, clock):
+    booking = create_paid_booking(player, processor, field, kind="full")
+    clock.set_time(REFUND_DEADLINE)
+
+    request_cancellation(player, booking, {"expectedRefundAmount": 11340})
+
     assert processor.list_refunded_amounts() == [11340]
     assert processor.get_transferred_amount() == 3660
 

@@ -60,6 +60,14 @@ def test_second_approval_is_refunded(other_player, field, processor, late_paymen
     assert "Payment confirmed" not in list_notification_titles(other_player)
 
 
+def test_sold_slot_is_refunded(other_player, field, processor, late_payment, get_outcome):
+    create_paid_booking(other_player, processor, field)
+
+    processor.approve(late_payment)
+
+    assert get_outcome() == ("cancelled", [4860])
+
+
 def test_started_slot_is_refunded(processor, late_payment, clock, get_outcome):
     clock.set_time(SATURDAY_EVENING)
 

@@ -4,6 +4,7 @@ import pytest
 
 from dev.factories import add_field
 from kickslot.venues.models import Complex
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import (
     SATURDAY_EVENING,
     create_paid_booking,
@@ -84,7 +85,7 @@ def test_venue_payment_clears_balance_without_settlement(owner, player, booking,
 def test_venue_payment_must_be_within_balance(owner, booking, amount):
     response = request_venue_payment(owner, booking, amount)
 
-    assert response.json()["validationErrors"][0]["field"] == "amount"
+    assert list(map_errors_by_field(response)) == ["amount"]
 
 
 def test_undo_restores_balance(owner, player, booking, clock):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import start_payment
 from tests.support.client import list_notification_titles, read_json
 from tests.support.schedule import get_owner_booking, request_reservation
@@ -74,7 +75,7 @@ def test_accepted_invitee_cannot_be_replaced(owner, player, other_player, reserv
 
     response = request_username_change(owner, reservation, other_player.user.username)
 
-    assert response.json()["validationErrors"][0]["field"] == "username"
+    assert list(map_errors_by_field(response)) == ["username"]
 
 
 def test_ending_series_refunds_and_notifies_once(owner, player, processor, reservation):

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import (
     SATURDAY_EVENING,
     build_slot_range,
@@ -45,7 +46,7 @@ def test_agreed_price_replaces_field_price(owner, field, text, expected_total):
 def test_invalid_input_is_named_and_books_nothing(owner, player, field, name, value):
     response = request_reservation(owner, field, **{name: value})
 
-    assert response.json()["validationErrors"][0]["field"] == name
+    assert list(map_errors_by_field(response)) == [name]
     assert get_slot_status(player, field) == "free"
 
 

@@ -9,8 +9,8 @@ from hypothesis.stateful import initialize, precondition, rule
 from tests.money_machine import model
 from tests.money_machine.base import CAPTAIN_COUNT, SLOT_STARTS, CheckedMachine
 from tests.support.bookings import request_hold, start_payment
-from tests.support.challenges import request_block
 from tests.support.client import read_json
+from tests.support.schedule import request_block, request_unblock
 
 # Keeps every sequence within the weekly limit of one captain.
 MAX_CHALLENGE_COUNT = 7
@@ -192,8 +192,10 @@ class MoneyMachine(CheckedMachine):
         slot = self.slots[slot_index]
         occupant = slot.find_occupant()
         has_ended = slot.start + timedelta(hours=1) <= self.now
-        action = "unblock" if slot.is_blocked else "block"
-        response = request_block(self.owner, self.field, slot.start, action)
+        if slot.is_blocked:
+            response = request_unblock(self.owner, self.field, slot.start)
+        else:
+            response = request_block(self.owner, self.field, [slot.start])
         assert response.is_success != (
             has_ended or bool(occupant and occupant.state == "confirmed")
         )

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import (
     SATURDAY_EVENING,
     create_paid_booking,
@@ -40,6 +41,13 @@ def test_preview_reports_bookings_and_money(owner, player, other_player, process
         "currency": "EUR",
         "unreachableCustomers": [{"name": "Old Boots", "phone": "+34 600 111 222"}],
     }
+
+
+def test_preview_changes_nothing(owner, player, processor, field):
+    create_paid_booking(player, processor, field)
+
+    read_json(request_closure(owner, field, "closures/preview"))
+
     assert get_slot_status(player, field) == "booked"
 
 
@@ -109,4 +117,4 @@ def test_repeated_closure_refunds_once(owner, player, processor, field):
 def test_invalid_closure_names_the_input(owner, field, overrides, expected_field):
     response = request_closure(owner, field, **overrides)
 
-    assert response.json()["validationErrors"][0]["field"] == expected_field
+    assert list(map_errors_by_field(response)) == [expected_field]

@@ -5,6 +5,7 @@ import pytest
 
 from dev import factories
 from kickslot.accounts.models import Role
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import create_paid_booking, get_booking, request_hold
 from tests.support.client import read_json
 from tests.support.database import record_statements
@@ -13,7 +14,6 @@ from tests.support.venues import (
     build_complex_request,
     create_draft_complex,
     get_first_complex,
-    list_invalid_inputs,
 )
 
 MONDAY_MORNING = {"weekday": 1, "openHour": 8, "closeHour": 12}
@@ -66,7 +66,7 @@ def test_today_is_local_to_complex(owner, region, clock):
 def test_invalid_input_is_named(owner, region, name, value):
     response = owner.post("/owner/complexes", build_complex_request(region, **{name: value}))
 
-    assert list_invalid_inputs(response) == [name]
+    assert list(map_errors_by_field(response)) == [name]
 
 
 @pytest.mark.parametrize("phone", ["910111222", "+34 910-111-222", "(011) 4555.0000"])
@@ -112,14 +112,14 @@ def test_time_zone_is_fixed_while_bookings_are_upcoming(owner, player, processor
 
     response = update_complex(owner, field, region, timeZone="Atlantic/Canary")
 
-    assert list_invalid_inputs(response) == ["timeZone"]
+    assert list(map_errors_by_field(response)) == ["timeZone"]
 
 
 def test_currency_is_fixed_once_fields_have_prices(runtime, owner, field):
     with runtime.begin_transaction() as transaction:
         other_region = factories.add_region(transaction, currency="JPY")
 
-    assert list_invalid_inputs(update_complex(owner, field, other_region)) == ["regionId"]
+    assert list(map_errors_by_field(update_complex(owner, field, other_region))) == ["regionId"]
 
 
 def test_publishing_requires_verified_payout_account(owner, create_field):

@@ -1,10 +1,11 @@
 import pytest
 
 from kickslot.owner_venues.schemas import MAX_PHOTO_COUNT
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import create_paid_booking, get_booking, request_hold
 from tests.support.client import read_json
 from tests.support.database import record_statements
-from tests.support.venues import FIELD_REQUEST, list_invalid_inputs, upload_photo
+from tests.support.venues import FIELD_REQUEST, upload_photo
 
 
 def post_field(owner, complex_id, **values):
@@ -61,7 +62,7 @@ def test_ambiguous_price_is_explained(owner, field):
     ],
 )
 def test_invalid_input_is_named(owner, field, name, value):
-    assert list_invalid_inputs(post_field(owner, field.complex_id, **{name: value})) == [name]
+    assert list(map_errors_by_field(post_field(owner, field.complex_id, **{name: value}))) == [name]
 
 
 def test_price_change_keeps_booking_total(owner, player, processor, field):

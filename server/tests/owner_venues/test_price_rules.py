@@ -1,8 +1,9 @@
 import pytest
 
+from tests.support.accounts import map_errors_by_field
 from tests.support.bookings import hold_slot
 from tests.support.client import read_json
-from tests.support.venues import get_first_complex, list_invalid_inputs
+from tests.support.venues import get_first_complex
 
 EVENING_RULE = {"weekdays": [5, 6], "startHour": 18, "endHour": 22, "multiplier": "1.5"}
 SATURDAY_RULE = {"weekdays": [6], "startHour": 0, "endHour": 24, "multiplier": "2"}
@@ -48,7 +49,7 @@ def test_typed_multiplier_is_parsed(owner, field, text, expected_pct):
 def test_invalid_input_is_named(owner, field, name, value):
     response = put_rules(owner, field, EVENING_RULE | {name: value})
 
-    assert list_invalid_inputs(response) == [f"rules.0.{name}"]
+    assert list(map_errors_by_field(response)) == [f"rules.0.{name}"]
 
 
 def test_rule_count_is_limited(owner, field):

@@ -58,8 +58,3 @@ class Captain:
 def pay_both_halves(poster, opponent, challenge, processor):
     processor.approve(opponent.accept_challenge(challenge))
     processor.approve(poster.open_half(challenge))
-
-
-def request_block(owner, field, start=SATURDAY_EVENING, action="block"):
-    body = {"slots": [{"fieldId": str(field.id), "start": start.isoformat()}]}
-    return owner.post(f"/owner/complexes/{field.complex_id}/{action}", body)
