@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.factories import add_entity, add_region
+from dev.team_factories import add_team
 from kickslot.safety.models import UserBlock
 from tests.support.bookings import SATURDAY_EVENING
 from tests.support.client import list_notification_titles, read_json
@@ -18,6 +19,7 @@ from tests.support.match_day import (
 from tests.support.privacy import delete_account
 from tests.support.results import MATCH_END, Rivals, get_profile
 from tests.support.teams import create_match, create_team, get_match, list_member_ids
+from tests.support.tournaments import TournamentDriver
 
 
 @pytest.fixture
@@ -225,6 +227,37 @@ def test_vacancy_of_a_moved_match_is_listed_until_the_new_kick_off(
     run_jobs()
 
     clock.set_time(SATURDAY_EVENING)
+
+    assert list_vacancy_ids(other_player) == [vacancy["id"]]
+
+
+@pytest.fixture
+def league(runtime, region, owner, player):
+    """A running league whose only fixture is scheduled."""
+    with runtime.begin_transaction() as transaction:
+        team = add_team(transaction, region, [player.user])
+    league = TournamentDriver(owner, (player, team), ghost_names="B").start()
+    read_json(league.schedule_match(league.list_matches()[0]))
+    return league
+
+
+def test_vacancy_of_a_postponed_fixture_is_not_listed(owner, player, other_player, league):
+    [fixture] = league.list_matches()
+    publish_vacancy(player, fixture)
+
+    read_json(owner.delete(f"/fixtures/{fixture['id']}/schedule"))
+
+    assert list_vacancy_ids(other_player) == []
+
+
+def test_vacancy_of_a_rescheduled_fixture_is_listed_until_the_new_kick_off(
+    player, other_player, league, clock
+):
+    [fixture] = league.list_matches()
+    vacancy = publish_vacancy(player, fixture)
+    read_json(league.schedule_match(fixture, date="2027-01-23"))
+
+    clock.set_time(SATURDAY_EVENING + timedelta(days=1))
 
     assert list_vacancy_ids(other_player) == [vacancy["id"]]
 
