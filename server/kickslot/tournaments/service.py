@@ -14,7 +14,7 @@ from kickslot.regions.models import Region
 from kickslot.teams.service import select_team_ids
 from kickslot.tournaments.access import Actor, list_admitted_entries, lock_organised_tournament
 from kickslot.tournaments.bracket import advance_bracket
-from kickslot.tournaments.entries import decline_request
+from kickslot.tournaments.entries import decline_request, delete_entry
 from kickslot.tournaments.events import list_participant_ids, notify_about_tournament
 from kickslot.tournaments.models import (
     IS_TOURNAMENT_LISTED,
@@ -103,7 +103,7 @@ def add_tournament(
 
 def edit_tournament(
     transaction: Transaction, actor: Actor, tournament_id: UUID, request: TournamentRequest
-) -> Tournament:
+) -> None:
     tournament = lock_organised_tournament(transaction, actor, tournament_id)
     for column, input_name in RULE_INPUTS.items():
         is_changed = getattr(request, column) != getattr(tournament, column)
@@ -113,7 +113,6 @@ def edit_tournament(
     if request.max_team_count < team_count:
         raise InvalidFieldError("maxTeamCount", f"{team_count} teams are already in.")
     apply_request(transaction, actor, tournament, request)
-    return tournament
 
 
 def delete_draft(transaction: Transaction, actor: Actor, tournament_id: UUID) -> None:
@@ -123,6 +122,8 @@ def delete_draft(transaction: Transaction, actor: Actor, tournament_id: UUID) ->
     )
     tournament.hidden_at = transaction.now
     captain_ids = [entry.team.captain_id for entry in tournament.entries]
+    for entry in list(tournament.entries):
+        delete_entry(transaction, tournament, entry)
     body = f"The organiser called off {tournament.name}."
     notify_about_tournament(transaction, tournament, captain_ids, "Tournament cancelled", body)
 
@@ -152,11 +153,11 @@ def add_fixtures(transaction: Transaction, tournament: Tournament, rounds: list[
     transaction.session.flush()
 
 
-def start_tournament(transaction: Transaction, actor: Actor, tournament_id: UUID) -> Tournament:
+def start_tournament(transaction: Transaction, actor: Actor, tournament_id: UUID) -> None:
     """Close entry, generate every fixture, and notify each player once. Idempotent."""
     tournament = lock_organised_tournament(transaction, actor, tournament_id)
     if tournament.status != TournamentStatus.DRAFT:
-        return tournament
+        return
     rounds = create_rounds(tournament)
     for entry in list(tournament.entries):
         if entry.status == EntryStatus.REQUESTED:
@@ -169,4 +170,3 @@ def start_tournament(transaction: Transaction, actor: Actor, tournament_id: UUID
     player_ids = list_participant_ids(transaction, tournament)
     body = f"{tournament.name} has started. See who you play."
     notify_about_tournament(transaction, tournament, player_ids, "The fixtures are out", body)
-    return tournament

@@ -187,6 +187,17 @@ def test_deleted_draft_is_not_found(owner, player, draft):
     assert player.get(draft.path).status_code == 404
 
 
+def test_draft_deletion_disbands_the_teams_that_were_added_by_name(runtime, owner, draft):
+    read_json(draft.post("/ghost-teams", {"name": "Veterans", "contact": "Paco"}))
+    team_id = draft.get_team_id("Veterans")
+
+    read_json(owner.delete(draft.path))
+
+    with runtime.begin_read() as transaction:
+        team = transaction.session.get_one(Team, team_id)
+    assert (team.disbanded_at is not None, team.contact) == (True, None)
+
+
 def test_another_owner_cannot_organise(create_client, league):
     other_owner = create_client(role=Role.OWNER)
     fixture_path = f"/fixtures/{league.list_matches()[0]['id']}"
