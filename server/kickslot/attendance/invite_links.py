@@ -22,8 +22,11 @@ from kickslot.core.runtime import Transaction
 from kickslot.matches.events import describe_match, get_match_link, publish_match_change
 from kickslot.matches.line_ups import list_line_up_ids
 from kickslot.matches.models import AttendanceReply, Match, MatchPlayer, MatchSide, PlayerOrigin
-from kickslot.matches.results import lock_match
-from kickslot.matches.service import get_visible_match, select_matches
+from kickslot.matches.service import (
+    lock_match,
+    lock_visible_match,
+    select_matches,
+)
 from kickslot.notifications.models import NotificationKind
 from kickslot.notifications.service import notify_users
 from kickslot.safety.service import has_block_between
@@ -43,7 +46,7 @@ def get_booker(transaction: Transaction, match: Match) -> User:
 
 
 def lock_invitable_match(transaction: Transaction, user_id: UUID, match_id: UUID) -> Match:
-    match = lock_match(transaction, get_visible_match(transaction, user_id, match_id).id)
+    match = lock_visible_match(transaction, user_id, match_id)
     require_upcoming(match, transaction.now)
     if not can_invite(match, user_id, transaction.now):
         raise ForbiddenError("booker_required", "Only the player who booked can invite by link.")

@@ -18,9 +18,12 @@ from kickslot.core.templates import render_template
 from kickslot.matches.events import describe_match
 from kickslot.matches.line_ups import list_line_up
 from kickslot.matches.models import MatchSide
-from kickslot.matches.results import lock_match
 from kickslot.matches.schemas import MatchSummary
-from kickslot.matches.service import build_match_summary, get_visible_match
+from kickslot.matches.service import (
+    build_match_summary,
+    get_visible_match,
+    lock_visible_match,
+)
 
 router = APIRouter(tags=["matches"])
 
@@ -37,7 +40,7 @@ def reply_to_match(
     match_id: UUID, request: AttendanceRequest, user: CurrentUser, runtime: AppRuntime
 ) -> AttendanceResponse:
     with runtime.begin_transaction() as transaction:
-        match = lock_match(transaction, get_visible_match(transaction, user.id, match_id).id)
+        match = lock_visible_match(transaction, user.id, match_id)
         service.store_reply(transaction, match, user.id, request.reply)
         return service.build_attendance_response(transaction, match, user.id)
 

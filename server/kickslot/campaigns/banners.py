@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, func, select, true
+from sqlalchemy import Text, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.accounts.authentication import OnboardedCaller
@@ -45,8 +45,12 @@ BANNERS_STATEMENT = (
 )
 
 
-def select_live_campaigns(region_id: UUID, today: date) -> Select[Campaign]:
-    return LIVE_CAMPAIGNS_STATEMENT.params(region_ids=[region_id], today=today)
+def get_live_campaign(
+    transaction: Transaction, region_id: UUID, today: date, campaign_id: UUID
+) -> Campaign:
+    statement = LIVE_CAMPAIGNS_STATEMENT.where(Campaign.id == campaign_id)
+    parameters = {"region_ids": [region_id], "today": today}
+    return require_found(transaction.session.scalar(statement, parameters), "banner")
 
 
 def list_live_banners(transaction: Transaction, user: OnboardedCaller) -> list[BannerResponse]:
@@ -94,8 +98,7 @@ def record_event(
 ) -> None:
     """A tap also counts as an impression, so taps never exceed impressions."""
     today = get_region_date(transaction, user.region_id)
-    statement = select_live_campaigns(user.region_id, today).where(Campaign.id == campaign_id)
-    require_found(transaction.session.scalar(statement), "banner")
+    get_live_campaign(transaction, user.region_id, today, campaign_id)
     count_event_once(transaction, user.id, campaign_id, today, BannerEventKind.IMPRESSION)
     if kind == BannerEventKind.TAP:
         count_event_once(transaction, user.id, campaign_id, today, kind)

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from kickslot.campaigns.models import BannerEventKind, Campaign, CampaignDailyCount, CampaignStatus
 from kickslot.campaigns.schemas import CampaignDelivery, CampaignRegion, CampaignResponse
-from kickslot.campaigns.service import is_past_everywhere, list_regions_by_id
+from kickslot.campaigns.service import has_ended, list_regions_by_id
 from kickslot.campaigns.targets import map_targets_by_id
 from kickslot.core.runtime import Transaction
 from kickslot.media.service import build_image_response
@@ -17,9 +17,7 @@ from kickslot.venues.slots import get_local_date
 def get_delivery(
     transaction: Transaction, campaign: Campaign, regions: list[Region], is_target_listed: bool
 ) -> CampaignDelivery:
-    if campaign.status == CampaignStatus.ENDED or is_past_everywhere(
-        transaction, campaign.end_date, regions
-    ):
+    if has_ended(transaction, campaign, regions):
         return CampaignDelivery.ENDED
     if campaign.hidden_at:
         return CampaignDelivery.HIDDEN

@@ -33,6 +33,11 @@ def is_past_everywhere(transaction: Transaction, day: date, regions: Iterable[Re
     return all(day < get_local_date(transaction.now, region.time_zone) for region in regions)
 
 
+def has_ended(transaction: Transaction, campaign: Campaign, regions: Iterable[Region]) -> bool:
+    is_past = is_past_everywhere(transaction, campaign.end_date, regions)
+    return campaign.status == CampaignStatus.ENDED or is_past
+
+
 def validate_campaign(
     transaction: Transaction, owner_id: UUID, request: CampaignRequest
 ) -> dict[str, Any]:
@@ -101,9 +106,7 @@ def require_changeable(transaction: Transaction, campaign: Campaign) -> None:
     if campaign.hidden_at:
         raise ConflictError("campaign_hidden", "Kickslot has taken this banner down.")
     regions = list_regions_by_id(transaction, campaign.region_ids)
-    if campaign.status == CampaignStatus.ENDED or is_past_everywhere(
-        transaction, campaign.end_date, regions
-    ):
+    if has_ended(transaction, campaign, regions):
         raise ConflictError("campaign_ended", "This campaign has ended. Create a new one.")
 
 

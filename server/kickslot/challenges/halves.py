@@ -19,7 +19,7 @@ def find_acceptance_of_half(challenge: Challenge, payment_id: UUID) -> Acceptanc
 
 
 def discard_unauthorized_mandate(runtime: Runtime, payment_id: UUID, challenge_id: UUID) -> None:
-    """Switch the poster's half to a checkout for good, so that it is never charged both ways."""
+    """Switch the poster's half to a checkout permanently, so that it is never charged twice."""
     with runtime.begin_read() as transaction:
         challenge = transaction.session.get_one(Challenge, challenge_id)
         acceptance = find_acceptance_of_half(challenge, payment_id)

@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Label, Select, literal, tuple_
+from sqlalchemy import Label, Select, func, literal, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from kickslot.core.errors import InvalidFieldError
@@ -28,6 +28,10 @@ class Page(ResponseModel, Generic[T]):
 def collate_name(column: InstrumentedAttribute[Any]) -> Label[Any]:
     """Return a sort key that puts "Álvaro" before "bruno", whatever the database's collation."""
     return column.collate("und-x-icu").label(column.key)
+
+
+def count_rows(session: Session, statement: Select[Any]) -> int:
+    return session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
 
 def encode_cursor(sort_key: Sequence[object]) -> str:

@@ -20,7 +20,7 @@ from kickslot.matches.models import Match, MatchSide
 
 
 class Vacancy(Entity):
-    """One side's open places. Change it and its requests only under the lock of its match."""
+    """One side's openings. Change it and its requests only under the lock of its match."""
 
     __tablename__ = "vacancies"
     __table_args__ = (
@@ -34,12 +34,12 @@ class Vacancy(Entity):
     side: Mapped[MatchSide]
     region_id: Mapped[UUID] = mapped_column(ForeignKey("regions.id"))
     publisher_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
-    # The places that are still open. `player_count` includes `goalkeeper_count`.
+    # The remaining openings. `player_count` includes `goalkeeper_count`.
     player_count: Mapped[int]
     goalkeeper_count: Mapped[int]
     cost: Mapped[int]
     currency: Mapped[str]
-    # A guest who leaves reopens no place of a closed vacancy.
+    # A guest who leaves restores no opening of a closed vacancy.
     is_closed: Mapped[bool]
     # A copy of `Match.start`, so that one index finds a region's next vacancies in order.
     start: Mapped[datetime | None] = mapped_column("start_at")
@@ -74,7 +74,7 @@ class GuestRequestStatus(StrEnum):
     ACCEPTED = "accepted"
     # Declined or removed by a manager. The player cannot ask again.
     DECLINED = "declined"
-    # The place was filled or closed. The player can ask again if one opens.
+    # The opening was filled or closed. The player can ask again if one opens.
     EXPIRED = "expired"
 
 

@@ -26,7 +26,7 @@ from kickslot.guests.schemas import (
 from kickslot.guests.service import build_vacancy_response, find_side_vacancy, select_vacancies
 from kickslot.matches.line_ups import LineUpPlayer, list_line_up
 from kickslot.matches.models import Match, MatchSide
-from kickslot.matches.results import lock_match
+from kickslot.matches.service import lock_match
 from kickslot.regions.models import Region
 
 
@@ -89,7 +89,7 @@ def parse_cost(text: str, match: Match, currency: str) -> int:
 def publish_vacancy(
     transaction: Transaction, match: Match, user_id: UUID, request: VacancyRequest
 ) -> Vacancy:
-    """Set the open places of the side that `user_id` manages, under the lock of `match`."""
+    """Set the openings of the side that `user_id` manages, under the lock of `match`."""
     side = find_managed_side(match, user_id)
     if side is None:
         raise ForbiddenError("manager_required", "Only the booker or a captain can find guests.")
@@ -124,7 +124,7 @@ def close_vacancy(transaction: Transaction, vacancy: Vacancy) -> None:
 
 
 def leave_vacancies(transaction: Transaction, user_id: UUID) -> None:
-    """Close the upcoming vacancies of `user_id`, and reopen the places that they fill."""
+    """Close the upcoming vacancies of `user_id`, and restore the openings that they fill."""
     statement = select_vacancies().where(
         Match.start > transaction.now,
         or_(Vacancy.publisher_id == user_id, Vacancy.requests.any(user_id=user_id)),

@@ -94,7 +94,7 @@ def accept_request(
 
 
 def release_opening(transaction: Transaction, vacancy: Vacancy, request: GuestRequest) -> None:
-    """Take an accepted guest out of the line-up, and reopen their place."""
+    """Take an accepted guest out of the line-up, and restore their opening."""
     require_upcoming(vacancy.match, transaction.now)
     transaction.session.execute(
         delete(MatchPlayer).filter_by(match_id=vacancy.match_id, user_id=request.user_id)

@@ -18,8 +18,7 @@ from kickslot.guests.schemas import (
     VacancyResponse,
     VacancySummary,
 )
-from kickslot.matches.results import lock_match
-from kickslot.matches.service import get_visible_match
+from kickslot.matches.service import get_visible_match, lock_visible_match
 
 REQUEST_LIMIT = RateLimitItemPerHour(30)
 
@@ -63,7 +62,7 @@ def publish_vacancy(
 ) -> VacancyResponse:
     """Replaces the open places of the caller's side."""
     with runtime.begin_transaction() as transaction:
-        match = lock_match(transaction, get_visible_match(transaction, user.id, match_id).id)
+        match = lock_visible_match(transaction, user.id, match_id)
         vacancy = publishing.publish_vacancy(transaction, match, user.id, request)
         return service.build_vacancy_response(transaction, vacancy, user.id)
 

@@ -21,8 +21,7 @@ from kickslot.matches.line_ups import (
     select_line_up_match_ids,
 )
 from kickslot.matches.models import Match, MatchSide
-from kickslot.matches.results import lock_match
-from kickslot.matches.service import build_match_summary
+from kickslot.matches.service import build_match_summary, lock_match
 from kickslot.safety.service import build_block_condition
 from kickslot.teams.models import Team
 from kickslot.teams.service import IS_ACTIVE_PLAYER

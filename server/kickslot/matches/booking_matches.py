@@ -27,6 +27,11 @@ def copy_booking_schedule(match: Match, booking: Booking) -> None:
     match.time_zone = booking.time_zone
 
 
+def unset_schedule(match: Match) -> None:
+    match.booking = None
+    match.start = match.end = match.venue_name = None
+
+
 def lock_booking_match(transaction: Transaction, booking_id: UUID) -> Match | None:
     """The lock is advisory, because the match may not exist yet."""
     transaction.acquire_lock(f"booking-match:{booking_id}")
@@ -104,8 +109,7 @@ def release_match(transaction: Transaction, match: Match, booking: Booking) -> N
     """A fixture is postponed, and any other match is cancelled."""
     if match.tournament_id:
         announce_match_change(transaction, match, MatchChange.POSTPONED)
-        match.booking = None
-        match.start = match.end = match.venue_name = None
+        unset_schedule(match)
     elif match.cancelled_at is None:
         match.cancelled_at = booking.released_at
         announce_match_change(transaction, match, MatchChange.CANCELLED, [booking.booker_id])

@@ -1,11 +1,10 @@
 """Storing a confirmed result, whoever confirms it."""
 
 from datetime import timedelta
-from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from kickslot.core.errors import ConflictError, require_found
+from kickslot.core.errors import ConflictError
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import get_match_link
@@ -22,14 +21,6 @@ from kickslot.teams.models import Team
 # Payload: `match_id`. Also published for a correction.
 RESULT_CONFIRMED_TOPIC = "result_confirmed"
 UNSCHEDULED_DURATION_MINUTES = 90
-
-
-def lock_match(transaction: Transaction, match_id: UUID) -> Match:
-    """Return the current state of a match, under a FOR NO KEY UPDATE lock."""
-    match = transaction.session.get(
-        Match, match_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    return require_found(match, "match")
 
 
 def get_teams_by_side(match: Match) -> dict[MatchSide, Team]:
@@ -99,6 +90,12 @@ def set_score(match: Match, result: ResultRequest, status: ResultStatus) -> None
     match.home_shootout_score = result.home_shootout_score
     match.away_shootout_score = result.away_shootout_score
     match.result_status = status
+
+
+def clear_score(match: Match) -> None:
+    match.home_score = match.away_score = None
+    match.home_shootout_score = match.away_shootout_score = None
+    match.result_status = ResultStatus.NONE
 
 
 def replace_player_stats(

@@ -53,6 +53,19 @@ def get_visible_match(transaction: Transaction, user_id: UUID, match_id: UUID) -
     return require_found(transaction.session.scalar(VISIBLE_MATCH_STATEMENT, parameters), "match")
 
 
+def lock_match(transaction: Transaction, match_id: UUID) -> Match:
+    """Return the current state of a match, under a FOR NO KEY UPDATE lock."""
+    match = transaction.session.get(
+        Match, match_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    return require_found(match, "match")
+
+
+def lock_visible_match(transaction: Transaction, user_id: UUID, match_id: UUID) -> Match:
+    get_visible_match(transaction, user_id, match_id)
+    return lock_match(transaction, match_id)
+
+
 def select_listed_matches(user_id: UUID, query: MatchListQuery, now: datetime) -> Select[Match]:
     is_in_group = Match.end > now if query.group == MatchGroup.UPCOMING else Match.end <= now
     statement = select_matches().where(IS_MATCH_ACTIVE, is_in_group)

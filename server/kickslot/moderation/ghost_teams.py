@@ -35,7 +35,7 @@ def apply_form(transaction: Transaction, team: Team, form: GhostTeamForm) -> Non
     """A region's ghost teams have distinct names, so a repeated request creates no duplicate."""
     region = get_chosen_region(transaction, form.region_id)
     transaction.acquire_lock(f"ghost-team-names:{region.id}")
-    namesakes = select(Team.id).where(
+    duplicate_ids = select(Team.id).where(
         Team.region_id == region.id,
         Team.is_ghost,
         Team.disbanded_at.is_(None),
@@ -43,7 +43,7 @@ def apply_form(transaction: Transaction, team: Team, form: GhostTeamForm) -> Non
         Team.id.is_distinct_from(team.id),
     )
     is_renamed = (team.name, team.region_id) != (form.name, region.id)
-    if is_renamed and transaction.session.scalar(namesakes):
+    if is_renamed and transaction.session.scalar(duplicate_ids):
         raise InvalidFieldError("name", f"{region.name} already has a ghost team with this name.")
     team.name, team.color, team.region_id = form.name, form.color, region.id
     team.contact = form.contact or None

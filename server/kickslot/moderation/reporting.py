@@ -7,8 +7,7 @@ from sqlalchemy import select, text
 from sqlalchemy.dialects.postgresql import insert
 
 from kickslot.accounts.authentication import OnboardedCaller
-from kickslot.campaigns.banners import select_live_campaigns
-from kickslot.campaigns.models import Campaign
+from kickslot.campaigns.banners import get_live_campaign
 from kickslot.campaigns.service import get_region_date
 from kickslot.chat.conversations import get_subject
 from kickslot.chat.models import ChatMessage
@@ -43,8 +42,7 @@ def get_advertiser_id(
     transaction: Transaction, reporter: OnboardedCaller, campaign_id: UUID
 ) -> UUID:
     today = get_region_date(transaction, reporter.region_id)
-    statement = select_live_campaigns(reporter.region_id, today).where(Campaign.id == campaign_id)
-    return require_found(transaction.session.scalar(statement), "banner").owner_id
+    return get_live_campaign(transaction, reporter.region_id, today, campaign_id).owner_id
 
 
 AUTHOR_LOOKUPS: dict[ReportTargetKind, AuthorLookup] = {

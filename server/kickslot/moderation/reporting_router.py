@@ -14,7 +14,7 @@ router = APIRouter()
 
 @router.post("/reports", status_code=204)
 def create_report(request: ReportRequest, user: CurrentUser, runtime: AppRuntime) -> None:
-    message = "You can send 10 reports an hour. Try again later."
+    message = f"You can send {REPORT_LIMIT.amount} reports an hour. Try again later."
     enforce_rate_limit(runtime, REPORT_LIMIT, f"reports:{user.id}", message)
     with runtime.begin_transaction() as transaction:
         file_report(transaction, user, request)

@@ -28,8 +28,8 @@ from kickslot.teams.service import IS_ACTIVE_PLAYER, build_team_summary, select_
 
 def build_name_condition(column: SQLColumnExpression[Any], search: str) -> ColumnElement[bool]:
     """Whether `column` contains `search`, ignoring case and accents. There are no wildcards."""
-    needle = func.lower(func.unaccent(" ".join(search.split())))
-    return func.strpos(func.lower(func.unaccent(column)), needle) > 0
+    substring = func.lower(func.unaccent(" ".join(search.split())))
+    return func.strpos(func.lower(func.unaccent(column)), substring) > 0
 
 
 def select_nearby_players(viewer: OnboardedCaller, search: str) -> Select[User]:
@@ -84,7 +84,10 @@ def list_invitable_teams(
         .where(Team.id.not_in(select_team_ids(user_id)))
         .order_by(Team.name)
     )
-    return [InvitableTeam(team=build_team_summary(team), is_invited=flag) for team, flag in rows]
+    return [
+        InvitableTeam(team=build_team_summary(team), is_invited=has_invitation)
+        for team, has_invitation in rows
+    ]
 
 
 def get_active_player(transaction: Transaction, user_id: UUID) -> User:

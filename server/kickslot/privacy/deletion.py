@@ -12,7 +12,7 @@ from kickslot.core.runtime import Runtime, Transaction
 from kickslot.guests.publishing import leave_vacancies
 from kickslot.privacy import withdrawal
 from kickslot.privacy.preview import require_no_blockers
-from kickslot.privacy.redaction import redact_names, redact_strangers_text
+from kickslot.privacy.redaction import redact_identifiers, redact_names
 from kickslot.privacy.user_data import USER_DATA, Treatment
 
 KEPT_USER_COLUMNS = ("onboarded_at", "suspended_at")
@@ -40,7 +40,7 @@ def anonymise_user(transaction: Transaction, user: User) -> None:
 
 
 def erase_account(transaction: Transaction, user: User) -> None:
-    redact_strangers_text(transaction, user)
+    redact_identifiers(transaction, user)
     # Under these locks no payment can confirm a booking between the check and the commit.
     withdrawal.lock_affected_fields(transaction, user.id)
     require_no_blockers(transaction, user)

@@ -4,13 +4,14 @@ from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy import Select, and_, or_, select
 
 from kickslot.accounts.models import Role, User
 from kickslot.bookings.descriptions import describe_booking, get_booking_link
 from kickslot.bookings.models import Booking, BookingStatus
 from kickslot.bookings.service import select_bookings
 from kickslot.core.errors import ConflictError
+from kickslot.core.pagination import count_rows
 from kickslot.core.runtime import Transaction
 from kickslot.privacy.schemas import DeletionBlocker, DeletionBlockerKind, DeletionPreview
 from kickslot.tournaments.access import get_tournament_link
@@ -72,10 +73,6 @@ def describe_tournament(tournament: Tournament) -> DeletionBlocker:
     )
 
 
-def count_rows(transaction: Transaction, statement: Select[Any]) -> int:
-    return transaction.session.scalars(select(func.count()).select_from(statement.subquery())).one()
-
-
 def build_deletion_preview(transaction: Transaction, user: User) -> DeletionPreview:
     is_upcoming = and_(Booking.status == BookingStatus.CONFIRMED, Booking.end > transaction.now)
     bookings = select_bookings().where(is_upcoming).order_by(Booking.start, Booking.id)
@@ -95,7 +92,7 @@ def build_deletion_preview(transaction: Transaction, user: User) -> DeletionPrev
             for statement, describe_blocker in sources
             for entity in transaction.session.scalars(statement.limit(MAX_LISTED_COUNT)).all()
         ],
-        blocker_count=sum(count_rows(transaction, statement) for statement, _ in sources),
+        blocker_count=sum(count_rows(transaction.session, statement) for statement, _ in sources),
     )
 
 

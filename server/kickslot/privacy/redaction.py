@@ -78,7 +78,7 @@ def list_text_scopes(
 ) -> list[TextScope]:
     """Return each free-text column with the condition for the rows to redact."""
     is_contact_venue = Complex.owner_id.in_(contact_ids)
-    # An upcoming entry that is not linked to the user is a namesake's, whom the venue expects.
+    # An upcoming entry that is not linked to the user is for another person of that name.
     is_past_entry = ~Reservation.bookings.any(Booking.end > transaction.now)
     is_past_customer = Reservation.complex.has(is_contact_venue) & is_past_entry
     return [
@@ -102,8 +102,8 @@ def list_text_scopes(
 
 
 def is_distinctive_name(transaction: Transaction, user_id: UUID, name: str) -> bool:
-    has_namesake = exists().where(func.lower(User.nickname) == func.lower(name), User.id != user_id)
-    return len(name) >= MIN_NAME_LENGTH and not transaction.session.scalar(select(has_namesake))
+    is_duplicate = exists().where(func.lower(User.nickname) == func.lower(name), User.id != user_id)
+    return len(name) >= MIN_NAME_LENGTH and not transaction.session.scalar(select(is_duplicate))
 
 
 def list_identifiers(user: User) -> list[str]:
@@ -140,7 +140,7 @@ def redact_column(transaction: Transaction, text_scope: TextScope, pattern: str)
     )
 
 
-def redact_strangers_text(transaction: Transaction, user: User) -> None:
+def redact_identifiers(transaction: Transaction, user: User) -> None:
     """This reads every text that contains "@", so call it before taking any field's lock."""
     identifiers = list_identifiers(user)
     pattern = build_identifier_pattern(identifiers)

@@ -29,7 +29,7 @@ def get_deletable_email(runtime: Runtime, user_id: UUID) -> str:
 
 @router.post("/exports")
 def export_account_data(caller: SignedInUser, runtime: AppRuntime) -> FileResponse:
-    message = "You can export your data 5 times an hour. Try again later."
+    message = f"You can export your data {EXPORT_LIMIT.amount} times an hour. Try again later."
     enforce_rate_limit(runtime, EXPORT_LIMIT, f"exports:{caller.id}", message)
     with runtime.begin_read() as transaction:
         return export_user_data(transaction, caller.id)

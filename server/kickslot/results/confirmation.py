@@ -6,7 +6,8 @@ from kickslot.core.errors import ConflictError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import Match, ResultStatus
 from kickslot.matches.result_schemas import ResultRequest
-from kickslot.matches.results import lock_match, store_confirmed_result
+from kickslot.matches.results import clear_score, store_confirmed_result
+from kickslot.matches.service import lock_match
 from kickslot.results.events import announce_discarded_report
 from kickslot.results.reports import list_reports
 from kickslot.tournaments.result_rules import apply_result, get_result_rules, lock_match_tournament
@@ -48,7 +49,5 @@ def process_report_deadline(
         if failure_message is None:
             confirm_result(transaction, match, report.result)
             continue
-        match.result_status = ResultStatus.NONE
-        match.home_score = match.away_score = None
-        match.home_shootout_score = match.away_shootout_score = None
+        clear_score(match)
         announce_discarded_report(transaction, match, report, failure_message)

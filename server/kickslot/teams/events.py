@@ -8,11 +8,8 @@ from kickslot.realtime.service import publish_change
 from kickslot.teams.models import Team
 from kickslot.teams.service import get_team_link, list_member_ids
 
-# Outbox topics for the layers above.
-# Payload: `team_id`, `previous_captain_id`. Also published when a team is disbanded.
+# Outbox payload: `team_id`, `previous_captain_id`. Also published when a team is disbanded.
 CAPTAIN_CHANGED_TOPIC = "team_captain_changed"
-# Payload: `team_id`, `user_id`. Published whether the member left or was removed.
-MEMBER_REMOVED_TOPIC = "team_member_removed"
 
 
 def publish_team_change(

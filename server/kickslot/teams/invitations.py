@@ -13,7 +13,7 @@ from kickslot.safety.service import has_block_between
 from kickslot.teams.events import notify_about_membership
 from kickslot.teams.models import PendingKind, PendingMembership, Team
 from kickslot.teams.roster import add_member, require_player_role, require_vacancy
-from kickslot.teams.service import IS_ACTIVE_PLAYER, is_team_member
+from kickslot.teams.service import IS_ACTIVE_PLAYER, is_team_member, require_captain
 
 MAX_PENDING_COUNT = 50
 
@@ -112,14 +112,14 @@ def request_membership(transaction: Transaction, team: Team, user_id: UUID) -> N
     propose_membership(transaction, team, user, PendingKind.REQUEST)
 
 
-def require_party(team: Team, caller_id: UUID, user_id: UUID) -> None:
-    if caller_id not in (team.captain_id, user_id):
-        raise ForbiddenError("captain_required", "Only the team's captain can do that.")
+def require_self_or_captain(team: Team, caller_id: UUID, user_id: UUID) -> None:
+    if caller_id != user_id:
+        require_captain(team, caller_id)
 
 
 def accept_pending(transaction: Transaction, team: Team, caller_id: UUID, user_id: UUID) -> None:
     """The player accepts an invitation, and the captain accepts a request."""
-    require_party(team, caller_id, user_id)
+    require_self_or_captain(team, caller_id, user_id)
     if is_team_member(transaction, team.id, user_id):
         return
     pending = find_pending(transaction, team, user_id)
@@ -132,7 +132,7 @@ def accept_pending(transaction: Transaction, team: Team, caller_id: UUID, user_i
 
 def discard_pending(transaction: Transaction, team: Team, caller_id: UUID, user_id: UUID) -> None:
     """Either side declines or withdraws. A player whose request is declined is told."""
-    require_party(team, caller_id, user_id)
+    require_self_or_captain(team, caller_id, user_id)
     pending = find_pending(transaction, team, user_id)
     if pending is None:
         return

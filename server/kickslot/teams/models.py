@@ -92,6 +92,6 @@ class PendingMembership(Entity):
 
 
 IS_MEMBERSHIP_CURRENT = TeamMembership.left_at.is_(None)
-# Whether non-members can find and join a team.
 TEAM_PUBLIC_NAME = case((Team.hidden_at.is_(None), Team.name), else_=HIDDEN_TEAM_NAME)
+# Whether non-members can find and join a team.
 IS_TEAM_LISTED = and_(Team.hidden_at.is_(None), Team.disbanded_at.is_(None))

@@ -11,7 +11,6 @@ from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.teams.events import (
     CAPTAIN_CHANGED_TOPIC,
-    MEMBER_REMOVED_TOPIC,
     notify_about_membership,
     publish_team_change,
 )
@@ -83,7 +82,6 @@ def end_membership(
     membership.left_at = transaction.now
     membership.was_removed = was_removed
     team.member_count -= 1
-    add_outbox_message(transaction, MEMBER_REMOVED_TOPIC, team_id=team.id, user_id=user_id)
     publish_team_change(transaction, team, [user_id])
     if was_removed:
         recipient_id: UUID | None = user_id

@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import BeforeValidator, Field
 
 from kickslot.accounts.schemas import Username, UserSummary
 from kickslot.core.schemas import RequestModel, ResponseModel
@@ -10,15 +11,18 @@ from kickslot.media.schemas import ImageResponse
 from kickslot.teams.models import PendingKind, TeamColor
 
 
+def collapse_whitespace(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+# The name of a team or a tournament.
+Name = Annotated[str, Field(min_length=2, max_length=40), BeforeValidator(collapse_whitespace)]
+
+
 class TeamRequest(RequestModel):
-    name: str = Field(min_length=2, max_length=40)
+    name: Name
     color: TeamColor = TeamColor.BLUE
     crest_id: UUID | None = None
-
-    @field_validator("name")
-    @classmethod
-    def collapse_whitespace(cls, name: str) -> str:
-        return " ".join(name.split())
 
 
 class TeamInvitationRequest(RequestModel):

@@ -10,7 +10,7 @@ from kickslot.matches.models import Match, ResultStatus
 from kickslot.matches.results import get_teams_by_side, get_winning_side
 from kickslot.teams.models import Team
 from kickslot.tournaments.access import list_admitted_entries
-from kickslot.tournaments.fixtures import call_off_match, clear_schedule, list_fixtures
+from kickslot.tournaments.fixtures import clear_schedule, list_fixtures, unschedule_unfinished_match
 from kickslot.tournaments.models import Absence, Fixture, Tournament
 from kickslot.tournaments.walkovers import store_walkover
 
@@ -40,7 +40,7 @@ def set_teams(
             "next_round_played",
             f"{get_match_title(match)} already has a result, so the winner can't change.",
         )
-    call_off_match(transaction, match, MatchChange.CANCELLED)
+    unschedule_unfinished_match(transaction, match, MatchChange.CANCELLED)
     clear_schedule(transaction, match)
     match.home_team, match.away_team = home_team, away_team
     match.cancelled_at = None
@@ -67,10 +67,12 @@ def advance_bracket(transaction: Transaction, tournament: Tournament) -> None:
     matches = {(item.round_number, item.pairing_index): item.match for item in fixtures}
     for fixture in fixtures:
         previous_round, index = fixture.round_number - 1, fixture.pairing_index
-        feeders = [matches[previous_round, 2 * index + side] for side in (0, 1) if previous_round]
-        if feeders:
-            set_teams(transaction, fixture.match, *map(get_winner, feeders))
-        if not all(map(is_decided, feeders)):
+        previous_matches = [
+            matches[previous_round, 2 * index + side] for side in (0, 1) if previous_round
+        ]
+        if previous_matches:
+            set_teams(transaction, fixture.match, *map(get_winner, previous_matches))
+        if not all(map(is_decided, previous_matches)):
             fixture.match.cancelled_at = None
         elif not is_decided(fixture.match):
             settle_unplayable_tie(transaction, fixture, active_team_ids)

@@ -9,7 +9,7 @@ from kickslot.bookings.locking import lock_booking
 from kickslot.bookings.owner_changes import cancel_as_owner, is_changeable
 from kickslot.core.errors import ConflictError, require_found
 from kickslot.core.runtime import Transaction
-from kickslot.matches.booking_matches import lock_booking_match
+from kickslot.matches.booking_matches import lock_booking_match, unset_schedule
 from kickslot.matches.events import MatchChange, announce_match_change
 from kickslot.matches.models import Match, ResultStatus
 from kickslot.tournaments.access import Actor, lock_organised_tournament
@@ -67,11 +67,12 @@ def clear_schedule(transaction: Transaction, match: Match) -> None:
         lock_booking_match(transaction, booking.id)
         if is_changeable(booking, transaction.now):
             cancel_as_owner(transaction, booking)
-    match.booking = None
-    match.start = match.end = match.venue_name = None
+    unset_schedule(match)
 
 
-def call_off_match(transaction: Transaction, match: Match, change: MatchChange) -> None:
+def unschedule_unfinished_match(
+    transaction: Transaction, match: Match, change: MatchChange
+) -> None:
     """If `match` has not ended, tell its players of `change` and clear its schedule."""
     if match.end and match.end > transaction.now:
         announce_match_change(transaction, match, change)

@@ -46,7 +46,7 @@ class Tournament(Entity):
     status: Mapped[TournamentStatus] = mapped_column(default=TournamentStatus.DRAFT)
     round_count: Mapped[int] = mapped_column(default=0)
     finished_at: Mapped[datetime | None]
-    # Set by moderation, and by the deletion of a draft.
+    # Set by the deletion of a draft.
     hidden_at: Mapped[datetime | None]
 
     # Lists show running tournaments first, then drafts, then finished ones.

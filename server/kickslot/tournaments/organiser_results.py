@@ -1,4 +1,4 @@
-"""The organiser's word on a result, which needs no captain's agreement."""
+"""The organiser's decision on a result, which needs no captain's agreement."""
 
 from uuid import UUID
 

@@ -12,7 +12,7 @@ from kickslot.teams.service import list_member_ids
 from kickslot.tournaments.access import Actor, find_entry, lock_organised_tournament
 from kickslot.tournaments.bracket import advance_bracket
 from kickslot.tournaments.events import notify_about_tournament, publish_tournament_change
-from kickslot.tournaments.fixtures import NEEDS_RESULT, call_off_match, list_fixtures
+from kickslot.tournaments.fixtures import NEEDS_RESULT, list_fixtures, unschedule_unfinished_match
 from kickslot.tournaments.models import (
     EntryStatus,
     PointDeduction,
@@ -62,7 +62,7 @@ def delete_deduction(
 def cancel_team_fixtures(transaction: Transaction, tournament: Tournament, team_id: UUID) -> None:
     has_team = or_(Match.home_team_id == team_id, Match.away_team_id == team_id)
     for fixture in list_fixtures(transaction, tournament, has_team, NEEDS_RESULT):
-        call_off_match(transaction, fixture.match, MatchChange.CANCELLED)
+        unschedule_unfinished_match(transaction, fixture.match, MatchChange.CANCELLED)
         fixture.match.cancelled_at = transaction.now
 
 

@@ -1,16 +1,15 @@
 from datetime import date, time
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, field_validator
+from pydantic import Field, field_validator
 
 from kickslot.accounts.schemas import UserSummary
 from kickslot.core.pagination import PageQuery
 from kickslot.core.schemas import LocalDate, RequestModel, ResponseModel
 from kickslot.matches.schemas import MatchSummary
 from kickslot.media.schemas import ImageResponse
-from kickslot.teams.schemas import TeamSummary
+from kickslot.teams.schemas import Name, TeamSummary
 from kickslot.tournaments.models import (
     MAX_TEAM_COUNT,
     MIN_TEAM_COUNT,
@@ -20,13 +19,6 @@ from kickslot.tournaments.models import (
     TournamentStatus,
 )
 from kickslot.tournaments.standings import TieBreak
-
-
-def collapse_whitespace(value: object) -> object:
-    return " ".join(value.split()) if isinstance(value, str) else value
-
-
-Name = Annotated[str, Field(min_length=2, max_length=40), BeforeValidator(collapse_whitespace)]
 
 
 class TournamentFilter(StrEnum):

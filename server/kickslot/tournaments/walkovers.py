@@ -1,11 +1,10 @@
 from kickslot.core.errors import ConflictError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import MatchChange
-from kickslot.matches.models import ResultStatus
 from kickslot.matches.result_schemas import ResultRequest
-from kickslot.matches.results import store_confirmed_result
+from kickslot.matches.results import clear_score, store_confirmed_result
 from kickslot.tournaments.access import list_admitted_entries
-from kickslot.tournaments.fixtures import call_off_match
+from kickslot.tournaments.fixtures import unschedule_unfinished_match
 from kickslot.tournaments.models import Absence, Fixture, Tournament
 
 WALKOVER_RESULTS = {
@@ -16,8 +15,8 @@ WALKOVER_RESULTS = {
 
 
 def store_walkover(transaction: Transaction, fixture: Fixture, absence: Absence) -> None:
-    """Confirm a result that credits no scorer, and free the slot if the match is still ahead."""
-    call_off_match(transaction, fixture.match, MatchChange.CANCELLED)
+    """Confirm a result that credits no scorer, and free the slot if the match has not ended."""
+    unschedule_unfinished_match(transaction, fixture.match, MatchChange.CANCELLED)
     store_confirmed_result(transaction, fixture.match, WALKOVER_RESULTS[absence])
     fixture.absence = absence
 
@@ -27,5 +26,5 @@ def revoke_walkover(tournament: Tournament, fixture: Fixture) -> None:
     active_team_ids = {entry.team_id for entry in list_admitted_entries(tournament)}
     if not {match.home_team_id, match.away_team_id} <= active_team_ids:
         raise ConflictError("team_withdrawn", "One of these teams has withdrawn.")
-    match.result_status = ResultStatus.NONE
-    match.home_score = match.away_score = fixture.absence = None
+    clear_score(match)
+    fixture.absence = None

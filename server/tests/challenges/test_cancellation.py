@@ -109,14 +109,20 @@ def test_earlier_opponent_cannot_cancel_booking(
     assert cancel_booking(opponent, challenge).status_code == 409
 
 
-def test_captain_transfer_cancels_challenge(
-    challenge, poster, opponent, field, transfer_captaincy, run_jobs
-):
+def test_captain_transfer_cancels_challenge(challenge, poster, opponent, transfer_captaincy):
     transfer_captaincy(poster)
 
     assert opponent.list_nearby_ids() == []
     assert opponent.request_acceptance(challenge).status_code == 409
+
+
+def test_captain_transfer_frees_the_slot(
+    challenge, poster, opponent, field, transfer_captaincy, run_jobs
+):
+    transfer_captaincy(poster)
+
     run_jobs()
+
     assert get_slot_status(opponent.client, field) == "free"
 
 

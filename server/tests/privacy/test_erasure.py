@@ -154,7 +154,7 @@ def test_nickname_of_a_namesake_is_not_redacted(runtime, inbox, create_client, o
     assert list_texts(other_player, team.id) == ["Ana is in goal, not Former player"]
 
 
-def test_strangers_text_is_not_redacted(runtime, inbox, create_client, other_player):
+def test_unrelated_users_text_is_not_redacted(runtime, inbox, create_client, other_player):
     leaver = create_client(nickname="Goal")
     team = create_team(other_player)
     add_messages(runtime, other_player, team.id, "What a goal")
@@ -164,7 +164,9 @@ def test_strangers_text_is_not_redacted(runtime, inbox, create_client, other_pla
     assert list_texts(other_player, team.id) == ["What a goal"]
 
 
-def test_email_and_username_are_redacted_in_strangers_text(runtime, inbox, leaver, other_player):
+def test_email_and_username_are_redacted_in_unrelated_users_text(
+    runtime, inbox, leaver, other_player
+):
     team = create_team(other_player)
     add_messages(runtime, other_player, team.id, "Ask @Zeta_99, or secret.mail@kickslot.test.")
 
@@ -192,7 +194,7 @@ def test_ghost_teams_contact_is_erased(runtime, inbox, leaver, owner):
     assert find_tables_containing(runtime, *NAMES) == set()
 
 
-def test_challenge_announcement_to_a_stranger_is_redacted(
+def test_challenge_announcement_to_an_unrelated_user_is_redacted(
     runtime, inbox, run_jobs, leaver, other_player, field
 ):
     create_team(other_player)

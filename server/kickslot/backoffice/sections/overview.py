@@ -1,11 +1,10 @@
-from typing import Any
-
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import exists, select
 
 from kickslot.backoffice.audit import list_recent_rows
 from kickslot.backoffice.routing import RequestContext, Section, TemplateContext, handle_page
 from kickslot.backoffice.sections.matches import select_disputed_matches
 from kickslot.core.models import OutboxMessage
+from kickslot.core.pagination import count_rows
 from kickslot.matches.models import Match
 from kickslot.moderation.refunds import select_stuck_messages
 from kickslot.payments.tasks import REFUND_TOPIC, TRANSFER_TOPIC
@@ -13,10 +12,6 @@ from kickslot.regions.models import Region
 from kickslot.safety.models import Report, ReportStatus
 
 PREVIEW_ROW_COUNT = 5
-
-
-def count_rows(context: RequestContext, statement: Select[Any]) -> int:
-    return context.session.scalars(select(func.count()).select_from(statement.subquery())).one()
 
 
 class OverviewSection(Section):
@@ -34,10 +29,10 @@ class OverviewSection(Section):
         transfers = stuck_messages.where(OutboxMessage.topic == TRANSFER_TOPIC)
         return {
             "has_region": session.scalar(select(exists(Region))),
-            "dispute_count": count_rows(context, disputes),
-            "report_count": count_rows(context, reports),
-            "refund_count": count_rows(context, refunds),
-            "transfer_count": count_rows(context, transfers),
+            "dispute_count": count_rows(session, disputes),
+            "report_count": count_rows(session, reports),
+            "refund_count": count_rows(session, refunds),
+            "transfer_count": count_rows(session, transfers),
             "disputes": session.scalars(disputes.limit(PREVIEW_ROW_COUNT)).all(),
             "reports": session.scalars(reports.limit(PREVIEW_ROW_COUNT)).all(),
             "audit_rows": list_recent_rows(session),
