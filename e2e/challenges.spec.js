@@ -4,6 +4,7 @@ import { createCaptain, postChallenge } from './support/challenges';
 import { expect, test as base } from './support/fixtures';
 import {
   decideOnProcessorPage,
+  expectText,
   getVisibleText,
   tapButton,
   tapTab,
@@ -15,9 +16,6 @@ const test = base.extend({
   opponent: async ({ region }, use) =>
     use(await createCaptain(region, { name: 'Río Rovers', color: 'red' })),
 });
-
-const expectText = (page, text) =>
-  expect(getVisibleText(page, text).first()).toBeVisible();
 
 async function acceptNearbyChallenge(page) {
   await tapButton(page, 'Accept the challenge of North Wolves');

@@ -1,16 +1,14 @@
 import { advanceClock, createUser, findSaturdaySlot } from './support/api';
 import { getCheckoutPath, payDeposit } from './support/booking';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 import { createInvitableMatch } from './support/matchDay';
 import {
   decideOnProcessorPage,
+  expectText,
   getVisibleText,
   tapButton,
 } from './support/screens';
 import { signUpThroughScreens } from './support/signUp';
-
-const expectText = (page, text) =>
-  expect(getVisibleText(page, text).first()).toBeVisible();
 
 const tapReply = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const tapButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 
@@ -7,6 +9,9 @@ export const tapTab = (page, name) =>
 /** Screens under the current one stay in the page, hidden. */
 export const getVisibleText = (page, text) =>
   page.getByText(text).filter({ visible: true });
+
+export const expectText = (page, text) =>
+  expect(getVisibleText(page, text).first()).toBeVisible();
 
 /** @param {'Approve'|'Decline'} decision */
 export const decideOnProcessorPage = (page, decision) =>
