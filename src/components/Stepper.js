@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -40,5 +41,9 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  value: { minWidth: 36, fontVariant: ['tabular-nums'] },
+  value: {
+    minWidth: 36,
+    paddingHorizontal: spacing.xs,
+    fontVariant: ['tabular-nums'],
+  },
 });
