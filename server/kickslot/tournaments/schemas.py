@@ -6,7 +6,7 @@ from pydantic import Field, field_validator
 
 from kickslot.accounts.schemas import UserSummary
 from kickslot.core.pagination import PageQuery
-from kickslot.core.schemas import LocalDate, RequestModel, ResponseModel
+from kickslot.core.schemas import LocalDate, RequestModel, ResponseModel, StartHour
 from kickslot.matches.schemas import MatchSummary
 from kickslot.media.schemas import ImageResponse
 from kickslot.teams.schemas import Name, TeamSummary
@@ -62,7 +62,7 @@ class RoundScheduleRequest(RequestModel):
     """`date` and `start_hour` are local to each field."""
 
     date: LocalDate
-    start_hour: int = Field(ge=0, le=23)
+    start_hour: StartHour
     field_ids: list[UUID] = Field(max_length=50)
 
     @field_validator("field_ids")
