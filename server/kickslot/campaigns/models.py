@@ -70,6 +70,6 @@ class BannerEvent(Base):
         ForeignKey("campaigns.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     kind: Mapped[BannerEventKind] = mapped_column(primary_key=True)

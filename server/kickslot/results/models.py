@@ -22,7 +22,7 @@ class ResultReport(Entity):
 
     match_id: Mapped[UUID] = mapped_column(ForeignKey("matches.id", ondelete="CASCADE"))
     side: Mapped[MatchSide]
-    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    reporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     result_json: Mapped[dict[str, Any]] = mapped_column(JSONB)
     # Set for the version that disputes the other one.
     reason: Mapped[str | None]
