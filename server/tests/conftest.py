@@ -4,17 +4,13 @@ from hypothesis import settings as hypothesis_settings
 
 from dev import factories
 from dev.database import prepare_database
-from dev.inbox import Inbox
 from dev.jobs import run_due_jobs
-from dev.processor.gateway import FakeGateway
 from kickslot.accounts.models import Role
-from kickslot.app import create_app
-from kickslot.core.database import create_database_engine
-from kickslot.core.runtime import Adapters
 from tests.authorization.scenario import Scenario
 from tests.authorization.snapshots import insert_snapshot
+from tests.support.app import create_test_app
 from tests.support.client import ApiClient
-from tests.support.clock import START_TIME, FixedClock
+from tests.support.clock import START_TIME
 from tests.support.database import create_test_settings, delete_all_rows
 from tests.support.live_server import run_live_server
 from tests.support.processor import Processor
@@ -29,13 +25,7 @@ hypothesis_settings.load_profile("seeded")
 def session_client():
     settings = create_test_settings("test")
     prepare_database(settings.database_url, drop_existing=True)
-    engine = create_database_engine(settings.database_url, pool_size=3)
-    inbox = Inbox(engine)
-    adapters = Adapters(FixedClock(), FakeGateway(engine, settings.public_url), inbox, inbox)
-    app = create_app(settings, adapters)
-    # No worker runs: a test calls `run_jobs` where the worker would act.
-    app.state.runtime.enqueue_message = lambda message_id: None
-    with TestClient(app) as test_client:
+    with TestClient(create_test_app(settings)) as test_client:
         yield test_client
 
 

@@ -29,6 +29,12 @@ class Expectation:
     holder: str | None = None
     anonymous: Outcome = UNAUTHENTICATED
 
+    def get_permitted_caller(self):
+        """Return the name of the client who may send the request, and the expected outcome."""
+        if self.holder:
+            return self.holder, ALLOWED
+        return ("owner", ALLOWED) if self.owner == ALLOWED else ("player", self.player)
+
 
 def expect_public(body=None, outcome=ALLOWED):
     return Expectation(outcome, outcome, body, anonymous=outcome)

@@ -10,7 +10,6 @@ from schemathesis import GenerationMode
 
 from tests.authorization import operations as authorization
 from tests.authorization.expectations import EXPECTATIONS
-from tests.authorization.outcomes import ALLOWED
 from tests.authorization.snapshots import insert_snapshot
 from tests.fuzzing.callers import Caller, list_ids_by_table
 from tests.fuzzing.schema import OPERATIONS, check_request, generate_requests
@@ -26,10 +25,10 @@ from tests.support.database import delete_all_rows
 
 def create_permitted_caller(scenario, expectation):
     """Return the caller for whom the request succeeds, and the outcome that is expected."""
-    name = expectation.holder or ("owner" if expectation.owner == ALLOWED else "player")
+    name, outcome = expectation.get_permitted_caller()
     runtime, user = scenario.runtime, scenario.clients[name].user
     caller = Caller(scenario.test_client, runtime, user, list_ids_by_table(runtime))
-    return caller, ALLOWED if expectation.holder else getattr(expectation, name)
+    return caller, outcome
 
 
 def list_merged_variants(operation, request, caller):

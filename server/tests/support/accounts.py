@@ -1,8 +1,12 @@
+def read_latest_code(inbox):
+    return inbox.list_messages("email")[0]["subject"].split()[0]
+
+
 def request_email_code(client, inbox, email):
     """Return the code of the email that the request sends."""
     response = client.post("/auth/email-codes", json={"email": email})
     assert response.status_code == 204, response.text
-    return inbox.list_messages("email")[0]["subject"].split()[0]
+    return read_latest_code(inbox)
 
 
 def submit_email_code(client, email, code):
