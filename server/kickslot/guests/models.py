@@ -7,16 +7,22 @@ from sqlalchemy import (
     Connection,
     ForeignKey,
     Index,
+    ScalarSelect,
     UniqueConstraint,
+    delete,
     event,
     inspect,
+    select,
     update,
 )
 from sqlalchemy.orm import Mapped, Mapper, mapped_column, relationship
 
 from kickslot.accounts.models import User
+from kickslot.bookings.models import Booking
 from kickslot.core.database import Entity
 from kickslot.matches.models import Match, MatchSide
+from kickslot.teams.models import Team
+from kickslot.venues.models import Complex, Field
 
 
 class Vacancy(Entity):
@@ -62,11 +68,31 @@ class Vacancy(Entity):
         return next((request for request in self.requests if request.user_id == user_id), None)
 
 
+def select_region_id(match: Match, side: MatchSide) -> ScalarSelect[UUID]:
+    """Select the region of the venue, or of the team for a fixture without a booking."""
+    if match.booking_id:
+        statement = select(Complex.region_id).join(Field).join(Booking)
+        return statement.where(Booking.id == match.booking_id).scalar_subquery()
+    team_id = match.home_team_id if side == MatchSide.HOME else match.away_team_id
+    return select(Team.region_id).where(Team.id == team_id).scalar_subquery()
+
+
 @event.listens_for(Match, "after_update")
-def copy_match_start(mapper: Mapper[Match], connection: Connection, match: Match) -> None:
-    """A listener, because the code that schedules matches is in lower layers."""
-    if inspect(match).attrs.start.history.has_changes():
-        connection.execute(update(Vacancy).filter_by(match_id=match.id).values(start=match.start))
+def synchronize_vacancies(mapper: Mapper[Match], connection: Connection, match: Match) -> None:
+    """Delete the vacancy of a replaced team, and copy the start and the region to the others.
+
+    A listener, because the code that changes matches is in lower layers.
+    """
+    state = inspect(match).attrs
+    is_moved = state.start.history.has_changes() or state.booking_id.history.has_changes()
+    team_ids = {MatchSide.HOME: state.home_team_id, MatchSide.AWAY: state.away_team_id}
+    for side, team_id in team_ids.items():
+        is_side_vacancy = (Vacancy.match_id == match.id) & (Vacancy.side == side)
+        if any(team_id.history.deleted):
+            connection.execute(delete(Vacancy).where(is_side_vacancy))
+        elif is_moved:
+            values = {"start": match.start, "region_id": select_region_id(match, side)}
+            connection.execute(update(Vacancy).where(is_side_vacancy).values(**values))
 
 
 class GuestRequestStatus(StrEnum):

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import or_
+from sqlalchemy import or_, select
 
 from kickslot.attendance.service import count_replies
 from kickslot.attendance.sides import (
@@ -15,7 +15,7 @@ from kickslot.core.errors import ForbiddenError, InvalidFieldError
 from kickslot.core.money import format_amount, parse_amount, split_amount
 from kickslot.core.runtime import Transaction
 from kickslot.guests.events import publish_vacancy_change
-from kickslot.guests.models import GuestRequestStatus, Vacancy
+from kickslot.guests.models import GuestRequestStatus, Vacancy, select_region_id
 from kickslot.guests.requests import discard_request, expire_unfillable_requests
 from kickslot.guests.schemas import (
     MAX_OPENING_COUNT,
@@ -31,12 +31,8 @@ from kickslot.regions.models import Region
 
 
 def get_match_region(transaction: Transaction, match: Match, side: MatchSide) -> Region:
-    """Return the region of the venue, or of the team for a fixture without a booking."""
-    if match.booking:
-        return transaction.session.get_one(Region, match.booking.field.complex.region_id)
-    team = match.home_team if side == MatchSide.HOME else match.away_team
-    assert team is not None, f"side has no team: match_id={match.id}, side={side}"
-    return transaction.session.get_one(Region, team.region_id)
+    statement = select(Region).where(Region.id == select_region_id(match, side))
+    return transaction.session.scalars(statement).one()
 
 
 def get_match_currency(transaction: Transaction, match: Match, side: MatchSide) -> str:

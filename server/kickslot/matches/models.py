@@ -29,8 +29,9 @@ class Match(Entity):
     )
 
     booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id"), unique=True)
-    home_team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
-    away_team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"))
+    # `active_history` gives update listeners the previous team, even of an expired instance.
+    home_team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"), active_history=True)
+    away_team_id: Mapped[UUID | None] = mapped_column(ForeignKey("teams.id"), active_history=True)
     # No foreign key, because tournaments are in a higher layer.
     tournament_id: Mapped[UUID | None] = mapped_column(index=True)
     # NULL for a fixture that is not scheduled. With a booking, these three copy the booking's.

@@ -3,10 +3,12 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import delete
+
 from kickslot.core.errors import ConflictError
 from kickslot.core.runtime import Transaction
 from kickslot.matches.events import MatchChange, get_match_title
-from kickslot.matches.models import Match, ResultStatus
+from kickslot.matches.models import Match, MatchPlayer, MatchSide, ResultStatus
 from kickslot.matches.results import get_teams_by_side, get_winning_side
 from kickslot.teams.models import Team
 from kickslot.tournaments.access import list_admitted_entries
@@ -33,7 +35,13 @@ def get_winner(match: Match) -> Team | None:
 def set_teams(
     transaction: Transaction, match: Match, home_team: Team | None, away_team: Team | None
 ) -> None:
-    if (match.home_team, match.away_team) == (home_team, away_team):
+    """A replaced side loses its replies and guests. `guests.models` deletes its vacancy."""
+    changes = {
+        MatchSide.HOME: match.home_team != home_team,
+        MatchSide.AWAY: match.away_team != away_team,
+    }
+    replaced_sides = [side for side, is_changed in changes.items() if is_changed]
+    if not replaced_sides:
         return
     if match.result_status != ResultStatus.NONE:
         raise ConflictError(
@@ -44,7 +52,11 @@ def set_teams(
     clear_schedule(transaction, match)
     match.home_team, match.away_team = home_team, away_team
     match.cancelled_at = None
+    # The flush locks the match, so the deletion also sees a concurrently accepted guest.
     transaction.session.flush()
+    transaction.session.execute(
+        delete(MatchPlayer).filter_by(match_id=match.id).where(MatchPlayer.side.in_(replaced_sides))
+    )
 
 
 def settle_unplayable_tie(
