@@ -1,3 +1,6 @@
+from collections.abc import Iterable
+from uuid import UUID
+
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -72,6 +75,17 @@ def build_account_response(user: User) -> AccountResponse:
         region=build_region_response(user.region) if user.region else None,
         is_onboarded=user.onboarded_at is not None,
     )
+
+
+def lock_undeleted_user_ids(transaction: Transaction, user_ids: Iterable[UUID]) -> list[UUID]:
+    """Return `user_ids` in order, less deleted accounts. FOR KEY SHARE makes a deletion wait."""
+    statement = (
+        select(User.id)
+        .where(User.id.in_(user_ids), User.deleted_at.is_(None))
+        .order_by(User.id)
+        .with_for_update(read=True, key_share=True)
+    )
+    return list(transaction.session.scalars(statement))
 
 
 def get_display_name(user: User) -> str:

@@ -54,6 +54,8 @@ def erase_account(transaction: Transaction, user: User) -> None:
     leave_vacancies(transaction, user.id)
     withdrawal.leave_upcoming_matches(transaction, user.id)
     revoke_sessions(transaction, AuthSession.user_id == user.id)
+    # Waits for the transactions that are inserting rows for `user`, so that those are treated too.
+    transaction.session.execute(select(User.id).filter_by(id=user.id).with_for_update())
     apply_treatments(transaction, user.id)
     anonymise_user(transaction, user)
 

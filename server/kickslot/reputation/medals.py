@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from kickslot.accounts.service import lock_undeleted_user_ids
 from kickslot.core.runtime import Transaction
 from kickslot.matches.models import Match
 from kickslot.matches.result_models import PlayerStat
@@ -49,7 +50,8 @@ def award_medal(
     transaction: Transaction, user_ids: Iterable[UUID], medal_type: MedalType, source_key: str = ""
 ) -> None:
     values = {"created_at": transaction.now, "type": medal_type, "source_key": source_key}
-    rows = [{**values, "user_id": user_id} for user_id in sorted(user_ids)]
+    recipient_ids = lock_undeleted_user_ids(transaction, user_ids)
+    rows = [{**values, "user_id": user_id} for user_id in recipient_ids]
     if not rows:
         return
     statement = insert(Medal).on_conflict_do_nothing().returning(Medal.user_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import any_, bindparam, exists, func, select, update
 
+from kickslot.accounts.service import lock_undeleted_user_ids
 from kickslot.core.clock import count_seconds_until
 from kickslot.core.errors import ApiError, ConflictError, ForbiddenError, InvalidFieldError
 from kickslot.core.outbox import add_outbox_message
@@ -132,7 +133,15 @@ def store_rating(
                 rating_count=Field.rating_count + 1,
             )
         )
-    award_rating_points(transaction, rating, request.thumbs_up)
+    # Account deletion also locks fields before users.
+    recipient_ids = lock_undeleted_user_ids(transaction, request.thumbs_up)
+    award_rating_points(transaction, rating, recipient_ids)
+
+
+def is_identical(transaction: Transaction, stored: RatingResponse, request: RatingRequest) -> bool:
+    """A deleted account has no stored thumbs up, so the comparison omits it."""
+    recipient_ids = lock_undeleted_user_ids(transaction, request.thumbs_up)
+    return (stored.facility_stars, stored.thumbs_up) == (request.facility_stars, recipient_ids)
 
 
 def submit_rating(
@@ -142,10 +151,7 @@ def submit_rating(
     transaction.acquire_lock(f"rating:{request.match_id}:{user_id}")
     match = get_visible_match(transaction, user_id, request.match_id)
     current = build_rating_response(transaction, match, user_id)
-    is_identical = current.facility_stars == request.facility_stars and (
-        set(current.thumbs_up) == set(request.thumbs_up)
-    )
-    if current.status == RatingStatus.RATED and is_identical:
+    if current.status == RatingStatus.RATED and is_identical(transaction, current, request):
         return current
     if current.status != RatingStatus.OPEN:
         raise build_status_error(current.status)
