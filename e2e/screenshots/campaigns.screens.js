@@ -1,6 +1,9 @@
+import { API_URL } from '../support/addresses';
+import { createAdmin, openBackOffice, openDialog } from '../support/backOffice';
 import { expect, test } from '../support/fixtures';
+import { choosePhoto, readPitchImage } from '../support/ownerSetup';
 import { getVisibleText, tapButton } from '../support/screens';
-import { captureScreen, signInDemoUser } from './capture';
+import { captureScreen, captureWithText, signInDemoUser } from './capture';
 
 test('banner on Home', async ({ openApp }) => {
   const page = await openApp(await signInDemoUser('dani'));
@@ -44,4 +47,20 @@ test('first campaign', async ({ openApp, owner, field }) => {
   await tapButton(page, 'Publish');
   await expect(getVisibleText(page, 'This is required.').first()).toBeVisible();
   await captureScreen(page, 'campaign-form-invalid');
+
+  await page
+    .getByLabel('Headline')
+    .fill('Weekday mornings at half price in winter');
+  await choosePhoto(page, readPitchImage('day'));
+  await expect(getVisibleText(page, 'Change the photo')).toBeVisible();
+  await tapButton(page, 'Save draft');
+  await captureWithText(page, /^Draft$/, 'campaign-draft');
+
+  const adminPage = await openBackOffice(openApp, await createAdmin());
+  await adminPage.goto(`${API_URL}/admin/users/${owner.id}`);
+  await tapButton(
+    await openDialog(adminPage, 'Hide campaign'),
+    'Hide campaign',
+  );
+  await captureWithText(page, 'Taken down', 'campaign-hidden');
 });

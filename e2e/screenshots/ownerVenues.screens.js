@@ -121,3 +121,14 @@ test('fields and prices', async ({ openApp }) => {
   await tapButton(page, /Base price per hour/);
   await captureWithText(page, 'Deactivate field', 'owner-field-edit');
 });
+
+test('suspended complex', async ({ openApp, owner }) => {
+  await createComplex(owner, {
+    complex: { suspended_at: new Date().toISOString() },
+  });
+  const page = await openApp(owner, '/owner/fields');
+  await captureWithText(page, 'has suspended', 'owner-fields-suspended');
+
+  await tapButton(page, /^Setup and publishing/);
+  await captureWithText(page, 'Complex setup', 'owner-checklist-suspended');
+});

@@ -90,6 +90,12 @@ test('owner booking', async ({ bookingPage: page }) => {
   await tapButton(page, 'Record payment');
   await captureWithText(page, '€50.00 at the venue', 'owner-booking');
 
+  await tapButton(page, 'Mark paid');
+  await tapButton(page, 'Record payment');
+  const paidTotal = getVisibleText(page, 'Paid in full');
+  await paidTotal.waitFor();
+  await captureScreen(page, 'owner-booking-paid', { anchor: paidTotal });
+
   await tapButton(page, /Cancel booking/);
   await captureWithText(page, 'Keep it', 'owner-booking-cancel');
   await tapButton(page, 'Keep it');

@@ -70,6 +70,8 @@ test('a league with a deduction', async ({ openApp, owner }) => {
   await captureWithText(page, 'Ties:', 'league-table-long');
   await tapTab(page, 'Results');
   await captureWithText(page, 'No results yet', 'league-results-empty');
+  await tapTab(page, 'Scorers');
+  await captureWithText(page, 'No goals yet', 'league-scorers-empty');
 
   await tapButton(page, 'Manage tournament');
   await captureWithText(page, 'Deductions', 'tournament-management-long');
@@ -97,6 +99,7 @@ test('a final won on penalties', async ({ openApp, owner }) => {
   await page.goto(path);
   await captureWithText(page, 'Finish tournament', 'knockout-complete');
   await tapButton(page, 'Finish tournament');
+  await captureWithText(page, 'Crown the champions?', 'tournament-finish');
   await tapButton(page, 'Finish and celebrate');
   await captureWithText(page, 'Runners-up', 'celebration-long');
 });

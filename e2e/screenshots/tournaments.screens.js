@@ -81,6 +81,9 @@ test('organising a fixture', async ({ openApp }) => {
   await tapTab(page, 'Fixtures');
   await getVisibleText(page, 'North Wolves').first().click();
   await captureWithText(page, 'Postpone', 'fixture-actions');
+  await tapButton(page, 'Postpone');
+  await captureWithText(page, 'Postpone this match?', 'fixture-postponement');
+  await tapButton(page, 'Not now');
   await tapButton(page, 'Walkover');
   await captureWithText(page, 'Who was absent?', 'fixture-walkover');
   await tapButton(page, 'Not now');

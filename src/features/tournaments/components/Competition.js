@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useListTournamentFixturesInfiniteQuery } from '../../../api';
+import {
+  listPageItems,
+  useListTournamentFixturesInfiniteQuery,
+} from '../../../api';
 import {
   EmptyState,
   OverlayHeader,
@@ -53,7 +56,7 @@ export function Competition({ tournament, query }) {
       { skip: !isFixtureTab },
     ),
   );
-  const fixtures = fixturesQuery.currentData?.pages.flatMap(page => page.items);
+  const fixtures = listPageItems(fixturesQuery.currentData);
 
   function renderContent() {
     if (isFixtureTab) {
