@@ -8,6 +8,7 @@ import {
 import {
   Button,
   ChipGroup,
+  describeFormErrors,
   DiscardGuard,
   FormDateField,
   FormField,
@@ -65,7 +66,6 @@ export function CampaignForm({ campaign, targets, regions, today }) {
     },
   });
   const { headline, target, startDate } = useWatch({ control: form.control });
-  const hasInputErrors = Object.keys(form.formState.errors).length > 0;
 
   function saveCampaign({ isDraft }) {
     isDraftRef.current = isDraft;
@@ -132,11 +132,7 @@ export function CampaignForm({ campaign, targets, regions, today }) {
           />
         </Stack>
       </ScreenBody>
-      <FormFooter
-        errorMessage={
-          form.formError ?? (hasInputErrors && 'Check the marked details.')
-        }
-      >
+      <FormFooter errorMessage={describeFormErrors(form)}>
         <Row>
           {!campaign && (
             <Button

@@ -3,10 +3,10 @@ import { useDispatch } from 'react-redux';
 import { useBlockSlotsMutation } from '../../../api';
 import {
   BottomSheet,
-  Button,
   ListRow,
   Notice,
   Stack,
+  SubmitButton,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { showToast } from '../../../store/toastSlice';
@@ -90,11 +90,9 @@ export function BlockSheet({
         blockableSlots.length > 0 && (
           <>
             <Notice message={form.formError} />
-            <Button
-              requiresNetwork
+            <SubmitButton
+              form={form}
               label={isEditing ? 'Save reason' : `Block ${countText}`}
-              isLoading={form.isSubmitting}
-              onPress={form.submitForm}
             />
           </>
         )

@@ -1,4 +1,4 @@
-import { BottomSheet, Button } from '../../../components';
+import { BottomSheet, Button, SubmitButton } from '../../../components';
 
 /** The second step of a `useReviewedForm` form. */
 export function ReviewSheet({ form, title, confirmButtonProps, children }) {
@@ -9,12 +9,7 @@ export function ReviewSheet({ form, title, confirmButtonProps, children }) {
       onClose={form.closeReview}
       footer={
         <>
-          <Button
-            requiresNetwork
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-            {...confirmButtonProps}
-          />
+          <SubmitButton form={form} {...confirmButtonProps} />
           <Button
             label="Go back"
             variant="secondary"

@@ -6,6 +6,7 @@ import {
   Button,
   FormTextField,
   Notice,
+  SubmitButton,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { formatMoney, formatMoneyInput } from '../../../utils/money';
@@ -41,12 +42,7 @@ export function VenuePaymentBar({ booking: { id, balance, currency } }) {
         footer={
           <>
             <Notice message={form.formError} />
-            <Button
-              requiresNetwork
-              label="Record payment"
-              isLoading={form.isSubmitting}
-              onPress={form.submitForm}
-            />
+            <SubmitButton form={form} label="Record payment" />
           </>
         }
       >

@@ -1,14 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   ChipGroup,
   DiscardGuard,
   FormField,
-  FormFooter,
   FormTextField,
   ScreenBody,
   SectionHeader,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useServices } from '../../../services/ServicesContext';
@@ -160,14 +159,11 @@ export function ComplexForm({ complex, regions, submitLabel, onSubmit }) {
           maxLength={3}
         />
       </ScreenBody>
-      <FormFooter errorMessage={describeErrors(form)}>
-        <Button
-          requiresNetwork
-          label={submitLabel}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter
+        form={form}
+        errorMessage={describeErrors(form)}
+        label={submitLabel}
+      />
       <DiscardGuard form={form} />
     </>
   );

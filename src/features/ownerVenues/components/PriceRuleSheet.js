@@ -8,6 +8,7 @@ import {
   Notice,
   Row,
   Stack,
+  SubmitButton,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -74,12 +75,10 @@ export function PriceRuleSheet({ rule, isVisible, onSave, onDelete, onClose }) {
               />
             )}
             <Stack fill>
-              <Button
-                requiresNetwork
+              <SubmitButton
+                form={form}
                 label="Save rule"
-                isLoading={form.isSubmitting}
                 isDisabled={isDeleting}
-                onPress={form.submitForm}
               />
             </Stack>
           </Row>

@@ -3,13 +3,18 @@ import {
   useListMyTeamsInfiniteQuery,
   useRequestTournamentEntryMutation,
 } from '../../../api';
-import { Button, CardSkeleton, Notice, QueryState } from '../../../components';
+import {
+  Button,
+  CardSkeleton,
+  Notice,
+  QueryState,
+  RowCard,
+} from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { useAccount } from '../../account/useAccount';
-import { useSheetSelection } from '../useSheetSelection';
 import { EntryRow } from './EntryRow';
 import { RemoveEntrySheet } from './RemoveEntrySheet';
-import { RowCard } from './RowCard';
 
 const ENTRY_NOTES = {
   requested: 'Waiting for the organiser',

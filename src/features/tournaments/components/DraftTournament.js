@@ -1,5 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { PhotoScreenBody, SavedAtNote, Stack, Text } from '../../../components';
+import {
+  PhotoScreenBody,
+  RowCard,
+  SavedAtNote,
+  Stack,
+  Text,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { useAccount } from '../../account/useAccount';
 import { listEntries } from '../tournamentLabels';
@@ -7,7 +13,6 @@ import { AboutSection } from './AboutSection';
 import { CaptainEntrySection } from './CaptainEntrySection';
 import { EntryManager } from './EntryManager';
 import { EntryRow } from './EntryRow';
-import { RowCard } from './RowCard';
 import { StartFooter } from './StartFooter';
 import { CoverActions, TournamentCover } from './TournamentCover';
 

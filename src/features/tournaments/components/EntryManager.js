@@ -3,15 +3,14 @@ import {
   useAdmitTournamentEntryMutation,
   useSetEntrySeedMutation,
 } from '../../../api';
-import { IconButton, ListRow, Notice } from '../../../components';
+import { IconButton, ListRow, Notice, RowCard } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { listEntries } from '../tournamentLabels';
-import { useSheetSelection } from '../useSheetSelection';
 import { EntryRow } from './EntryRow';
 import { GhostTeamSheet } from './GhostTeamSheet';
 import { RemoveEntrySheet } from './RemoveEntrySheet';
-import { RowCard } from './RowCard';
 
 function ManagedEntryRow({ tournament, entry, onRemove }) {
   const { team, seed, status } = entry;

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePostponeFixtureMutation } from '../../../api';
-import { ConfirmSheet, ListRow } from '../../../components';
-import { RowCard } from './RowCard';
+import { ConfirmSheet, ListRow, RowCard } from '../../../components';
 import { WalkoverSheet } from './WalkoverSheet';
 
 const RESULT_ACTION_TITLES = {

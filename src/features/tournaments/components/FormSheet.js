@@ -1,4 +1,4 @@
-import { BottomSheet, Button, Notice } from '../../../components';
+import { BottomSheet, Notice, SubmitButton } from '../../../components';
 
 /** A sheet around the inputs of a `useApiForm` form. */
 export function FormSheet({ form, submitLabel, ...props }) {
@@ -7,12 +7,7 @@ export function FormSheet({ form, submitLabel, ...props }) {
       footer={
         <>
           <Notice message={form.formError} />
-          <Button
-            requiresNetwork
-            label={submitLabel}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton form={form} label={submitLabel} />
         </>
       }
       {...props}

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useRestorePointsMutation } from '../../../api';
-import { Button, ListRow } from '../../../components';
+import { Button, ListRow, RowCard } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { joinDetails } from '../../../utils/text';
 import { formatDeductedPoints, listEntries } from '../tournamentLabels';
 import { DeductionSheet } from './DeductionSheet';
 import { EntryRow } from './EntryRow';
-import { RowCard } from './RowCard';
 import { WithdrawalSheet } from './WithdrawalSheet';
 
 function DeductionRow({ tournament, deduction }) {

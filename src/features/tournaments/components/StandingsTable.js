@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions } from 'react-native';
 import { Card, Row, Stack, Text, Touchable } from '../../../components';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { createStylesHook, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
-import { useHasMinWidth } from '../../results/useHasMinWidth';
 import { Crest } from '../../teams/components/Crest';
 import {
   formatDeductedPoints,

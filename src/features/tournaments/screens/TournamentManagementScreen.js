@@ -4,11 +4,11 @@ import {
   ConfirmSheet,
   ListRow,
   QueryState,
+  RowCard,
   Screen,
   ScreenBody,
   ScreenHeader,
 } from '../../../components';
-import { RowCard } from '../components/RowCard';
 import { SanctionSections } from '../components/SanctionSections';
 import { useSavedTournament } from '../useSavedTournament';
 
