@@ -38,7 +38,8 @@ IS_CAMPAIGN_TARGET = and_(
 def list_targets(
     transaction: Transaction, *conditions: ColumnElement[bool]
 ) -> list[CampaignTargetResponse]:
-    rows = transaction.session.execute(select(TARGETS).where(*conditions).order_by(TARGETS.c.name))
+    statement = select(TARGETS).where(*conditions).order_by(TARGETS.c.kind, TARGETS.c.name)
+    rows = transaction.session.execute(statement)
     return [CampaignTargetResponse.model_validate(row) for row in rows]
 
 

@@ -145,6 +145,14 @@ def test_owner_cannot_read_another_owners_campaigns_or_targets(runtime, owner, o
     assert read_json(other_owner.get("/owner/campaign-options"))["targets"] == []
 
 
+def test_targets_list_fields_before_tournaments(owner, field):
+    read_json(owner.post("/tournaments", {"name": "Autumn Cup", "format": "knockout"}))
+
+    targets = read_json(owner.get("/owner/campaign-options"))["targets"]
+
+    assert [target["kind"] for target in targets] == ["field", "tournament"]
+
+
 def test_owner_cannot_change_another_owners_campaign(runtime, owner, other_owner, field):
     campaign = create_campaign(runtime, owner, field)
     request = build_campaign_request(runtime, other_owner, field)

@@ -68,7 +68,7 @@ export function CampaignActions({ campaign }) {
         isDestructive
         isVisible={isConfirmingEnd}
         title="End this campaign?"
-        message={`Players stop seeing “${campaign.headline}” now, and it can't be restarted. You keep its views and taps.`}
+        message={`“${campaign.headline}” ends for good, and can't be restarted. You keep its views and taps.`}
         confirmLabel="End campaign"
         onConfirm={() => changeStatus('ended')}
         onClose={() => setIsConfirmingEnd(false)}

@@ -17,7 +17,7 @@ const DELIVERY_PILLS = {
 const DELIVERY_WARNINGS = {
   target_unlisted:
     "Players can't open what this banner links to. It will show once that is listed.",
-  hidden: 'Kickslot has taken this banner down.',
+  hidden: "Kickslot has taken this banner down, so players don't see it.",
 };
 
 function Statistic({ label, value }) {
