@@ -25,6 +25,7 @@ import { StatisticTiles } from './StatisticTiles';
 import { TodaySection } from './TodaySection';
 
 const SKELETON_BAR_HEIGHTS = [70, 100, 85, 120, 140];
+const SKELETON_BOOKING_COUNT = 4;
 
 function DashboardSkeleton() {
   return (
@@ -40,7 +41,10 @@ function DashboardSkeleton() {
         <SkeletonBlock height={44} />
       </Card>
       <SkeletonBlock height={62} radius={radii.lg} />
-      <SkeletonBlock height={66} radius={radii.lg} />
+      <SkeletonBlock width="40%" height={20} />
+      {Array.from({ length: SKELETON_BOOKING_COUNT }, (_, index) => (
+        <SkeletonBlock key={index} height={66} radius={radii.lg} />
+      ))}
     </Skeleton>
   );
 }

@@ -138,7 +138,7 @@ export function OccupancyCard({ occupancy }) {
       <HeatMap hours={occupancy.hours} rows={occupancy.rows} />
       <Legend />
       <Text variant="detail" color="muted">
-        All fields, up to today. Blocked hours don't count.
+        All fields. Blocked hours and days to come don't count.
       </Text>
     </Card>
   );

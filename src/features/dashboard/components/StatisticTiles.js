@@ -1,14 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Row, StatTiles } from '../../../components';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { formatCompactNumber } from '../chartScale';
+
+const SINGLE_ROW_MIN_WINDOW_WIDTH = 360;
 
 const formatOptional = (value, formatValue) =>
   typeof value === 'number' ? formatValue(value) : '–';
 
-/** Two pairs of tiles, so that a narrow screen wraps them two by two. */
+/** One row of tiles, or two equal columns in a narrow window. */
 export function StatisticTiles({ statistics }) {
   const { occupancy, rating, impressions, taps } = statistics ?? {};
-  const complexStats = [
+  const isWide = useHasMinWidth(SINGLE_ROW_MIN_WINDOW_WIDTH);
+  const stats = [
     {
       label: 'Occupancy',
       value: formatOptional(occupancy?.percentage, value => `${value}%`),
@@ -17,24 +21,23 @@ export function StatisticTiles({ statistics }) {
       label: 'Rating',
       value: formatOptional(rating, value => value.toFixed(1)),
     },
-  ];
-  const campaignStats = [
     {
       label: 'Ad views',
       value: formatOptional(impressions, formatCompactNumber),
     },
     { label: 'Ad taps', value: formatOptional(taps, formatCompactNumber) },
   ];
-  return (
+  return isWide ? (
+    <StatTiles stats={stats} />
+  ) : (
     <Row wrap>
-      <View style={styles.pair}>
-        <StatTiles stats={complexStats} />
-      </View>
-      <View style={styles.pair}>
-        <StatTiles stats={campaignStats} />
-      </View>
+      {stats.map(stat => (
+        <View key={stat.label} style={styles.cell}>
+          <StatTiles stats={[stat]} />
+        </View>
+      ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexGrow: 1, minWidth: 160 } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '40%' } });

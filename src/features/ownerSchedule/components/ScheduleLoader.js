@@ -11,9 +11,13 @@ import {
   SkeletonBlock,
   Stack,
 } from '../../../components';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/time';
 import { useScheduleQuery } from '../useScheduleQuery';
+
+// Fills the tallest phone. A shorter one clips the remainder.
+const SKELETON_HOUR_COUNT = 10;
 
 function describeDay({ date, freeSlotCount }, today) {
   if (freeSlotCount === null) {
@@ -36,10 +40,10 @@ function SkeletonRow({ columnCount, height }) {
 
 function ScheduleSkeleton() {
   return (
-    <Skeleton style={styles.padded}>
+    <Skeleton style={[styles.padded, styles.skeleton]}>
       <SkeletonRow columnCount={5} height={76} />
       <SkeletonRow columnCount={3} height={16} />
-      {Array.from({ length: 4 }, (_, index) => (
+      {Array.from({ length: SKELETON_HOUR_COUNT }, (_, index) => (
         <SkeletonRow key={index} columnCount={3} height={60} />
       ))}
     </Skeleton>
@@ -77,6 +81,7 @@ function DayChooser({ schedule: { days, today }, date, onChange }) {
 export function ScheduleLoader({ complexId, date, onDateChange, children }) {
   const navigation = useNavigation();
   const query = useScheduleQuery(complexId, date);
+  const isOffline = useIsOffline();
   const isStale = !query.currentData && query.isFetching;
 
   function renderDay(schedule) {
@@ -122,7 +127,11 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
               {renderDay}
             </QueryState>
           </Stack>
-          <SavedAtNote query={query} />
+          {isOffline && (
+            <Stack style={styles.savedAt}>
+              <SavedAtNote query={query} />
+            </Stack>
+          )}
         </>
       )}
     </QueryState>
@@ -131,6 +140,8 @@ export function ScheduleLoader({ complexId, date, onDateChange, children }) {
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.lg },
+  skeleton: { flex: 1, overflow: 'hidden' },
   month: { paddingBottom: spacing.sm },
+  savedAt: { paddingVertical: spacing.sm },
   stale: { opacity: 0.4, pointerEvents: 'none' },
 });

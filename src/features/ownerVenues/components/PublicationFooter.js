@@ -12,6 +12,17 @@ import {
 import { showToast } from '../../../store/toastSlice';
 import { useComplexMutation } from '../useComplexMutation';
 
+/** Returns what the owner must do before publishing, or null. */
+function describeMissingSteps({ completedSteps }) {
+  const hasField = completedSteps.includes('field');
+  if (completedSteps.includes('payout')) {
+    return hasField ? null : 'Add a field first.';
+  }
+  return hasField
+    ? 'Connect your bank first.'
+    : 'Connect your bank and add a field first.';
+}
+
 export function PublicationFooter({ complex }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -20,8 +31,7 @@ export function PublicationFooter({ complex }) {
   );
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const isCompleted = step => complex.completedSteps.includes(step);
-  const isReady = isCompleted('payout') && isCompleted('field');
+  const missingStepsText = describeMissingSteps(complex);
 
   const setPublication = isPublished =>
     setComplexPublication({
@@ -46,15 +56,15 @@ export function PublicationFooter({ complex }) {
         />
       ) : (
         <>
-          {!isReady && (
+          {missingStepsText && (
             <Text variant="detail" color="muted" align="center">
-              Connect your bank and add a field first.
+              {missingStepsText}
             </Text>
           )}
           <Button
             requiresNetwork
             label="Publish"
-            isDisabled={!isReady}
+            isDisabled={Boolean(missingStepsText)}
             onPress={() => setOpenSheet('publish')}
           />
         </>
@@ -67,7 +77,7 @@ export function PublicationFooter({ complex }) {
         onConfirm={publishComplex}
         onClose={closeSheet}
       >
-        {!isCompleted('bookings') && (
+        {!complex.completedSteps.includes('bookings') && (
           <Notice
             tone="warning"
             message="Your schedule is empty. Enter your phone and weekly customers first, or players could take their times."

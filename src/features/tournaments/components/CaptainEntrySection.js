@@ -5,10 +5,10 @@ import {
 } from '../../../api';
 import {
   Button,
-  CardSkeleton,
   Notice,
   QueryState,
   RowCard,
+  RowSkeleton,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useSheetSelection } from '../../../hooks/useSheetSelection';
@@ -59,7 +59,7 @@ export function CaptainEntrySection({ tournament }) {
     tournament.ownTeams.length === 0 &&
     tournament.isOpenForEntry;
   return (
-    <QueryState query={query} skeleton={<CardSkeleton />}>
+    <QueryState query={query} skeleton={<RowSkeleton count={1} />}>
       {() => (
         <>
           {needsCaptain && (
