@@ -1,15 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  Button,
-  Card,
-  IconTile,
-  Notice,
-  Row,
-  Stack,
-  Text,
-} from '../../../components';
+import { Button, Card, IconTile, Row, Stack, Text } from '../../../components';
 import { findNextStep } from '../setupSteps';
 import { SetupProgress, describeProgress } from './SetupProgress';
+import { SuspensionNotice } from './SuspensionNotice';
 
 /** Says why players cannot book `complex`. It renders nothing for a published one. */
 export function SetupProgressCard({ complex }) {
@@ -18,9 +11,7 @@ export function SetupProgressCard({ complex }) {
     return null;
   }
   if (complex.status === 'suspended') {
-    return (
-      <Notice message="Kickslot has suspended this complex, so players can't find or book it." />
-    );
+    return <SuspensionNotice />;
   }
   const nextStep = findNextStep(complex);
   return (

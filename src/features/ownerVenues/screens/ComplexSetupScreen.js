@@ -2,6 +2,7 @@ import { Pill, Row, ScreenBody, Text } from '../../../components';
 import { PublicationFooter } from '../components/PublicationFooter';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { SetupProgress, describeProgress } from '../components/SetupProgress';
+import { SuspensionNotice } from '../components/SuspensionNotice';
 import { VenueScreen } from '../components/VenueScreen';
 import { COMPLEX_STATUSES } from '../setupSteps';
 
@@ -11,6 +12,7 @@ export function ComplexSetupScreen({ route }) {
       {({ complex, refetch }) => (
         <>
           <ScreenBody onRefresh={refetch}>
+            {complex.status === 'suspended' && <SuspensionNotice />}
             <Row wrap justify="space-between">
               <Text variant="section">{describeProgress(complex)}</Text>
               <Pill {...COMPLEX_STATUSES[complex.status]} />

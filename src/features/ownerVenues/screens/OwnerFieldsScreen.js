@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  Card,
   EmptyState,
   IconButton,
   ListRow,
+  RowCard,
   ScreenBody,
 } from '../../../components';
 import { joinDetails } from '../../../utils/text';
@@ -36,7 +36,7 @@ function FieldList({ complex, onAddField, onRefresh }) {
           onAction={onAddField}
         />
       )}
-      <Card>
+      <RowCard>
         <ListRow
           icon="stadium-outline"
           title="Complex details and hours"
@@ -52,7 +52,7 @@ function FieldList({ complex, onAddField, onRefresh }) {
           subtitle={COMPLEX_STATUSES[complex.status].label}
           onPress={() => openRoute('ComplexSetup')}
         />
-      </Card>
+      </RowCard>
     </ScreenBody>
   );
 }
