@@ -111,8 +111,9 @@ test('fields and prices', async ({ openApp }) => {
   await tapButton(page, 'Prices: Field 1');
   await captureWithText(page, 'with fee', 'owner-prices');
 
-  await getVisibleText(page, 'with fee').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'owner-prices-week');
+  await captureScreen(page, 'owner-prices-week', {
+    anchor: getVisibleText(page, 'with fee').last(),
+  });
 
   await page.getByRole('button', { name: /^×/ }).first().click();
   await captureWithText(page, 'Edit rule', 'owner-price-rule');

@@ -54,8 +54,9 @@ test('organising a draft', async ({ openApp }) => {
   await tapButton(page, 'Manage tournament');
   await tapButton(page, /Details, cover and banner/);
   await captureWithText(page, 'Places for teams', 'tournament-form');
-  await getVisibleText(page, 'Add a banner').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'tournament-form-pictures');
+  await captureScreen(page, 'tournament-form-pictures', {
+    anchor: getVisibleText(page, 'Without one, the cover is used'),
+  });
 });
 
 test('organising a league', async ({ openApp }) => {

@@ -4,7 +4,7 @@ import {
   useCancelOwnerBookingMutation,
   useEndBookingSeriesMutation,
 } from '../../../api';
-import { ConfirmSheet, ListRow, Stack } from '../../../components';
+import { ConfirmSheet, ListRow, RowCard } from '../../../components';
 import { formatCount } from '../../../utils/text';
 import { formatDate } from '../../../utils/time';
 import { RepaymentCard } from './RepaymentCard';
@@ -42,47 +42,49 @@ export function BookingActions({ booking }) {
     ? 'Cancel and refund'
     : 'Cancel booking';
   return (
-    <Stack>
-      {isChangeable && (
-        <ListRow
-          icon="calendar-arrow-right"
-          title="Move booking"
-          subtitle="To another free slot, at the same price"
-          onPress={() => navigation.navigate('MoveBooking', { booking })}
-        />
-      )}
-      {booking.source === 'front_desk' && (
-        <ListRow
-          icon="account-edit-outline"
-          title="Edit customer"
-          subtitle="Name, phone and username"
-          onPress={() =>
-            navigation.navigate('EditCustomer', { bookingId, customer })
-          }
-        />
-      )}
-      {isChangeable && (
-        <ListRow
-          icon="calendar-remove-outline"
-          tone="error"
-          title={isWeekly ? 'Skip this date' : 'Cancel booking'}
-          subtitle={
-            isWeekly
-              ? 'The other weeks stay'
-              : hasPayments && 'With a full refund'
-          }
-          onPress={() => setOpenSheet('cancel')}
-        />
-      )}
-      {series && (
-        <ListRow
-          icon="repeat-off"
-          tone="error"
-          title="End the series"
-          subtitle={`Cancels ${seriesCountText} from ${dateText} on`}
-          onPress={() => setOpenSheet('endSeries')}
-        />
-      )}
+    <>
+      <RowCard>
+        {isChangeable && (
+          <ListRow
+            icon="calendar-arrow-right"
+            title="Move booking"
+            subtitle="To another free slot, at the same price"
+            onPress={() => navigation.navigate('MoveBooking', { booking })}
+          />
+        )}
+        {booking.source === 'front_desk' && (
+          <ListRow
+            icon="account-edit-outline"
+            title="Edit customer"
+            subtitle="Name, phone and username"
+            onPress={() =>
+              navigation.navigate('EditCustomer', { bookingId, customer })
+            }
+          />
+        )}
+        {isChangeable && (
+          <ListRow
+            icon="calendar-remove-outline"
+            tone="error"
+            title={isWeekly ? 'Skip this date' : 'Cancel booking'}
+            subtitle={
+              isWeekly
+                ? 'The other weeks stay'
+                : hasPayments && 'With a full refund'
+            }
+            onPress={() => setOpenSheet('cancel')}
+          />
+        )}
+        {series && (
+          <ListRow
+            icon="repeat-off"
+            tone="error"
+            title="End the series"
+            subtitle={`Cancels ${seriesCountText} from ${dateText} on`}
+            onPress={() => setOpenSheet('endSeries')}
+          />
+        )}
+      </RowCard>
       <CancellationSheet
         booking={booking}
         isVisible={openSheet === 'cancel'}
@@ -110,6 +112,6 @@ export function BookingActions({ booking }) {
         onConfirm={() => endSeries({ bookingId }).unwrap()}
         onClose={closeSheet}
       />
-    </Stack>
+    </>
   );
 }

@@ -8,6 +8,7 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
+  Stack,
   SubmitFooter,
   Text,
 } from '../../../components';
@@ -28,6 +29,12 @@ function describePeriod({ startDate, startHour, endDate, endHour }) {
   );
   return `${startText} to ${endText}`;
 }
+
+const joinFieldNames = (fieldOptions, fieldIds) =>
+  fieldOptions
+    .filter(({ value }) => fieldIds.includes(value))
+    .map(({ label }) => label)
+    .join(', ');
 
 export function ClosureScreen({ navigation, route }) {
   const { complexId, fields, date, today } = route.params;
@@ -80,11 +87,16 @@ export function ClosureScreen({ navigation, route }) {
           variant: hasBookings ? 'danger' : 'primary',
         }}
       >
-        <Text variant="row">{describePeriod(form.getValues())}</Text>
+        <Stack>
+          <Text variant="row">{describePeriod(form.getValues())}</Text>
+          <Text color="muted">
+            {joinFieldNames(fields, form.getValues('fieldIds'))}
+          </Text>
+        </Stack>
         {form.preview && <ClosureImpactCard impact={form.preview} />}
         <Text color="muted">
           {hasBookings
-            ? "These bookings are cancelled for good, even one being played now. We'll tell their players."
+            ? "These bookings are cancelled for good, even one being played now. We'll tell the players who booked in the app."
             : 'Nothing is booked then. You can unblock the slots later.'}
         </Text>
       </ReviewSheet>

@@ -4,6 +4,7 @@ import {
   Screen,
   ScreenBody,
   ScreenHeader,
+  Stack,
   SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -27,10 +28,12 @@ export function EditCustomerScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title="Edit customer" />
       <ScreenBody>
-        <CustomerFields
-          form={form}
-          hasUsername={customer.invitationStatus !== 'accepted'}
-        />
+        <Stack gap="lg">
+          <CustomerFields
+            form={form}
+            hasUsername={customer.invitationStatus !== 'accepted'}
+          />
+        </Stack>
       </ScreenBody>
       <SubmitFooter form={form} label="Save" />
       <DiscardGuard form={form} />

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Row, Stack, Text } from '../../../components';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { formatCount, joinDetails } from '../../../utils/text';
 import { useAccount } from '../../account/useAccount';
 import { StatisticIcon } from '../../results/components/StatisticTags';
 import { listStatistics } from '../../results/resultLabels';
+
+// In a narrower window, the card totals take the avatar's width.
+const CARDS_AVATAR_MIN_WINDOW_WIDTH = 350;
 
 function Totals({ leader, statistic }) {
   const { yellow, red } = leader;
@@ -36,6 +40,7 @@ export function LeaderCard({ leader, statistic, caption }) {
   const navigation = useNavigation();
   const { user, teamName, matchCount, minutes } = leader;
   const isOwnRow = useAccount().id === user.id;
+  const isWide = useHasMinWidth(CARDS_AVATAR_MIN_WINDOW_WIDTH);
   return (
     <Card
       isHighlighted={isOwnRow}
@@ -47,7 +52,7 @@ export function LeaderCard({ leader, statistic, caption }) {
             {leader.rank}
           </Text>
         )}
-        <Avatar user={user} size={36} />
+        {(isWide || statistic !== 'cards') && <Avatar user={user} size={36} />}
         <Stack fill>
           {caption && (
             <Text variant="caption" color="muted">
