@@ -7,6 +7,7 @@ from sqlalchemy import update
 from kickslot.accounts.models import Role
 from kickslot.campaigns.models import Campaign
 from kickslot.campaigns.service import MAX_OPEN_CAMPAIGN_COUNT
+from tests.support.accounts import map_errors_by_field
 from tests.support.campaigns import (
     add_image,
     build_campaign_request,
@@ -22,11 +23,6 @@ from tests.support.database import record_statements
 @pytest.fixture
 def other_owner(create_client):
     return create_client(role=Role.OWNER)
-
-
-def list_invalid_fields(response):
-    assert response.status_code == 422
-    return [error["field"] for error in response.json()["validationErrors"]]
 
 
 @pytest.mark.parametrize(
@@ -114,7 +110,9 @@ def test_retried_request_creates_one_campaign(runtime, owner, field):
 def test_invalid_request_names_its_field(runtime, owner, field, values, invalid_field):
     request = build_campaign_request(runtime, owner, field, **values)
 
-    assert list_invalid_fields(owner.post("/owner/campaigns", request)) == [invalid_field]
+    response = owner.post("/owner/campaigns", request)
+
+    assert list(map_errors_by_field(response)) == [invalid_field]
 
 
 def test_open_campaign_count_is_limited(runtime, owner, field):
@@ -129,13 +127,17 @@ def test_open_campaign_count_is_limited(runtime, owner, field):
 def test_owner_cannot_target_another_owners_field(runtime, other_owner, field):
     request = build_campaign_request(runtime, other_owner, field)
 
-    assert list_invalid_fields(other_owner.post("/owner/campaigns", request)) == ["target"]
+    response = other_owner.post("/owner/campaigns", request)
+
+    assert list(map_errors_by_field(response)) == ["target"]
 
 
 def test_owner_cannot_use_another_users_image(runtime, owner, player, field):
     request = build_campaign_request(runtime, owner, field, imageId=add_image(runtime, player))
 
-    assert list_invalid_fields(owner.post("/owner/campaigns", request)) == ["imageId"]
+    response = owner.post("/owner/campaigns", request)
+
+    assert list(map_errors_by_field(response)) == ["imageId"]
 
 
 def test_owner_cannot_read_another_owners_campaigns_or_targets(runtime, owner, other_owner, field):

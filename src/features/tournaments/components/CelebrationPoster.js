@@ -74,17 +74,22 @@ function Honours({ runnersUp, topScorers }) {
   );
 }
 
+const buildCountStat = (value, singular) => ({
+  label: value === 1 ? singular : `${singular}s`,
+  value,
+});
+
 /** A knockout's champion won every tie, but `winCount` leaves out shoot-outs. */
 const listStats = (row, format) =>
   format === 'league'
     ? [
-        { label: 'Points', value: row.points },
-        { label: 'Wins', value: row.winCount },
-        { label: 'Goals', value: row.goalsFor },
+        buildCountStat(row.points, 'Point'),
+        buildCountStat(row.winCount, 'Win'),
+        buildCountStat(row.goalsFor, 'Goal'),
       ]
     : [
-        { label: 'Wins', value: row.matchCount },
-        { label: 'Goals', value: row.goalsFor },
+        buildCountStat(row.matchCount, 'Win'),
+        buildCountStat(row.goalsFor, 'Goal'),
         { label: 'Conceded', value: row.goalsAgainst },
       ];
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useListTournamentLeadersQuery } from '../../../api';
 import {
   ChipGroup,
@@ -23,7 +24,7 @@ export function Leaders({ tournament }) {
     useListTournamentLeadersQuery({ tournamentId: tournament.id, statistic }),
   );
   return (
-    <Stack gap="md">
+    <Stack gap="md" style={styles.container}>
       <ChipGroup
         label="Ranking"
         options={STATISTIC_OPTIONS}
@@ -54,3 +55,5 @@ export function Leaders({ tournament }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ container: { flexGrow: 1 } });
