@@ -32,7 +32,7 @@ function SheetContent({ title, footer, onClose, children }) {
         <View collapsable={false}>
           <View style={styles.handle} />
           <Row style={styles.header}>
-            <Stack fill>
+            <Stack fill style={styles.title}>
               <Text variant="heading" role="heading">
                 {title}
               </Text>
@@ -137,6 +137,7 @@ const useStyles = createStylesHook(colors => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  title: { paddingVertical: spacing.sm },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
