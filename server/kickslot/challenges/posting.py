@@ -5,18 +5,21 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kickslot.bookings.holds import create_hold
+from kickslot.bookings.holds import create_hold, get_bookable_slots
 from kickslot.bookings.locking import lock_fields
 from kickslot.bookings.models import Booking, BookingSource
+from kickslot.bookings.schemas import SlotRangeRequest
 from kickslot.challenges.events import CHALLENGE_POSTED_TOPIC, publish_challenge_change
 from kickslot.challenges.models import Challenge
-from kickslot.challenges.schemas import ChallengeRequest
+from kickslot.challenges.schemas import ChallengeQuote, ChallengeRequest
 from kickslot.challenges.state import get_closure_reason
 from kickslot.core.errors import ConflictError, InvalidRequestError, RateLimitError
+from kickslot.core.money import split_amount
 from kickslot.core.outbox import add_outbox_message
 from kickslot.core.runtime import Transaction
 from kickslot.matches.team_schedules import require_no_fixture
 from kickslot.teams.service import lock_captained_team
+from kickslot.venues.pricing import compute_total_price
 
 HOLD_DURATION = timedelta(hours=24)
 MIN_NOTICE = timedelta(minutes=30)
@@ -24,6 +27,17 @@ MAX_OPEN_COUNT = 3
 MAX_UNPAID_COUNT_PER_WEEK = 7
 # Each half is at least one minor unit.
 MIN_TOTAL = 2
+
+
+def quote_challenge(transaction: Transaction, request: SlotRangeRequest) -> ChallengeQuote:
+    field, slots = get_bookable_slots(transaction, request.field_id, request.start, request.end)
+    price, fee = compute_total_price(field.base_price, field.price_rules, slots)
+    return ChallengeQuote(
+        currency=field.complex.currency,
+        price=price,
+        fee=fee,
+        poster_half_amount=split_amount(price + fee, 2)[0],
+    )
 
 
 def list_unpaid_challenges(transaction: Transaction, captain_id: UUID) -> list[Challenge]:

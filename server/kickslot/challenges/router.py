@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kickslot.accounts.authentication import CurrentUser
+from kickslot.bookings.schemas import SlotRangeRequest
 from kickslot.challenges import lifecycle, mandates, posting, service
 from kickslot.challenges.acceptances import start_acceptance
 from kickslot.challenges.halves import submit_half
@@ -11,6 +12,7 @@ from kickslot.challenges.models import Challenge
 from kickslot.challenges.responses import build_challenge_response, build_challenge_summaries
 from kickslot.challenges.schemas import (
     AcceptanceRequest,
+    ChallengeQuote,
     ChallengeRequest,
     ChallengeResponse,
     ChallengeSummary,
@@ -71,6 +73,15 @@ def list_my_challenges(
         )
         items = build_challenge_summaries(transaction, challenges, user.id)
     return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/quote", tags=["fields"])
+def get_challenge_quote(
+    query: Annotated[SlotRangeRequest, Query()], user: CurrentUser, runtime: AppRuntime
+) -> ChallengeQuote:
+    """The amounts of a challenge at the field's current prices. It holds nothing."""
+    with runtime.begin_read() as transaction:
+        return posting.quote_challenge(transaction, query)
 
 
 @router.get("/{challenge_id}", tags=["challenges", "bookings", "teams"])

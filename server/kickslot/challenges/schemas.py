@@ -78,6 +78,13 @@ class ChallengeHalf(ResponseModel):
     status: HalfStatus
 
 
+class ChallengeQuote(ResponseModel):
+    currency: str
+    price: int
+    fee: int
+    poster_half_amount: int
+
+
 class ChallengeSummary(ResponseModel):
     id: UUID
     booking_id: UUID

@@ -74,6 +74,7 @@ BOOKING_EXPECTATIONS = {
     **share_expectation(
         expect_signed_in(), "list_nearby_challenges list_my_challenges get_challenge"
     ),
+    "get_challenge_quote": expect_signed_in(fieldId="field_id"),
     "get_challenge_of_booking": expect_only("poster", booking_id="challenge_booking_id"),
     "create_challenge": expect_only("poster", bodies.CHALLENGE),
     "accept_challenge": expect_only("acceptor", {"teamId": "$acceptor_team_id"}),

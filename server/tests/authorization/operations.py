@@ -3,10 +3,15 @@ from dataclasses import dataclass
 from pathlib import Path
 from string import Template
 
+from tests.authorization.bodies import SLOT_RANGE
 from tests.support.venues import build_png
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
-REQUIRED_QUERY_VALUES = {"month": "2027-01-01"}
+REQUIRED_QUERY_VALUES = {
+    "month": "2027-01-01",
+    "start": SLOT_RANGE["start"],
+    "end": SLOT_RANGE["end"],
+}
 
 
 @dataclass(frozen=True)

@@ -1,28 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useGetFieldQuery, useGetSlotGridQuery } from '../../../api';
+import {
+  getErrorMessage,
+  useGetChallengeQuoteQuery,
+  useGetFieldQuery,
+} from '../../../api';
 import {
   Card,
   InputFrame,
+  Notice,
   Photo,
   Pill,
   Row,
   SelectField,
+  Skeleton,
+  SkeletonBlock,
   Stack,
   Text,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatPeriod } from '../../../utils/time';
 import { FORMAT_LABELS, formatFieldName } from '../../fields/fieldLabels';
-import { getPosterAmounts } from '../posterAmounts';
 import { HalfBreakdown } from './HalfBreakdown';
 
 const LABEL = 'Field and time';
 
+function SlotQuote({ period }) {
+  const { currentData: quote, error } = useGetChallengeQuoteQuery(period);
+  if (quote) {
+    return <HalfBreakdown {...quote} halfAmount={quote.posterHalfAmount} />;
+  }
+  return error ? (
+    <Notice tone="warning" message={getErrorMessage(error)} />
+  ) : (
+    <Skeleton>
+      <SkeletonBlock height={132} />
+    </Skeleton>
+  );
+}
+
 function SlotCard({ period, onPress }) {
   const { fieldId } = period;
   const field = useGetFieldQuery({ fieldId }).currentData;
-  const grid = useGetSlotGridQuery({ fieldId }).currentData;
   return (
     <Card isFlush onPress={onPress}>
       <Photo
@@ -32,7 +51,7 @@ function SlotCard({ period, onPress }) {
         style={styles.photo}
       >
         <Row justify="space-between">
-          {field && <Pill label={FORMAT_LABELS[field.format]} />}
+          {field && <Pill tone="overlay" label={FORMAT_LABELS[field.format]} />}
           <Pill icon="pencil-outline" tone="accent" label="Change" />
         </Row>
         <Stack>
@@ -42,14 +61,9 @@ function SlotCard({ period, onPress }) {
           {field && <Text color="onDark">{formatFieldName(field)}</Text>}
         </Stack>
       </Photo>
-      {field && grid && (
-        <Stack gap="sm" style={styles.amounts}>
-          <HalfBreakdown
-            {...getPosterAmounts(grid, period)}
-            currency={field.currency}
-          />
-        </Stack>
-      )}
+      <Stack gap="sm" style={styles.amounts}>
+        <SlotQuote period={period} />
+      </Stack>
     </Card>
   );
 }
