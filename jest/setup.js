@@ -7,3 +7,11 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 15000 });
+
+// react-native-modal calls InteractionManager, and React Native then warns with a stack trace.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};
