@@ -38,13 +38,13 @@ export const MEDALS = {
     name: 'Fair play',
     icon: 'handshake',
     rule: 'Receive 50 thumbs up, with no red card in your last 10 matches.',
-    unit: 'thumbs up',
+    unit: 'thumbs\u00a0up',
   },
   mvp: {
     name: 'MVP',
     icon: 'star',
     rule: 'Have the most thumbs up of a match, and at least 3, when its rating closes.',
-    unit: 'thumbs up',
+    unit: 'thumbs\u00a0up',
   },
   streak: {
     name: 'Streak',

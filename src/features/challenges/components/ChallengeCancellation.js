@@ -15,7 +15,7 @@ const TEXTS_BY_SIDE = {
     label: 'Pull out',
     title: 'Pull out of this challenge?',
     consequence:
-      "It opens to other teams again. If you pull out or miss a payment twice, you can't accept it again.",
+      "Other teams can then take your place. If you pull out or miss a payment twice, you can't accept this challenge again.",
     confirmLabel: 'Yes, pull out',
     cancelLabel: 'Stay in',
   },

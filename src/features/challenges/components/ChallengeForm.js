@@ -82,18 +82,20 @@ export function ChallengeForm({ teams, period }) {
               </Stack>
             ))}
           </Row>
-          <SlotField period={period} error={errors.period?.message} />
+          <Stack gap="md">
+            <SlotField period={period} error={errors.period?.message} />
+            <Notice
+              tone="accent"
+              icon="timer-outline"
+              message="The slot is held for up to 24 hours, and you pay nothing now. Next you authorise your half, which is charged only when a team accepts."
+            />
+          </Stack>
           <FormTextField
             multiline
             form={form}
             name="note"
             label="Note (optional)"
             placeholder="Friendly game, we bring the bibs"
-          />
-          <Notice
-            tone="accent"
-            icon="timer-outline"
-            message="The slot is held for up to 24 hours, and you pay nothing now. Next you authorise your half, which is charged only when a team accepts."
           />
         </Stack>
       </ScreenBody>

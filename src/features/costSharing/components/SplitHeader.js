@@ -34,11 +34,13 @@ export function SplitHeader({ split, caption, amount, progress, children }) {
 }
 
 const useStyles = createStylesHook(colors => ({
-  body: { padding: spacing.lg },
+  body: {
+    padding: spacing.lg,
+    borderTopColor: colors.primary,
+    borderTopWidth: 3,
+  },
   band: {
     padding: spacing.lg,
     backgroundColor: colors.inverse,
-    borderBottomColor: colors.primary,
-    borderBottomWidth: 3,
   },
 }));

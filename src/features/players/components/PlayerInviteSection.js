@@ -1,9 +1,9 @@
 import { useInviteToTeamMutation } from '../../../api';
 import {
   Button,
-  Card,
   ListRow,
   Pill,
+  RowCard,
   SectionHeader,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -38,7 +38,7 @@ export function PlayerInviteSection({ player }) {
   return (
     <>
       <SectionHeader title="Invite to your team" icon="account-plus-outline" />
-      <Card>
+      <RowCard>
         {player.invitableTeams.map(({ team, isInvited }) => (
           <ListRow
             key={team.id}
@@ -54,7 +54,7 @@ export function PlayerInviteSection({ player }) {
             }
           />
         ))}
-      </Card>
+      </RowCard>
     </>
   );
 }

@@ -47,6 +47,8 @@ export function RateMatchScreen({ navigation, route }) {
           tone="neutral"
           title="Rating isn't open"
           message={UNAVAILABLE_MESSAGES[status]}
+          actionLabel="Open match"
+          onAction={() => navigation.popTo('Match', { matchId })}
         />
       );
     }

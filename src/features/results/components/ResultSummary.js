@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Row, Stack, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getScore, getTeam } from '../resultDraft';
 import { listStatistics } from '../resultLabels';
 import { StatisticTags } from './StatisticTags';
+
+const CREST_SIZE = 30;
 
 /** The players of `side` with a goal, an assist or a card, scorers first. */
 function listNotablePlayers(match, result, side) {
@@ -24,28 +27,26 @@ function SideSummary({ match, result, side }) {
   const team = getTeam(match, side);
   const shootoutScore = result[`${side}ShootoutScore`];
   return (
-    <Row gap="md" align="flex-start">
-      <Crest team={team} size={30} />
-      <Stack fill gap="xs">
-        <Row accessible>
-          <Stack fill>
-            <Text variant="row">{team.name}</Text>
-            {shootoutScore !== null && (
-              <Text variant="detail" color="muted">
-                {shootoutScore} on penalties
-              </Text>
-            )}
-          </Stack>
-          <Text variant="title">{getScore(result, side)}</Text>
+    <Stack gap="xs">
+      <Row accessible gap="md">
+        <Crest team={team} size={CREST_SIZE} />
+        <Stack fill>
+          <Text variant="row">{team.name}</Text>
+          {shootoutScore !== null && (
+            <Text variant="detail" color="muted">
+              {shootoutScore} on penalties
+            </Text>
+          )}
+        </Stack>
+        <Text variant="title">{getScore(result, side)}</Text>
+      </Row>
+      {listNotablePlayers(match, result, side).map(player => (
+        <Row key={player.userId} accessible wrap style={styles.player}>
+          <Text style={styles.name}>{player.user.nickname}</Text>
+          <StatisticTags player={player} />
         </Row>
-        {listNotablePlayers(match, result, side).map(player => (
-          <Row key={player.userId} accessible wrap>
-            <Text style={styles.name}>{player.user.nickname}</Text>
-            <StatisticTags player={player} />
-          </Row>
-        ))}
-      </Stack>
-    </Row>
+      ))}
+    </Stack>
   );
 }
 
@@ -56,4 +57,7 @@ export function ResultSummary({ match, result }) {
   ));
 }
 
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  player: { paddingLeft: CREST_SIZE + spacing.md },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

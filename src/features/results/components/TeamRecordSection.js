@@ -25,7 +25,7 @@ function TeamRecord({ record }) {
           <Text color="muted">
             {record.goalsFor} scored · {record.goalsAgainst} conceded
           </Text>
-          <RecentForm outcomes={record.form} size={24} />
+          <RecentForm outcomes={record.form} size={22} />
         </Row>
       )}
     </>

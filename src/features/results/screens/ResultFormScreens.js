@@ -62,7 +62,7 @@ export function DisputeResultScreen(props) {
       {...props}
       mode="dispute"
       title="Dispute result"
-      note="Both versions go to an admin. Neither counts until it is decided."
+      note="Both versions go to an admin, or to the organiser in a tournament. Neither counts until it is decided."
       submitLabel="Send dispute"
       onSubmit={disputeRequest =>
         disputeResult({ matchId, disputeRequest }).unwrap()

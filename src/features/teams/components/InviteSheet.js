@@ -31,6 +31,7 @@ function UsernameForm({ teamId }) {
         name="username"
         label="Invite by username"
         icon="at"
+        placeholder="Their username"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { Pill, Text } from '../../../components';
+import { createStylesHook } from '../../../theme';
 import { PlayerList } from '../../players/components/PlayerList';
 import { MemberMenu } from './MemberMenu';
 import { PendingCard } from './PendingCard';
@@ -11,6 +11,7 @@ const listPendingUsers = (team, kind) =>
     .map(pending => pending.user);
 
 export function RosterSection({ team }) {
+  const styles = useStyles();
   const invitees = listPendingUsers(team, 'invitation');
   return (
     <>
@@ -24,7 +25,7 @@ export function RosterSection({ team }) {
         users={team.members}
         renderAccessory={member =>
           member.id === team.captainId ? (
-            <Pill label="Captain" tone="accent" />
+            <Pill label="Captain" tone="accent" style={styles.captainPill} />
           ) : (
             team.relation === 'captain' && (
               <MemberMenu team={team} member={member} />
@@ -56,4 +57,8 @@ export function RosterSection({ team }) {
   );
 }
 
-const styles = StyleSheet.create({ withdrawButton: { paddingHorizontal: 0 } });
+const useStyles = createStylesHook(colors => ({
+  // The user's own row has the same tint as the pill.
+  captainPill: { borderWidth: 1, borderColor: colors.primary },
+  withdrawButton: { paddingHorizontal: 0 },
+}));

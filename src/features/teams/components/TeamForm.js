@@ -6,6 +6,7 @@ import {
   FormTextField,
   ImageUploadBox,
   ScreenBody,
+  Stack,
   SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -26,37 +27,39 @@ export function TeamForm({ team = NEW_TEAM, submitLabel, onSubmit }) {
   return (
     <>
       <ScreenBody>
-        <CrestRing team={previewTeam} />
-        <FormTextField
-          form={form}
-          name="name"
-          label="Team name"
-          placeholder="e.g. North Wolves"
-          autoCapitalize="words"
-          maxLength={40}
-        />
-        <FormField form={form} name="color" label="Colour">
-          {input => <ColorPicker {...input} />}
-        </FormField>
-        <FormField
-          form={form}
-          name="crest"
-          label="Crest"
-          hint="Without an image, the crest shows the team's initials and colour."
-        >
-          {({ value, onChange }) =>
-            value ? (
-              <Button
-                variant="secondary"
-                icon="image-remove"
-                label="Remove the image"
-                onPress={() => onChange(null)}
-              />
-            ) : (
-              <ImageUploadBox title="Upload your own" onUploaded={onChange} />
-            )
-          }
-        </FormField>
+        <Stack gap="xl">
+          <CrestRing team={previewTeam} />
+          <FormTextField
+            form={form}
+            name="name"
+            label="Team name"
+            placeholder="e.g. North Wolves"
+            autoCapitalize="words"
+            maxLength={40}
+          />
+          <FormField form={form} name="color" label="Colour">
+            {input => <ColorPicker {...input} />}
+          </FormField>
+          <FormField
+            form={form}
+            name="crest"
+            label="Crest"
+            hint="Without an image, the crest shows the team's initials and colour."
+          >
+            {({ value, onChange }) =>
+              value ? (
+                <Button
+                  variant="secondary"
+                  icon="image-remove"
+                  label="Remove the image"
+                  onPress={() => onChange(null)}
+                />
+              ) : (
+                <ImageUploadBox title="Upload your own" onUploaded={onChange} />
+              )
+            }
+          </FormField>
+        </Stack>
       </ScreenBody>
       <SubmitFooter form={form} label={submitLabel} />
       <DiscardGuard form={form} />
