@@ -1,4 +1,5 @@
-import { decidePayment } from '../support/api';
+import { decidePayment, findSaturdaySlot } from '../support/api';
+import { getSlotTile, openSlotDay } from '../support/booking';
 import { createCaptain, postChallenge } from '../support/challenges';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, tapButton, tapTab } from '../support/screens';
@@ -31,17 +32,23 @@ test('challenge lists and detail', async ({ openApp }) => {
 });
 
 test('posting a challenge', async ({ openApp, region, field }) => {
-  const page = await openApp(await createCaptain(region));
+  const captain = await createCaptain(region);
+  const page = await openApp(captain);
   await tapTab(page, 'Challenges');
   await captureWithText(page, 'No open challenges', 'challenge-empty');
   await tapButton(page, 'New challenge');
   await tapButton(page, 'Field and time: Pick a slot');
   await captureWithText(page, field.name, 'challenge-slot-search');
-  await page
-    .getByRole('button', { name: /^Book .* at/ })
-    .last()
-    .click();
+  const slot = await findSaturdaySlot(captain, field);
+  await getVisibleText(page, '% deposit').first().click();
+  await openSlotDay(page, slot);
+  await getSlotTile(page, '19:00, €').click();
+  await captureWithText(page, 'Continue', 'challenge-slot-grid');
+  await tapButton(page, 'Continue');
   await captureWithText(page, "Your team's half", 'challenge-form');
+  await captureScreen(page, 'challenge-form-quote', {
+    anchor: getVisibleText(page, "Your team's half"),
+  });
   await page.getByLabel('Oldest age').fill('18');
   await tapButton(page, 'Post challenge');
   await captureWithText(page, "can't be below", 'challenge-form-error');
@@ -104,4 +111,15 @@ test('a player without a team', async ({ openApp, player }) => {
   await captureWithText(page, 'Nothing matches', 'challenge-no-results');
   await tapButton(page, 'New challenge');
   await captureWithText(page, 'Captains post', 'challenge-not-captain');
+});
+
+test('filter sheets', async ({ openApp, player }) => {
+  const page = await openApp(player);
+  await tapTab(page, 'Challenges');
+  for (const name of ['Date', 'Format']) {
+    await tapButton(page, name);
+    await page.getByRole('dialog').last().waitFor();
+    await captureScreen(page, `challenge-filter-${name.toLowerCase()}`);
+    await tapButton(page, 'Close');
+  }
 });

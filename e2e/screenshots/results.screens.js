@@ -23,6 +23,10 @@ test('answering a report', async ({ openApp }) => {
   const page = await openPastMatch(openApp, 'dani', 'reported');
   await captureWithText(page, 'unless you object', 'result-reported');
 
+  await tapButton(page, 'Agree');
+  await captureWithText(page, 'Confirm this result?', 'result-agree');
+  await tapButton(page, 'Close');
+
   await tapButton(page, 'Amend our players');
   await captureWithText(page, 'Final score', 'result-amend');
   await tapButton(page, 'Back');
@@ -43,12 +47,17 @@ test('a disputed and a confirmed result', async ({ openApp }) => {
 });
 
 test('rating a match', async ({ openApp }) => {
-  const page = await openApp(await signInDemoUser('dani'));
+  const user = await signInDemoUser('dani');
+  const page = await openApp(user);
   await captureWithText(page, 'How was the field?', 'rating-card');
 
   await page.getByRole('radio', { name: '4 stars' }).click();
   await page.getByRole('checkbox').first().click();
   await captureWithText(page, 'Teammates', 'rating-form');
+
+  const { items } = await user.get('/matches');
+  await page.goto(`/matches/${items[0].id}/rate`);
+  await captureWithText(page, "Rating isn't open", 'rating-not-open');
 });
 
 test('rankings', async ({ openApp }) => {

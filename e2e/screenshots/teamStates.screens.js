@@ -1,6 +1,7 @@
-import { createUser } from '../support/api';
+import { createUser, findSaturdaySlot } from '../support/api';
+import { getCheckoutPath } from '../support/booking';
 import { test } from '../support/fixtures';
-import { tapButton } from '../support/screens';
+import { getVisibleText, tapButton } from '../support/screens';
 import { createTeam } from '../support/teams';
 import { captureScreen, captureWithText } from './capture';
 
@@ -77,4 +78,23 @@ test('codes, searches and forms that fail', async ({ openApp, player }) => {
   await page.goto('/players');
   await page.getByLabel('Search players').fill('zzz');
   await captureWithText(page, 'No results', 'players-no-results');
+});
+
+test('a full team', async ({ openApp, region, player }) => {
+  const team = await createTeam(await createUser(region), { memberCount: 30 });
+  const page = await openApp(player, `/teams/${team.id}`);
+  const anchor = getVisibleText(page, 'This team is full');
+  await anchor.waitFor();
+  await captureScreen(page, 'team-full', { anchor });
+});
+
+test("the checkout's team picker", async ({ openApp, player, field }) => {
+  await createTeam(player);
+  await createTeam(player, { name: LONG_TEAM_NAME });
+  const slot = await findSaturdaySlot(player, field);
+  const page = await openApp(player, getCheckoutPath(field, slot));
+  const anchor = page.getByRole('radio', { name: LONG_TEAM_NAME });
+  await anchor.click();
+  await getVisibleText(page, 'The whole team sees').waitFor();
+  await captureScreen(page, 'team-checkout-picker', { anchor });
 });
