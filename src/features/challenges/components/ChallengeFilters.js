@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { Chip, ChipScroller, Row } from '../../../components';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { FilterSheet } from '../../fields/components/FilterSheet';
 import { FILTER_TITLES, formatFilters } from '../../fields/searchFilters';
 import { LEVEL_OPTIONS } from '../challengeLabels';
@@ -9,7 +9,7 @@ const SHEET_FILTER_NAMES = ['date', 'format'];
 
 /** `filters` are `{level?, format?, date?}`, and `onChange` receives the changed ones. */
 export function ChallengeFilters({ filters, onChange }) {
-  const [sheet, setSheet] = useState({ name: 'date', isVisible: false });
+  const sheet = useSheetSelection('date');
   const filterTexts = formatFilters(filters);
   return (
     <>
@@ -31,16 +31,16 @@ export function ChallengeFilters({ filters, onChange }) {
             label={filterTexts[name] ?? FILTER_TITLES[name]}
             trailingIcon="chevron-down"
             isSelected={filters[name] !== undefined}
-            onPress={() => setSheet({ name, isVisible: true })}
+            onPress={() => sheet.open(name)}
           />
         ))}
       </ChipScroller>
       <FilterSheet
-        names={[sheet.name]}
+        names={[sheet.item]}
         isVisible={sheet.isVisible}
         filters={filters}
         onChange={onChange}
-        onClose={() => setSheet({ ...sheet, isVisible: false })}
+        onClose={sheet.close}
       />
     </>
   );

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useCreateChallengeMutation } from '../../../api';
 import {
-  Button,
   ChipGroup,
   DiscardGuard,
   FormField,
-  FormFooter,
   FormTextField,
   Notice,
   Row,
   ScreenBody,
   Stack,
+  SubmitFooter,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { LEVEL_OPTIONS } from '../challengeLabels';
@@ -99,19 +98,7 @@ export function ChallengeForm({ teams, period }) {
           />
         </Stack>
       </ScreenBody>
-      <FormFooter
-        errorMessage={
-          form.formError ??
-          (Object.keys(errors).length > 0 && 'Check the marked details above.')
-        }
-      >
-        <Button
-          requiresNetwork
-          label="Post challenge"
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+      <SubmitFooter form={form} label="Post challenge" />
       <DiscardGuard form={form} />
     </>
   );

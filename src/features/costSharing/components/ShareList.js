@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
@@ -9,6 +8,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { createStylesHook, spacing } from '../../../theme';
 import { describeShare, getSharePill, hasCashAction } from '../shareLabels';
 import { CashSheet } from './CashSheet';
@@ -42,7 +42,7 @@ function ShareRow({ share, split, onPress, style }) {
 export function ShareList({ matchId, split }) {
   const styles = useStyles();
   // A copy, so that the sheet keeps the amount that it opened with.
-  const [selection, setSelection] = useState(null);
+  const selection = useSheetSelection();
   return (
     <Card isFlush>
       {split.shares.map((share, index) => (
@@ -50,16 +50,17 @@ export function ShareList({ matchId, split }) {
           key={share.user.id}
           share={share}
           split={split}
-          onPress={() => setSelection({ share, isVisible: true })}
+          onPress={() => selection.open(share)}
           style={index > 0 && styles.divided}
         />
       ))}
-      {selection && (
+      {selection.item && (
         <CashSheet
-          {...selection}
+          share={selection.item}
+          isVisible={selection.isVisible}
           matchId={matchId}
           currency={split.currency}
-          onClose={() => setSelection({ ...selection, isVisible: false })}
+          onClose={selection.close}
         />
       )}
     </Card>

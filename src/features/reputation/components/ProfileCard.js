@@ -1,5 +1,5 @@
 import { Card, Row, Stack, Text } from '../../../components';
-import { useHasMinWidth } from '../../results/useHasMinWidth';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { RingedAvatar } from './RingedAvatar';
 
 // A longer bio goes under the row, where it has the card's full width.

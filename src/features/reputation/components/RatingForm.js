@@ -1,12 +1,11 @@
 import {
-  Button,
   Card,
   DiscardGuard,
   FormField,
-  FormFooter,
   ScreenBody,
   SectionHeader,
   Stack,
+  SubmitFooter,
   Text,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -55,18 +54,13 @@ export function RatingForm({ match, initialStars, points, onSubmit }) {
           {input => <ThumbsUpPicker lineUp={match.lineUp} {...input} />}
         </FormField>
       </ScreenBody>
-      <FormFooter
+      <SubmitFooter
+        form={form}
         errorMessage={
           form.formError ?? form.formState.errors.facilityStars?.message
         }
-      >
-        <Button
-          requiresNetwork
-          label={`Send rating · +${points} points`}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </FormFooter>
+        label={`Send rating · +${points} points`}
+      />
       <DiscardGuard form={form} />
     </>
   );

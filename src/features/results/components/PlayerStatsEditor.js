@@ -11,7 +11,7 @@ import {
   Tabs,
   Text,
 } from '../../../components';
-import { useHasMinWidth } from '../useHasMinWidth';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import {

@@ -1,5 +1,5 @@
 import { Card, Row, Stack, Stepper, Text } from '../../../components';
-import { useHasMinWidth } from '../useHasMinWidth';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { Crest } from '../../teams/components/Crest';
 import { SIDES, getMinScore, getScore, getTeam } from '../resultDraft';
 

@@ -8,6 +8,7 @@ import {
   FormTextField,
   Notice,
   Stack,
+  SubmitButton,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { InviteLinkSection } from './InviteLinkSection';
@@ -39,13 +40,11 @@ function UsernameForm({ teamId }) {
       />
       <Notice message={form.formError} />
       <Notice message={successMessage} tone="success" icon="check" />
-      <Button
+      <SubmitButton
+        form={form}
         isCompact
-        requiresNetwork
         variant="secondary"
         label="Send invitation"
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
       />
     </Stack>
   );
