@@ -1,4 +1,4 @@
-import { Card, ListRow, Stack } from '../../../components';
+import { ListRow, RowCard } from '../../../components';
 import { usePhoneCall } from '../../../hooks/usePhoneCall';
 import { useDirections } from '../useDirections';
 
@@ -6,23 +6,21 @@ export function VenueCard({ complex }) {
   const openDirections = useDirections(complex.location);
   const callVenue = usePhoneCall(complex.phone);
   return (
-    <Card>
-      <Stack>
+    <RowCard>
+      <ListRow
+        icon="directions"
+        title="Directions"
+        subtitle={complex.address}
+        onPress={openDirections}
+      />
+      {complex.phone ? (
         <ListRow
-          icon="directions"
-          title="Directions"
-          subtitle={complex.address}
-          onPress={openDirections}
+          icon="phone-outline"
+          title="Call the venue"
+          subtitle={complex.phone}
+          onPress={callVenue}
         />
-        {complex.phone ? (
-          <ListRow
-            icon="phone-outline"
-            title="Call the venue"
-            subtitle={complex.phone}
-            onPress={callVenue}
-          />
-        ) : null}
-      </Stack>
-    </Card>
+      ) : null}
+    </RowCard>
   );
 }

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useGetRebookingOfferQuery } from '../../../api';
-import { BottomSheet, Button, QueryState } from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  QueryState,
+  RowSkeleton,
+} from '../../../components';
 import { RebookingOffer } from './RebookingOffer';
 
 function OfferLoader({ booking, ...handlers }) {
   const query = useGetRebookingOfferQuery({ bookingId: booking.id });
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<RowSkeleton count={3} />}>
       {offer => (
         <RebookingOffer offer={offer} field={booking.field} {...handlers} />
       )}

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGetMatchCalendarLinksQuery } from '../../../api';
-import { BottomSheet, LinkCard, QueryState, Text } from '../../../components';
+import {
+  BottomSheet,
+  LinkCard,
+  QueryState,
+  RowSkeleton,
+  Text,
+} from '../../../components';
 import { CalendarAppRows } from './CalendarAppRows';
 
 const SHEET_TEXTS = {
@@ -20,7 +26,7 @@ export const getCalendarTitle = status => SHEET_TEXTS[status]?.title;
 function MatchLinks({ match }) {
   const query = useGetMatchCalendarLinksQuery({ matchId: match.id });
   return (
-    <QueryState query={query}>
+    <QueryState query={query} skeleton={<RowSkeleton count={2} />}>
       {({ fileUrl, googleUrl }) => (
         <CalendarAppRows
           icalendarUrl={fileUrl}

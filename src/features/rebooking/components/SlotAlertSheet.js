@@ -2,7 +2,7 @@ import {
   useCreateSlotAlertMutation,
   useDeleteSlotAlertMutation,
 } from '../../../api';
-import { Card, ConfirmSheet, ListRow } from '../../../components';
+import { ConfirmSheet, ListRow, RowCard } from '../../../components';
 import { formatPeriod } from '../../../utils/time';
 import { formatFieldName } from '../../fields/fieldLabels';
 
@@ -39,13 +39,13 @@ export function SlotAlertSheet({ field, slot, alert, isVisible, onClose }) {
       isVisible={isVisible}
       onClose={onClose}
     >
-      <Card>
+      <RowCard>
         <ListRow
           icon={alert ? 'bell-ring' : 'bell-outline'}
           title={formatPeriod(slot)}
           subtitle={formatFieldName(field)}
         />
-      </Card>
+      </RowCard>
     </ConfirmSheet>
   );
 }

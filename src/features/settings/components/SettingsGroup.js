@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Card, Stack, Text } from '../../../components';
+import { RowCard, Stack, Text } from '../../../components';
 import { spacing } from '../../../theme';
 
 /** A caption over a card of rows. With `isBare`, the children have no card. */
@@ -9,12 +9,11 @@ export function SettingsGroup({ title, isBare, children }) {
       <Text variant="caption" color="muted" role="heading">
         {title}
       </Text>
-      {isBare ? children : <Card style={styles.card}>{children}</Card>}
+      {isBare ? children : <RowCard>{children}</RowCard>}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   group: { marginBottom: spacing.xs },
-  card: { gap: 0, paddingVertical: spacing.xs },
 });
