@@ -46,7 +46,7 @@ test("a guest's request", async ({ openApp, region, player, owner }) => {
   await tapButton(page, /Find guest players/);
   await page.getByLabel('Cost per player').fill('1,234');
   await tapButton(page, 'Publish');
-  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').first().waitFor();
   await captureWithText(page, 'Publish', 'vacancy-form-error');
   await page.getByLabel('Cost per player').fill('12');
   await tapButton(page, 'Publish');

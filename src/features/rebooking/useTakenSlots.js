@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useSheetSelection } from '../../hooks/useSheetSelection';
 import { areOverlapping } from '../fields/slots';
 
 const findOverlapping = (periods, slot) =>
@@ -27,14 +28,14 @@ export function getSlotRelation(slot, userState) {
  */
 export function useTakenSlots(fieldId, userState) {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState({ isVisible: false });
+  const { item, isVisible, open, close } = useSheetSelection();
 
   const openSlot = useCallback(
     slot => {
       const booking = findOverlapping(userState?.bookings, slot);
       if (!booking) {
         const alert = findOverlapping(userState?.alerts, slot);
-        setSheet({ slot, alert, isVisible: true });
+        open({ slot, alert });
       } else if (booking.isCheckoutHold) {
         const { start, end } = booking;
         navigation.navigate('Checkout', { fieldId, start, end });
@@ -42,9 +43,8 @@ export function useTakenSlots(fieldId, userState) {
         navigation.navigate('BookingDetail', { bookingId: booking.id });
       }
     },
-    [fieldId, navigation, userState],
+    [fieldId, navigation, open, userState],
   );
 
-  const onClose = () => setSheet(current => ({ ...current, isVisible: false }));
-  return { openSlot, alertSheet: { ...sheet, onClose } };
+  return { openSlot, alertSheet: { ...item, isVisible, onClose: close } };
 }

@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconButton,
 } from '../../../components';
+import { useSheetSelection } from '../../../hooks/useSheetSelection';
 import { useServices } from '../../../services/ServicesContext';
 import { selectPosition } from '../../../store/sessionSlice';
 import { joinDetails } from '../../../utils/text';
@@ -100,14 +101,13 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
   const position = useSelector(selectPosition);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isMapShown, setIsMapShown] = useState(false);
-  const [sheet, setSheet] = useState({ names: FILTER_NAMES, isVisible: false });
+  const sheet = useSheetSelection(FILTER_NAMES);
   const query = useSearchFieldsInfiniteQuery({
     ...filters,
     ...position,
     limit: isMapShown ? MAP_FIELD_LIMIT : undefined,
   });
   const labels = formatFilters(filters);
-  const openSheet = names => setSheet({ names, isVisible: true });
   const toggleFavourites = () =>
     setFilters({
       ...filters,
@@ -151,7 +151,7 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
         icon="tune-variant"
         label="Filters"
         variant={hasActiveFilter(filters) ? 'primary' : 'default'}
-        onPress={() => openSheet(FILTER_NAMES)}
+        onPress={() => sheet.open(FILTER_NAMES)}
       />
     </>
   );
@@ -165,7 +165,7 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
       <FilterChips
         labels={labels}
         favouritesOnly={filters.favouritesOnly}
-        onPress={name => openSheet([name])}
+        onPress={name => sheet.open([name])}
         onToggleFavourites={toggleFavourites}
       />
       {isMapShown ? (
@@ -184,10 +184,11 @@ export function FieldSearch({ renderHeader, onFieldPress, onSlotPress }) {
         />
       )}
       <FilterSheet
-        {...sheet}
+        names={sheet.item}
+        isVisible={sheet.isVisible}
         filters={filters}
         onChange={changes => setFilters({ ...filters, ...changes })}
-        onClose={() => setSheet({ ...sheet, isVisible: false })}
+        onClose={sheet.close}
       />
     </>
   );

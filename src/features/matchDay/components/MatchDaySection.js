@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useGetMatchVacancyQuery } from '../../../api';
-import { Card, ListRow, Pill } from '../../../components';
-import { spacing } from '../../../theme';
+import { ListRow, Pill, RowCard } from '../../../components';
 import { formatCount } from '../../../utils/text';
 import {
   CostSplitRow,
@@ -77,16 +75,12 @@ export function MatchDaySection({ match }) {
         <AttendanceCard matchId={matchId} attendance={attendance} />
       )}
       {(attendance?.canInvite || hasGuestsRow || hasSplitRow) && (
-        <Card isFlush style={styles.card}>
+        <RowCard>
           {attendance?.canInvite && <InviteRow match={match} />}
           {hasGuestsRow && <GuestsRow matchId={matchId} vacancy={vacancy} />}
           {hasSplitRow && <CostSplitRow matchId={matchId} split={split} />}
-        </Card>
+        </RowCard>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
-});

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Card, ListRow } from '../../../components';
-import { spacing } from '../../../theme';
+import { ListRow, RowCard } from '../../../components';
 import { formatPeriod } from '../../../utils/time';
 import { MatchHero } from '../../matches/components/MatchHero';
 import { PlayerRow } from '../../players/components/PlayerRow';
@@ -10,7 +8,7 @@ export function MatchOverview({ match, organiser, children }) {
   return (
     <>
       <MatchHero match={match} />
-      <Card isFlush style={styles.card}>
+      <RowCard>
         {children}
         <ListRow
           icon="map-marker"
@@ -18,11 +16,7 @@ export function MatchOverview({ match, organiser, children }) {
           subtitle={match.start && formatPeriod(match)}
         />
         <PlayerRow user={organiser} subtitle="Organiser" />
-      </Card>
+      </RowCard>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
-});

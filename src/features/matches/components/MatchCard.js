@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Icon,
@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { spacing } from '../../../theme';
 import { Crest } from '../../teams/components/Crest';
 import { formatScore, hasTwoTeams } from '../matchLabels';
@@ -19,8 +20,8 @@ const CREST_SIZE = 36;
 const MIN_INLINE_WIDTH = 360;
 
 function TeamSide({ team, isAway }) {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale < MIN_INLINE_WIDTH) {
+  const isInline = useHasMinWidth(MIN_INLINE_WIDTH);
+  if (!isInline) {
     return (
       <Stack fill gap="xs" align="center" style={styles.stacked}>
         <Crest team={team} size={CREST_SIZE} />

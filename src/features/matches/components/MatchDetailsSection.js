@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Card, IconButton, ListRow } from '../../../components';
-import { spacing } from '../../../theme';
+import { IconButton, ListRow, RowCard } from '../../../components';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatTime } from '../../../utils/time';
 import { FORMAT_LABELS, SURFACE_LABELS } from '../../fields/fieldLabels';
@@ -19,7 +17,7 @@ export function MatchDetailsSection({ match }) {
   const navigation = useNavigation();
   const { start, end, field, bookingId } = match;
   return (
-    <Card isFlush style={styles.card}>
+    <RowCard>
       <ListRow
         icon="clock-outline"
         title={start ? formatDate(start, 'EEEE d MMMM') : 'Date to be set'}
@@ -45,10 +43,6 @@ export function MatchDetailsSection({ match }) {
           onPress={() => navigation.navigate('BookingDetail', { bookingId })}
         />
       )}
-    </Card>
+    </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
-});

@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
-import { Button, Card, ListRow, Notice, Text } from '../../../components';
+import { Button, ListRow, Notice, RowCard, Text } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
-import { spacing } from '../../../theme';
 import { CalendarAppRows } from './CalendarAppRows';
 
 export function CalendarFeedSection({ links, onRevoke }) {
@@ -13,7 +11,7 @@ export function CalendarFeedSection({ links, onRevoke }) {
       <Text variant="caption" color="muted">
         Subscribe in
       </Text>
-      <Card isFlush style={styles.card}>
+      <RowCard>
         <CalendarAppRows
           icalendarUrl={links.webcalUrl}
           googleUrl={links.googleUrl}
@@ -24,7 +22,7 @@ export function CalendarFeedSection({ links, onRevoke }) {
           subtitle="To subscribe from a computer"
           onPress={shareLink}
         />
-      </Card>
+      </RowCard>
       <Notice
         tone="neutral"
         icon="lock-outline"
@@ -39,7 +37,3 @@ export function CalendarFeedSection({ links, onRevoke }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: spacing.xs },
-});

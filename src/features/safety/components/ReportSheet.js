@@ -2,11 +2,11 @@ import { useDispatch } from 'react-redux';
 import { useCreateReportMutation } from '../../../api';
 import {
   BottomSheet,
-  Button,
   ChipGroup,
   FormField,
   FormTextField,
   Notice,
+  SubmitButton,
   Text,
 } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
@@ -44,13 +44,7 @@ export function ReportSheet({ targetKind, targetId, isVisible, onClose }) {
       footer={
         <>
           <Notice message={form.formError} />
-          <Button
-            label="Send report"
-            isDisabled={!reason}
-            isLoading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submitForm}
-          />
+          <SubmitButton form={form} label="Send report" isDisabled={!reason} />
         </>
       }
     >

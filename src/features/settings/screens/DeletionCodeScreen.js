@@ -3,7 +3,7 @@ import {
   useDeleteAccountMutation,
   useRequestDeletionCodeMutation,
 } from '../../../api';
-import { Button, Screen, ScreenHeader } from '../../../components';
+import { Screen, ScreenHeader, SubmitButton } from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useSocket } from '../../../services/socket/socketHooks';
 import { endSession } from '../../../store/sessionSlice';
@@ -39,12 +39,10 @@ export function DeletionCodeScreen() {
         email={email}
         onRequestCode={() => requestDeletionCode().unwrap()}
       >
-        <Button
+        <SubmitButton
+          form={form}
           label="Delete my account for good"
           variant="danger"
-          isLoading={form.isSubmitting}
-          requiresNetwork
-          onPress={form.submitForm}
         />
       </EmailCodeForm>
     </Screen>
