@@ -38,6 +38,7 @@ test('onboarding', async ({ openApp }) => {
 
   await tapButton(page, 'Create account');
   await expect(page.getByText('Accept the terms to continue.')).toBeVisible();
+  await expect(page.getByText('Check the marked details')).toBeVisible();
   await captureScreen(page, 'onboarding-errors');
 
   await page.route('**/regions', route =>

@@ -3,7 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { api, useCompleteOnboardingMutation } from '../../../api';
-import { Button, FormFooter, Row, ScreenBody } from '../../../components';
+import {
+  Button,
+  describeFormErrors,
+  FormFooter,
+  Row,
+  ScreenBody,
+} from '../../../components';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import { spacing } from '../../../theme';
@@ -52,7 +58,10 @@ export function OnboardingForm({ regions, steps, stepIndex, onStepChange }) {
         <Step form={form} regions={regions} />
       </ScreenBody>
       <FormFooter
-        errorMessage={form.formError ?? form.formState.errors.regionId?.message}
+        errorMessage={
+          form.formState.errors.regionId?.message ??
+          (isLastStep ? describeFormErrors(form) : form.formError)
+        }
       >
         <Row>
           {stepIndex > 0 && (
