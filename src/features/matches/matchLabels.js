@@ -4,4 +4,6 @@ export const formatScore = match =>
     ? `${match.homeScore}–${match.awayScore}`
     : 'VS';
 
+export const getVenueLabel = match => match.venueName ?? 'Venue to be set';
+
 export const hasTwoTeams = match => Boolean(match.homeTeam && match.awayTeam);

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, ListRow, Stack, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/money';
 import { joinDetails } from '../../../utils/text';
 import { formatDate, formatDateTime } from '../../../utils/time';
@@ -84,7 +86,7 @@ export function PaymentHistory({ booking }) {
     return null;
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <Stack>
         <Text variant="caption" color="muted" role="heading">
           Payments
@@ -109,3 +111,5 @@ export function PaymentHistory({ booking }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: spacing.xs } });

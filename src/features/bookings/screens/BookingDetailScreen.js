@@ -115,6 +115,8 @@ export function BookingDetailScreen({ route }) {
       </Screen>
     );
   }
+  // A cancelled booking shows its refund above its price.
+  const isCancelled = booking.status === 'cancelled';
   return (
     <Screen isEdgeToEdge>
       <PhotoScreenBody
@@ -137,8 +139,9 @@ export function BookingDetailScreen({ route }) {
           <BookingChallengeCard booking={booking} />
           <BookingMatchCard booking={booking} />
           <BookingSplitCard booking={booking} />
+          {isCancelled && <PaymentHistory booking={booking} />}
           <PriceCard booking={booking} />
-          <PaymentHistory booking={booking} />
+          {!isCancelled && <PaymentHistory booking={booking} />}
           <VenueCard complex={booking.field.complex} />
           <BookingCancellation booking={booking} />
           <SavedAtNote query={query} />

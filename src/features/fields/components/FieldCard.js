@@ -65,7 +65,7 @@ export function FieldCard({ field, date, isCompact, onPress, onSlotPress }) {
           )}
           <Row align="baseline">
             <Stack fill>
-              <Text variant="section" numberOfLines={isCompact ? 1 : 3}>
+              <Text variant="section" numberOfLines={isCompact ? 1 : undefined}>
                 {field.name}
               </Text>
             </Stack>

@@ -65,7 +65,7 @@ export function SlotGrid({
       {day.slots.length > 0 && (
         <Row wrap justify="space-between" style={styles.heading}>
           <Text variant="detail" color="muted">
-            Pick up to {MAX_SLOT_COUNT} hours in a row
+            Up to {MAX_SLOT_COUNT} hours in a row
           </Text>
           <LiveIndicator />
         </Row>

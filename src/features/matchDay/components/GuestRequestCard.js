@@ -47,7 +47,7 @@ export function GuestRequestCard({ vacancy, request }) {
   const isPending = status === 'pending';
   return (
     <Card>
-      <Row>
+      <Row wrap justify="flex-end">
         <PlayerRow
           user={user}
           subtitle={joinDetails(
@@ -55,7 +55,7 @@ export function GuestRequestCard({ vacancy, request }) {
             formatGuestCost(cost, vacancy.currency),
           )}
           trailing={isPending ? undefined : false}
-          style={styles.fill}
+          style={styles.player}
         />
         {isUpcoming && !isPending && (
           <DiscardRequestButton
@@ -80,4 +80,8 @@ export function GuestRequestCard({ vacancy, request }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The button wraps under the player when it would leave them less than `flexBasis`.
+  player: { flexGrow: 1, flexBasis: 160 },
+});

@@ -1,6 +1,7 @@
 import { ListRow, RowCard } from '../../../components';
 import { formatPeriod } from '../../../utils/time';
 import { MatchHero } from '../../matches/components/MatchHero';
+import { getVenueLabel } from '../../matches/matchLabels';
 import { PlayerRow } from '../../players/components/PlayerRow';
 
 /** A match as shown to a player outside its line-up. `children` are more rows. */
@@ -12,7 +13,7 @@ export function MatchOverview({ match, organiser, children }) {
         {children}
         <ListRow
           icon="map-marker"
-          title={match.venueName ?? 'Venue to be set'}
+          title={getVenueLabel(match)}
           subtitle={match.start && formatPeriod(match)}
         />
         <PlayerRow user={organiser} subtitle="Organiser" />

@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { formatDateTime } from '../../../utils/time';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
+import { getVenueLabel } from '../../matches/matchLabels';
 import { Crest } from '../../teams/components/Crest';
 import { describeOpenings, formatGuestCost } from '../matchDayLabels';
 
@@ -49,7 +50,7 @@ export function VacancyCard({ vacancy }) {
             label: formatDateTime(match.start),
           },
           { icon: 'soccer', label: FORMAT_LABELS[vacancy.format] },
-          { icon: 'map-marker', label: match.venueName ?? 'Venue to be set' },
+          { icon: 'map-marker', label: getVenueLabel(match) },
         ]}
       />
       <Row>

@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCreateGuestRequestMutation } from '../../../api';
 import {
   ActionBar,
   Button,
   ChipGroup,
   FormFooter,
-  InputFrame,
   ListRow,
   Notice,
   ScreenBody,
+  Stack,
   Text,
 } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { spacing } from '../../../theme';
 import { FORMAT_LABELS } from '../../fields/fieldLabels';
 import {
   describeOpenings,
@@ -132,20 +134,20 @@ export function VacancyOffer({ vacancy, onRefresh }) {
             title={describeOpenings(vacancy)}
             subtitle={FORMAT_LABELS[vacancy.format]}
           />
+          {state === 'open' && (
+            <Stack style={styles.positions}>
+              <ChipGroup
+                label="I'd play"
+                options={positions.map(value => ({
+                  value,
+                  label: formatGuestPosition(value),
+                }))}
+                value={isGoalkeeper}
+                onChange={setPrefersGoalkeeper}
+              />
+            </Stack>
+          )}
         </MatchOverview>
-        {state === 'open' && (
-          <InputFrame label="I'd play">
-            <ChipGroup
-              label="I'd play"
-              options={positions.map(value => ({
-                value,
-                label: formatGuestPosition(value),
-              }))}
-              value={isGoalkeeper}
-              onChange={setPrefersGoalkeeper}
-            />
-          </InputFrame>
-        )}
         <Text variant="detail" color="muted">
           Guests join this match's line-up, chat, statistics and ratings, not
           the team.{' '}
@@ -162,3 +164,5 @@ export function VacancyOffer({ vacancy, onRefresh }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ positions: { paddingBottom: spacing.sm } });

@@ -3,13 +3,13 @@ import {
   usePublishVacancyMutation,
 } from '../../../api';
 import {
-  Card,
   DiscardGuard,
   EmptyState,
   FormField,
   FormTextField,
   ListRow,
   QueryState,
+  RowCard,
   Screen,
   ScreenBody,
   ScreenHeader,
@@ -54,7 +54,7 @@ function VacancyForm({ vacancy, defaults, onSubmit }) {
           Players in the region see your match and ask to join. You choose who
           plays, and guests don't join your team.
         </Text>
-        <Card>
+        <RowCard>
           <CountField
             form={form}
             name="playerCount"
@@ -70,7 +70,7 @@ function VacancyForm({ vacancy, defaults, onSubmit }) {
             subtitle="Of those places"
             max={MAX_GOALKEEPER_COUNT}
           />
-        </Card>
+        </RowCard>
         <FormTextField
           form={form}
           name="cost"

@@ -12,7 +12,7 @@ import {
 import { useHasMinWidth } from '../../../hooks/useHasMinWidth';
 import { spacing } from '../../../theme';
 import { Crest } from '../../teams/components/Crest';
-import { formatScore, hasTwoTeams } from '../matchLabels';
+import { formatScore, getVenueLabel, hasTwoTeams } from '../matchLabels';
 import { MatchBand } from './MatchBand';
 
 const CREST_SIZE = 36;
@@ -95,7 +95,7 @@ export function MatchCard({ match, children }) {
           <Row gap="xs">
             <Icon name="map-marker" size={16} color="muted" />
             <Text variant="detail" color="muted" style={styles.fill}>
-              {match.venueName ?? 'Venue to be set'}
+              {getVenueLabel(match)}
             </Text>
             <Icon name="chevron-right" size={16} color="muted" />
           </Row>

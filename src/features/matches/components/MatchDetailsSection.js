@@ -5,6 +5,7 @@ import { formatDate, formatTime } from '../../../utils/time';
 import { FORMAT_LABELS, SURFACE_LABELS } from '../../fields/fieldLabels';
 import { useDirections } from '../../fields/useDirections';
 import { MatchCalendarRow } from '../../rebooking/components/MatchCalendarRow';
+import { getVenueLabel } from '../matchLabels';
 
 function DirectionsButton({ location }) {
   const openDirections = useDirections(location);
@@ -29,7 +30,7 @@ export function MatchDetailsSection({ match }) {
       />
       <ListRow
         icon="map-marker"
-        title={match.venueName ?? 'Venue to be set'}
+        title={getVenueLabel(match)}
         subtitle={field?.complex.address}
         trailing={
           field && <DirectionsButton location={field.complex.location} />

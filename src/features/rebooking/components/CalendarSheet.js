@@ -4,7 +4,9 @@ import {
   BottomSheet,
   LinkCard,
   QueryState,
+  RowCard,
   RowSkeleton,
+  Stack,
   Text,
 } from '../../../components';
 import { CalendarAppRows } from './CalendarAppRows';
@@ -28,10 +30,12 @@ function MatchLinks({ match }) {
   return (
     <QueryState query={query} skeleton={<RowSkeleton count={2} />}>
       {({ fileUrl, googleUrl }) => (
-        <CalendarAppRows
-          icalendarUrl={fileUrl}
-          googleUrl={match.status === 'cancelled' ? undefined : googleUrl}
-        />
+        <RowCard>
+          <CalendarAppRows
+            icalendarUrl={fileUrl}
+            googleUrl={match.status === 'cancelled' ? undefined : googleUrl}
+          />
+        </RowCard>
       )}
     </QueryState>
   );
@@ -49,13 +53,15 @@ export function CalendarSheet({ match, isVisible, onClose }) {
 
   return (
     <BottomSheet title={title} isVisible={isVisible} onClose={onClose}>
-      <Text variant="caption" color="muted">
-        Just this match
-      </Text>
-      <MatchLinks match={match} />
-      <Text variant="detail" color="muted">
-        {hint}
-      </Text>
+      <Stack gap="sm">
+        <Text variant="caption" color="muted">
+          Just this match
+        </Text>
+        <MatchLinks match={match} />
+        <Text variant="detail" color="muted">
+          {hint}
+        </Text>
+      </Stack>
       <LinkCard
         icon="calendar-sync"
         title="Subscribe to all my matches"

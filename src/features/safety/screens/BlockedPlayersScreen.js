@@ -2,6 +2,7 @@ import { useListBlockedPlayersInfiniteQuery } from '../../../api';
 import {
   EmptyState,
   PaginatedList,
+  RowCard,
   RowSkeleton,
   Screen,
   ScreenHeader,
@@ -21,11 +22,13 @@ export function BlockedPlayersScreen() {
         query={query}
         skeleton={<RowSkeleton count={3} />}
         renderItem={player => (
-          <PlayerRow
-            user={player}
-            onPress={null}
-            trailing={<UnblockButton player={player} />}
-          />
+          <RowCard>
+            <PlayerRow
+              user={player}
+              onPress={null}
+              trailing={<UnblockButton player={player} />}
+            />
+          </RowCard>
         )}
         empty={
           <EmptyState
