@@ -51,9 +51,5 @@ test('a split that is repeated, then cancelled', async ({
 
   await payerPage.goto(`/matches/${match.id}`);
   await tapButton(payerPage, 'Update my calendar');
-  await captureWithText(
-    payerPage,
-    'Another calendar app',
-    'calendar-cancelled',
-  );
+  await captureWithText(payerPage, 'My calendar app', 'calendar-cancelled');
 });

@@ -37,7 +37,7 @@ export function CalendarAppRows({ icalendarUrl, googleUrl }) {
           googleApp,
           {
             icon: 'calendar-import',
-            title: 'Another calendar app',
+            title: googleUrl ? 'Another calendar app' : 'My calendar app',
             url: icalendarUrl,
           },
         ];
