@@ -22,6 +22,7 @@ from kickslot.websocket.hub import Hub
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     # Exempts what start-up created, so that a full collection does not stall requests.
+    gc.collect()
     gc.freeze()
     relay_task = asyncio.create_task(app.state.hub.relay_events())
     yield

@@ -18,13 +18,17 @@ class BodyLimitMiddleware:
     """Applies the path's body limit, and replaces Starlette's plain-text 413 with an API error."""
 
     def __init__(self, app: ASGIApp) -> None:
+        self.app = app
         self.json_limiter = RequestBodyLimitMiddleware(app, MAX_JSON_BYTES)
         self.image_limiter = RequestBodyLimitMiddleware(
             app, MAX_IMAGE_BYTES + MULTIPART_OVERHEAD_BYTES
         )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_upload = UPLOAD_PATH_PATTERN.fullmatch(scope.get("path", "")) is not None
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        is_upload = UPLOAD_PATH_PATTERN.fullmatch(scope["path"]) is not None
         is_rejected = False
 
         async def send_unless_rejected(message: Message) -> None:

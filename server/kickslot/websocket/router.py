@@ -8,7 +8,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from kickslot.accounts.authentication import authenticate_token
 from kickslot.core.error_handlers import UNAVAILABLE_MESSAGES
 from kickslot.core.errors import UnauthorizedError, UnavailableError
-from kickslot.core.runtime import AppRuntime, Runtime
+from kickslot.core.runtime import Runtime
 from kickslot.realtime.service import SESSION_REVOKED_EVENT, get_session_channel, get_user_channel
 from kickslot.websocket.frames import close_chats, handle_frame
 from kickslot.websocket.hub import RESYNC_EVENT, Connection, Hub
@@ -73,8 +73,8 @@ async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -
             await close_chats(runtime, connection, channels)
 
 
-@router.websocket("/socket")
-async def open_socket(websocket: WebSocket, runtime: AppRuntime) -> None:
+async def open_socket(websocket: WebSocket) -> None:
+    runtime: Runtime = websocket.app.state.runtime
     # A socket closed before it is accepted reaches the app as 1006, without the close code.
     await websocket.accept()
     _, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
@@ -93,3 +93,7 @@ async def open_socket(websocket: WebSocket, runtime: AppRuntime) -> None:
     if close_code:
         with suppress(WebSocketDisconnect):
             await websocket.close(close_code, reason)
+
+
+# A Starlette route: FastAPI's would keep its dependency state for as long as the socket is open.
+router.add_websocket_route("/socket", open_socket)
