@@ -18,12 +18,16 @@ from kickslot.core.settings import Settings
 from kickslot.runtime_factory import create_celery, create_runtime
 from kickslot.websocket.hub import Hub
 
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     # Exempts what start-up created, so that a full collection does not stall requests.
     gc.collect()
     gc.freeze()
+    # The default of 700 allocations starts a collection in nearly every request.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     relay_task = asyncio.create_task(app.state.hub.relay_events())
     yield
     relay_task.cancel()

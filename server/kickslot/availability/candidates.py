@@ -4,7 +4,8 @@ from functools import cache
 from math import cos, radians
 from typing import Any
 
-from sqlalchemy import Float, Select, Uuid, bindparam, select, tuple_
+from sqlalchemy import Float, Select, Text, Uuid, bindparam, cast, func, select, tuple_
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kickslot.accounts.authentication import OnboardedCaller
 from kickslot.availability.favourites import build_favourite_condition
@@ -39,16 +40,20 @@ CONDITIONS_BY_PARAMETER = {
 
 
 @cache
-def select_candidates(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...]]:
-    """Cached, since building this statement takes longer than running it."""
+def select_candidates(parameter_names: frozenset[str]) -> Select[Any]:
+    """Cached, since building this statement takes longer than running it.
+
+    It returns one JSON array, which decodes several times faster than the same rows.
+    """
     conditions = [
         condition for name, condition in CONDITIONS_BY_PARAMETER.items() if name in parameter_names
     ]
-    return (
+    candidates = (
         select(
             *FIELD_COLUMNS,
             Field.price_rules,
-            Complex.opening_hours,
+            # As text, so that it is parsed once per complex.
+            cast(Complex.opening_hours, Text).label("opening_hours_json"),
             Complex.time_zone,
             DISTANCE_KM.label("distance_km"),
             OCCUPIED_PERIODS_COLUMN.label("occupied_periods"),
@@ -57,15 +62,16 @@ def select_candidates(parameter_names: frozenset[str]) -> Select[*tuple[Any, ...
         .where(IS_FIELD_LISTED, *conditions)
         .order_by(DISTANCE_KM, Field.id)
         .limit(bindparam("batch_size"))
+        .subquery()
     )
+    rows = aggregate_order_by(candidates.table_valued(), candidates.c.distance_km, candidates.c.id)
+    return select(func.json_agg(rows))
 
 
 async def fetch_candidates(pool: AsyncReadPool, parameters: Parameters) -> list[FieldRow]:
-    """Copies the rows, since an attribute of a `Row` takes many times longer to read."""
     async with pool.connect() as connection:
-        result = await connection.execute(select_candidates(frozenset(parameters)), parameters)
-    keys = list(result.keys())
-    return [FieldRow(**dict(zip(keys, row, strict=True))) for row in result.all()]
+        rows = await connection.scalar(select_candidates(frozenset(parameters)), parameters)
+    return [FieldRow(**row) for row in rows or ()]
 
 
 def build_radius_parameters(lat: float, lng: float, radius_km: float) -> Parameters:

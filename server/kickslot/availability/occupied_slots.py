@@ -1,6 +1,7 @@
 """Loads what occupies a field as one column, so that any number of fields needs one statement."""
 
 from collections.abc import Sequence
+from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import (
@@ -77,9 +78,12 @@ class OccupancyMap:
         # A slot is occupied if a period covers its start or starts within its four steps.
         self.status_index_by_step = {
             step: status_index
-            for start_step, end_step, status_index in sorted(periods, key=lambda period: period[2])
+            for start_step, end_step, status_index in sorted(periods, key=itemgetter(2))
             for step in range(start_step - 3, end_step)
         }
 
     def get_status(self, slot: Slot) -> SlotStatus:
         return STATUSES[self.status_index_by_step.get(slot.start_timestamp // STEP_SECONDS, 0)]
+
+    def is_free(self, slot: Slot) -> bool:
+        return slot.start_timestamp // STEP_SECONDS not in self.status_index_by_step

@@ -8,7 +8,6 @@ from zoneinfo import ZoneInfo
 from kickslot.availability.grid import GRID_SPAN
 from kickslot.availability.occupied_slots import OCCUPIED_PERIODS_COLUMN, OccupancyMap
 from kickslot.availability.schemas import RebookingOffer, RebookingOption
-from kickslot.bookings.events import SlotStatus
 from kickslot.bookings.models import Booking
 from kickslot.bookings.schemas import MAX_SLOT_COUNT
 from kickslot.core.clock import convert_to_local
@@ -42,12 +41,7 @@ def iterate_free_periods(
     field: Field, occupancy: OccupancyMap, slot_count: int, now: datetime
 ) -> Iterator[FreePeriod]:
     grid_days = iterate_grid_days(field.complex.opening_hours, field.complex.time_zone, now)
-    free_slots = [
-        slot
-        for _, slots in grid_days
-        for slot in slots
-        if occupancy.get_status(slot) == SlotStatus.FREE
-    ]
+    free_slots = [slot for _, slots in grid_days for slot in slots if occupancy.is_free(slot)]
     for index in range(len(free_slots) - slot_count + 1):
         slots = free_slots[index : index + slot_count]
         if slots[-1].end - slots[0].start == slot_count * SLOT_DURATION:

@@ -1,8 +1,7 @@
-from typing import Annotated
 from uuid import UUID
 
 import orjson
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Request, Response
 
 from kickslot.accounts.authentication import CurrentUser
 from kickslot.availability.favourites import add_favourite, remove_favourite
@@ -20,6 +19,7 @@ from kickslot.availability.user_state import build_user_state
 from kickslot.bookings.service import get_visible_booking
 from kickslot.core.errors import require_found
 from kickslot.core.pagination import Page
+from kickslot.core.query_models import describe_query, parse_query
 from kickslot.core.runtime import AppRuntime
 from kickslot.venues.schemas import FieldResponse
 from kickslot.venues.service import build_field_response, find_listed_field
@@ -36,11 +36,11 @@ def create_json_response(content: object) -> Response:
     "/fields",
     tags=["fields", "account", "bookings", "favourites"],
     response_model=Page[FieldSearchResult],
+    openapi_extra=describe_query(FieldSearchQuery),
 )
-async def search_fields(
-    query: Annotated[FieldSearchQuery, Query()], user: CurrentUser, runtime: AppRuntime
-) -> Response:
+async def search_fields(request: Request, user: CurrentUser, runtime: AppRuntime) -> Response:
     """With a date or an hour, only fields that have a free slot then are returned."""
+    query = parse_query(FieldSearchQuery, request)
     now = runtime.adapters.clock.get_time()
     page = await search_listed_fields(runtime.async_read_pool, now, query, user)
     return create_json_response(page)

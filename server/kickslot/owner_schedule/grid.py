@@ -134,7 +134,7 @@ def build_days(transaction: Transaction, complex_: Complex, first_day: date) -> 
         day = first_day + offset * ONE_DAY
         slots = list_open_slots(complex_, day)
         free_slot_count = sum(
-            slot.end > transaction.now and occupancy.get_status(slot) == SlotStatus.FREE
+            slot.end > transaction.now and occupancy.is_free(slot)
             for occupancy in occupancy_maps
             for slot in slots
         )
