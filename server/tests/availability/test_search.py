@@ -103,6 +103,23 @@ def test_window_after_midnight_belongs_to_the_opening_day(player, create_field):
     assert starts == ["2027-01-15T23:00:00+01:00", "2027-01-16T00:00:00+01:00"]
 
 
+@pytest.mark.parametrize(
+    ("time_zone", "open_hour", "slot_start"),
+    [
+        ("Pacific/Kiritimati", 19, "2027-01-16T19:00:00+14:00"),
+        ("Pacific/Pago_Pago", 20, "2027-01-17T19:00:00-11:00"),
+    ],
+)
+def test_occupied_slot_is_omitted_at_extreme_utc_offsets(
+    player, create_field, time_zone, open_hour, slot_start
+):
+    opening_hours = [{"weekday": 6, "open_hour": open_hour, "close_hour": open_hour}]
+    field = create_field({"time_zone": time_zone, "opening_hours": opening_hours})
+    hold_slot(player, field, datetime.fromisoformat(slot_start))
+
+    assert search_names(player, **SATURDAY_AT_19) == []
+
+
 def test_date_is_local_just_after_midnight(player, field, clock):
     clock.set_time(datetime.fromisoformat("2027-01-12T00:15:00+01:00"))
 
