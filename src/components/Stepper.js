@@ -15,7 +15,7 @@ export function Stepper({
   formatValue = String,
 }) {
   return (
-    <Row gap="xs">
+    <Row gap="sm">
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}

@@ -68,7 +68,7 @@ function PodiumColumn({ entry: { rank, points, user } }) {
       <Text
         variant="label"
         align="center"
-        numberOfLines={2}
+        numberOfLines={1}
         style={styles.name}
       >
         {user.nickname}
