@@ -15,7 +15,7 @@ export function Stepper({
   formatValue = String,
 }) {
   return (
-    <Row gap="sm">
+    <Row gap="xs">
       <IconButton
         icon="minus"
         label={`Decrease ${label}`}
