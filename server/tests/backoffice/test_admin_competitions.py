@@ -156,6 +156,15 @@ def test_cover_larger_than_a_json_body_survives_an_edit(admin, league):
     assert league.get_detail()["cover"] is not None
 
 
+def test_tournament_page_shows_its_cover(admin, league):
+    file = BytesIO()
+    Image.new("RGB", (80, 60)).save(file, "PNG")
+
+    admin.submit(f"{league.path}/images", files={"file": file.getvalue()}, column="cover_id")
+
+    assert f'src="{league.get_detail()["cover"]["listUrl"]}"' in admin.get(league.path).text
+
+
 def test_admin_reserves_a_round_and_postpones_a_match(admin, league, field):
     values = {"round": 1, "date": "2027-01-16", "startHour": 19, "fieldIds": [str(field.id)]}
     admin.submit(f"{league.path}/schedule-round", **values)

@@ -38,7 +38,7 @@
         {% endcall %}
       {% endset %}
       {% call ui.card(name | label, buttons) %}
-        <div class="card-body">{% if image %}<img class="picture" src="{{ image.list_url }}" alt="The {{ name }}" />{% else %}<span class="detail">None yet. The app shows {{ "the cover" if tournament.cover else "the banner" if tournament.banner else "a pitch illustration" }} instead.</span>{% endif %}</div>
+        <div class="card-body">{% if image %}<img class="picture" src="{{ image.listUrl }}" alt="The {{ name }}" />{% else %}<span class="detail">None yet. The app shows {{ "the cover" if tournament.cover else "the banner" if tournament.banner else "a pitch illustration" }} instead.</span>{% endif %}</div>
       {% endcall %}
     {% endfor %}
     {{ shared.history_card(audit_rows) }}
